@@ -1,0 +1,64 @@
+from collections.abc import Collection
+from typing import Any, cast
+
+from django.http import QueryDict
+from rest_framework import serializers
+from rest_framework.permissions import SAFE_METHODS, AllowAny
+from rest_framework.request import Request
+from rest_framework.views import APIView
+
+from weekvoice.accounts.models import Session, User
+from weekvoice.api.common.json_codec import convert_to_snake_case
+from weekvoice.api.common.serializers import validate_data
+from weekvoice.workspaces.access import require_active_plan
+from weekvoice.workspaces.models import Membership
+from weekvoice.workspaces.selectors import get_membership
+
+SerializerClass = type[serializers.Serializer[Any]]
+
+
+class BaseView(APIView):
+    metadata_class = None
+
+    def read_body(self, serializer_class: SerializerClass) -> dict[str, Any]:
+        """Returns the validated body. Every field is optional in a PATCH request."""
+        is_partial = self.request.method == "PATCH"
+        return validate_data(serializer_class(data=self.request.data, partial=is_partial))
+
+    def read_query(self, serializer_class: SerializerClass) -> dict[str, Any]:
+        parameters = QueryDict(mutable=True)
+        for name, values in self.request.query_params.lists():
+            parameters.setlist(convert_to_snake_case(name), values)
+        return validate_data(serializer_class(data=parameters))
+
+
+class PublicView(BaseView):
+    authentication_classes = ()
+    permission_classes = (AllowAny,)
+
+
+class UserView(BaseView):
+    """Requires a signed-in user. Neither a workspace nor its plan is involved."""
+
+    @property
+    def session(self) -> Session:
+        return cast(Session, self.request.auth)
+
+    @property
+    def user(self) -> User:
+        return self.session.user
+
+
+class WorkspaceView(UserView):
+    """Resolves `membership` from `X-Workspace-Id`, and refuses writes on an expired plan."""
+
+    methods_allowed_after_expiry: Collection[str] = ()
+    membership: Membership
+
+    def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
+        super().initial(request, *args, **kwargs)
+        header = request.META.get("HTTP_X_WORKSPACE_ID")
+        workspace_id = serializers.UUIDField().run_validation(header) if header else None
+        self.membership = get_membership(self.user, workspace_id)
+        if request.method not in (*SAFE_METHODS, *self.methods_allowed_after_expiry):
+            require_active_plan(self.membership.workspace)

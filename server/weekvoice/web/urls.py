@@ -1,0 +1,6 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("weekvoice.web.legal.urls")),
+    path("", include("weekvoice.web.review.urls")),
+]

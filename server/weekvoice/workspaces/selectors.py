@@ -1,0 +1,34 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from django.db.models import Q, QuerySet
+
+from weekvoice.accounts.models import User
+from weekvoice.core.errors import NotFoundError
+from weekvoice.workspaces.models import Membership, Role
+
+
+def list_memberships(user: User) -> QuerySet[Membership]:
+    """Returns the user's memberships, the default one first: the oldest that the user owns."""
+    return (
+        Membership.objects.filter(user=user)
+        .select_related("workspace__owner")
+        .alias(is_owner=Q(role=Role.OWNER))
+        .order_by("-is_owner", "created_at")
+    )
+
+
+def get_membership(user: User, workspace_id: UUID | None) -> Membership:
+    """Returns the membership in `workspace_id`, or the default one when it is None."""
+    memberships = list_memberships(user)
+    if workspace_id:
+        memberships = memberships.filter(workspace_id=workspace_id)
+    membership = memberships.first()
+    if membership is None:
+        raise NotFoundError(f"user is not a member of workspace_id={workspace_id}")
+    membership.user = user
+    return membership
+
+
+def list_users_with_roles(workspace_id: UUID, roles: Collection[Role]) -> QuerySet[User]:
+    return User.objects.filter(memberships__workspace_id=workspace_id, memberships__role__in=roles)
