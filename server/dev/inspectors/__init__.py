@@ -1,0 +1,1 @@
+"""One module per KIND of `inspect_file`. Each defines `inspect_content(content, options)`."""

@@ -1,0 +1,18 @@
+import uvicorn
+from aiosmtpd.controller import Controller
+from django.conf import settings
+
+from dev.standins.application import StandInApplication
+from dev.standins.services.smtp import SmtpStandIn
+
+application = StandInApplication(settings.STANDIN_URL)
+smtp_handler = application.registry.get(SmtpStandIn)
+Controller(smtp_handler, hostname="127.0.0.1", port=settings.SMTP_PORT, ready_timeout=30).start()
+uvicorn.run(
+    application,
+    host="127.0.0.1",
+    port=settings.STANDIN_PORT,
+    lifespan="off",
+    log_level="warning",
+    timeout_keep_alive=60,
+)

@@ -1,0 +1,1239 @@
+openapi: 3.0.3
+info:
+  title: Weekvoice API
+  version: 1.0.0
+paths:
+  /auth/code:
+    post:
+      operationId: requestCode
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/refresh:
+    post:
+      operationId: refreshTokens
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      description: Requires a signed-in user. Neither a workspace nor its plan is
+        involved.
+      tags:
+      - auth
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/verify:
+    post:
+      operationId: verifyCode
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerificationRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /billing:
+    get:
+      operationId: getBillingStatus
+      description: Requires a signed-in user. Neither a workspace nor its plan is
+        involved.
+      tags:
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BillingStatus'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /billing/webhook:
+    post:
+      operationId: receiveBillingWebhook
+      tags:
+      - billing
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlanChangeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /brand-options:
+    get:
+      operationId: getBrandOptions
+      description: Requires a signed-in user. Neither a workspace nor its plan is
+        involved.
+      tags:
+      - options
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BrandOptions'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /brands:
+    get:
+      operationId: listBrands
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - brands
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BrandList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createBrand
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - brands
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewBrandRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Brand'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /brands/{brandId}:
+    patch:
+      operationId: updateBrand
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - brands
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedBrandSettingsRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Brand'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /channels:
+    get:
+      operationId: listChannels
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - channels
+      - brands
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChannelList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createChannel
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - channels
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewChannelRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Channel'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /channels/{channelId}:
+    delete:
+      operationId: removeChannel
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - channels
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /devices:
+    post:
+      operationId: registerDevice
+      description: Requires a signed-in user. Neither a workspace nor its plan is
+        involved.
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /holiday-countries/{country}/regions:
+    get:
+      operationId: listHolidayRegions
+      description: Requires a signed-in user. Neither a workspace nor its plan is
+        involved.
+      parameters:
+      - in: path
+        name: country
+        schema:
+          type: string
+        required: true
+      tags:
+      - options
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RegionList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me:
+    get:
+      operationId: getMe
+      description: Requires a signed-in user. Neither a workspace nor its plan is
+        involved.
+      tags:
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateMe
+      description: Requires a signed-in user. Neither a workspace nor its plan is
+        involved.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /network-limits:
+    get:
+      operationId: listNetworkLimits
+      description: Requires a signed-in user. Neither a workspace nor its plan is
+        involved.
+      tags:
+      - options
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NetworkLimitsList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notifications:
+    get:
+      operationId: listNotifications
+      description: Returns the newest notifications of the user's current workspaces,
+        newest first.
+      parameters:
+      - in: query
+        name: createdAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - notifications
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+components:
+  schemas:
+    BillingStatus:
+      type: object
+      properties:
+        plan:
+          enum:
+          - trial
+          - active
+          - expired
+          type: string
+          x-spec-enum-id: 306aa0340db3e624
+        trialEndsAt:
+          type: string
+          format: date-time
+        paidUntil:
+          type: string
+          format: date-time
+          nullable: true
+        checkoutUrl:
+          type: string
+          format: uri
+          nullable: true
+          description: Null when the operator has configured no checkout.
+      required:
+      - checkoutUrl
+      - paidUntil
+      - plan
+      - trialEndsAt
+    Brand:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 80
+        language:
+          enum:
+          - en
+          - de
+          - hu
+          type: string
+          x-spec-enum-id: 4837ab2f939192fd
+        timezone:
+          type: string
+          maxLength: 64
+        postingDays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Monday.
+          maxItems: 7
+        defaultTimes:
+          type: array
+          items:
+            type: string
+            pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          maxItems: 7
+          minItems: 1
+        topics:
+          type: array
+          items:
+            type: string
+            maxLength: 100
+          maxItems: 30
+        audience:
+          type: string
+          maxLength: 500
+        color:
+          type: string
+          pattern: ^#[0-9A-Fa-f]{6}$
+        formOfAddress:
+          enum:
+          - informal
+          - formal
+          type: string
+          x-spec-enum-id: 0c6d78e6533ab172
+        websiteUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 200
+          - type: string
+            maxLength: 0
+        holidayCountry:
+          type: string
+          maxLength: 2
+        holidayRegion:
+          type: string
+          maxLength: 40
+        isPaused:
+          type: boolean
+        isArchived:
+          type: boolean
+        generatesAutomatically:
+          type: boolean
+        generationDay:
+          type: integer
+          maximum: 6
+          minimum: 0
+        requiresClientApproval:
+          type: boolean
+        followedUserId:
+          type: string
+          format: uuid
+          nullable: true
+        postsOnTravelDays:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+      required:
+      - audience
+      - color
+      - defaultTimes
+      - followedUserId
+      - formOfAddress
+      - generatesAutomatically
+      - generationDay
+      - holidayCountry
+      - holidayRegion
+      - id
+      - isArchived
+      - isPaused
+      - language
+      - name
+      - postingDays
+      - postsOnTravelDays
+      - requiresClientApproval
+      - timezone
+      - topics
+      - websiteUrl
+    BrandList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Brand'
+      required:
+      - results
+    BrandOptions:
+      type: object
+      properties:
+        timeZones:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeZone'
+        holidayCountries:
+          type: array
+          items:
+            $ref: '#/components/schemas/Region'
+      required:
+      - holidayCountries
+      - timeZones
+    Channel:
+      type: object
+      properties:
+        brandId:
+          type: string
+          format: uuid
+        network:
+          enum:
+          - linkedin_profile
+          - linkedin_page
+          - fb_page
+          - instagram
+          - tiktok
+          - youtube
+          - scheduler
+          type: string
+          x-spec-enum-id: ba04508e90259862
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - disconnected
+          - connected
+          - expired
+          - error
+          type: string
+          x-spec-enum-id: becf71ffaf46b1b3
+        accountName:
+          type: string
+        lastSyncAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - accountName
+      - brandId
+      - id
+      - lastSyncAt
+      - network
+      - status
+    ChannelList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Channel'
+      required:
+      - results
+    DeviceRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 255
+        deviceName:
+          type: string
+          maxLength: 100
+      required:
+      - deviceName
+      - token
+    Me:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        name:
+          type: string
+        locale:
+          enum:
+          - en
+          - de
+          - hu
+          type: string
+          x-spec-enum-id: 4837ab2f939192fd
+        plan:
+          enum:
+          - trial
+          - active
+          - expired
+          type: string
+          x-spec-enum-id: 306aa0340db3e624
+        trialEndsAt:
+          type: string
+          format: date-time
+        workspaces:
+          type: array
+          items:
+            $ref: '#/components/schemas/MyWorkspace'
+          description: The default workspace is first.
+      required:
+      - email
+      - id
+      - locale
+      - name
+      - plan
+      - trialEndsAt
+      - workspaces
+    MyWorkspace:
+      type: object
+      description: A workspace of the user. Its plan is the owner's, which governs
+        every member.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        role:
+          enum:
+          - owner
+          - admin
+          - approver
+          - editor
+          type: string
+          x-spec-enum-id: 4cd9ff42054b93b5
+        plan:
+          enum:
+          - trial
+          - active
+          - expired
+          type: string
+          x-spec-enum-id: 306aa0340db3e624
+        trialEndsAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - name
+      - plan
+      - role
+      - trialEndsAt
+    NetworkLimits:
+      type: object
+      properties:
+        network:
+          enum:
+          - linkedin_profile
+          - linkedin_page
+          - fb_page
+          - instagram
+          - tiktok
+          - youtube
+          - scheduler
+          type: string
+          x-spec-enum-id: ba04508e90259862
+        maxTextLength:
+          type: integer
+        foldLength:
+          type: integer
+        maxImageCount:
+          type: integer
+        requiredMedia:
+          enum:
+          - none
+          - image_or_video
+          - video
+          type: string
+          x-spec-enum-id: 605ce7fd78ddba24
+      required:
+      - foldLength
+      - maxImageCount
+      - maxTextLength
+      - network
+      - requiredMedia
+    NetworkLimitsList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/NetworkLimits'
+      required:
+      - results
+    NewBrandRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        language:
+          enum:
+          - en
+          - de
+          - hu
+          type: string
+          x-spec-enum-id: 4837ab2f939192fd
+        timezone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        postingDays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Monday.
+          maxItems: 7
+        defaultTimes:
+          type: array
+          items:
+            type: string
+            pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          maxItems: 7
+          minItems: 1
+        topics:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          maxItems: 30
+        audience:
+          type: string
+          maxLength: 500
+        color:
+          type: string
+          minLength: 1
+          pattern: ^#[0-9A-Fa-f]{6}$
+        formOfAddress:
+          enum:
+          - informal
+          - formal
+          type: string
+          x-spec-enum-id: 0c6d78e6533ab172
+        websiteUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 200
+          - type: string
+            maxLength: 0
+        holidayCountry:
+          type: string
+          maxLength: 2
+        holidayRegion:
+          type: string
+          maxLength: 40
+        isPaused:
+          type: boolean
+        isArchived:
+          type: boolean
+        generatesAutomatically:
+          type: boolean
+        generationDay:
+          type: integer
+          maximum: 6
+          minimum: 0
+        requiresClientApproval:
+          type: boolean
+        followedUserId:
+          type: string
+          format: uuid
+          nullable: true
+        postsOnTravelDays:
+          type: boolean
+      required:
+      - language
+      - name
+      - postingDays
+      - timezone
+    NewChannelRequest:
+      type: object
+      properties:
+        brandId:
+          type: string
+          format: uuid
+        network:
+          enum:
+          - linkedin_profile
+          - linkedin_page
+          - fb_page
+          - instagram
+          - tiktok
+          - youtube
+          - scheduler
+          type: string
+          x-spec-enum-id: ba04508e90259862
+      required:
+      - brandId
+      - network
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - week_ready
+          - approval_requested
+          - changes_requested
+          - client_approved
+          - client_commented
+          - client_review_pending
+          - post_due
+          - post_failed
+          - posts_missed
+          - post_moved
+          - channel_expiring
+          - channel_expired
+          - source_expired
+          - report_ready
+          type: string
+          x-spec-enum-id: d92b8c5449b2e2e8
+        title:
+          type: string
+        body:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        workspaceId:
+          type: string
+          format: uuid
+        postId:
+          type: string
+          format: uuid
+          nullable: true
+        revision:
+          type: integer
+          nullable: true
+        channelId:
+          type: string
+          format: uuid
+          nullable: true
+        weekStart:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - body
+      - channelId
+      - createdAt
+      - id
+      - kind
+      - postId
+      - revision
+      - title
+      - weekStart
+      - workspaceId
+    NotificationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+      required:
+      - results
+    PatchedBrandSettingsRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        language:
+          enum:
+          - en
+          - de
+          - hu
+          type: string
+          x-spec-enum-id: 4837ab2f939192fd
+        timezone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        postingDays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          description: 0 is Monday.
+          maxItems: 7
+        defaultTimes:
+          type: array
+          items:
+            type: string
+            pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          maxItems: 7
+          minItems: 1
+        topics:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          maxItems: 30
+        audience:
+          type: string
+          maxLength: 500
+        color:
+          type: string
+          minLength: 1
+          pattern: ^#[0-9A-Fa-f]{6}$
+        formOfAddress:
+          enum:
+          - informal
+          - formal
+          type: string
+          x-spec-enum-id: 0c6d78e6533ab172
+        websiteUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 200
+          - type: string
+            maxLength: 0
+        holidayCountry:
+          type: string
+          maxLength: 2
+        holidayRegion:
+          type: string
+          maxLength: 40
+        isPaused:
+          type: boolean
+        isArchived:
+          type: boolean
+        generatesAutomatically:
+          type: boolean
+        generationDay:
+          type: integer
+          maximum: 6
+          minimum: 0
+        requiresClientApproval:
+          type: boolean
+        followedUserId:
+          type: string
+          format: uuid
+          nullable: true
+        postsOnTravelDays:
+          type: boolean
+    PatchedProfileRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        locale:
+          enum:
+          - en
+          - de
+          - hu
+          type: string
+          x-spec-enum-id: 4837ab2f939192fd
+    PlanChangeRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        paidUntil:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - paidUntil
+      - userId
+    RefreshRequest:
+      type: object
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - refresh
+    Region:
+      type: object
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+      required:
+      - code
+      - name
+    RegionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Region'
+      required:
+      - results
+    SignInCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        locale:
+          enum:
+          - en
+          - de
+          - hu
+          type: string
+          x-spec-enum-id: 4837ab2f939192fd
+          default: en
+      required:
+      - email
+    TimeZone:
+      type: object
+      properties:
+        name:
+          type: string
+        holidayCountry:
+          type: string
+      required:
+      - holidayCountry
+      - name
+    TokenPair:
+      type: object
+      properties:
+        refresh:
+          type: string
+          maxLength: 2000
+        access:
+          type: string
+      required:
+      - access
+      - refresh
+    VerificationRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        locale:
+          enum:
+          - en
+          - de
+          - hu
+          type: string
+          x-spec-enum-id: 4837ab2f939192fd
+          default: en
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+      required:
+      - code
+      - email
+    ErrorBody:
+      type: object
+      properties:
+        code:
+          type: string
+          enum:
+          - code_expired
+          - code_incorrect
+          - invalid_input
+          - mail_unavailable
+          - no_posting_day
+          - not_authenticated
+          - not_found
+          - plan_expired
+          - rate_limited
+          - request_too_large
+          - role_required
+          - too_many_brands
+          - too_many_channels
+          - unknown_holiday_region
+          - unknown_time_zone
+        message:
+          type: string
+        details:
+          type: object
+          additionalProperties: true
+        fields:
+          type: array
+          items:
+            type: object
+            properties:
+              field:
+                type: string
+              code:
+                type: string
+              message:
+                type: string
+            required:
+            - field
+            - code
+            - message
+      required:
+      - code
+      - message
+      - details
+      - fields
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+servers:
+- url: /api/v1

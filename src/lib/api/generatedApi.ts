@@ -1,0 +1,505 @@
+import {baseApi as api} from './baseApi';
+export const addTagTypes = [
+  'auth',
+  'me',
+  'billing',
+  'options',
+  'brands',
+  'channels',
+  'posts',
+  'devices',
+  'notifications',
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+        query: queryArg => ({
+          url: `/auth/code`,
+          method: 'POST',
+          body: queryArg.signInCodeRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      refreshTokens: build.mutation<
+        RefreshTokensApiResponse,
+        RefreshTokensApiArg
+      >({
+        query: queryArg => ({
+          url: `/auth/refresh`,
+          method: 'POST',
+          body: queryArg.refreshRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({url: `/auth/sign-out`, method: 'POST'}),
+        invalidatesTags: ['auth'],
+      }),
+      verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+        query: queryArg => ({
+          url: `/auth/verify`,
+          method: 'POST',
+          body: queryArg.verificationRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      getBillingStatus: build.query<
+        GetBillingStatusApiResponse,
+        GetBillingStatusApiArg
+      >({
+        query: () => ({url: `/billing`}),
+        providesTags: ['me'],
+      }),
+      receiveBillingWebhook: build.mutation<
+        ReceiveBillingWebhookApiResponse,
+        ReceiveBillingWebhookApiArg
+      >({
+        query: queryArg => ({
+          url: `/billing/webhook`,
+          method: 'POST',
+          body: queryArg.planChangeRequest,
+        }),
+        invalidatesTags: ['billing'],
+      }),
+      getBrandOptions: build.query<
+        GetBrandOptionsApiResponse,
+        GetBrandOptionsApiArg
+      >({
+        query: () => ({url: `/brand-options`}),
+        providesTags: ['options', 'me'],
+      }),
+      listBrands: build.query<ListBrandsApiResponse, ListBrandsApiArg>({
+        query: () => ({url: `/brands`}),
+        providesTags: ['brands'],
+      }),
+      createBrand: build.mutation<CreateBrandApiResponse, CreateBrandApiArg>({
+        query: queryArg => ({
+          url: `/brands`,
+          method: 'POST',
+          body: queryArg.newBrandRequest,
+        }),
+        invalidatesTags: ['brands'],
+      }),
+      updateBrand: build.mutation<UpdateBrandApiResponse, UpdateBrandApiArg>({
+        query: queryArg => ({
+          url: `/brands/${encodeURIComponent(String(queryArg.brandId))}`,
+          method: 'PATCH',
+          body: queryArg.patchedBrandSettingsRequest,
+        }),
+        invalidatesTags: ['brands'],
+      }),
+      listChannels: build.query<ListChannelsApiResponse, ListChannelsApiArg>({
+        query: () => ({url: `/channels`}),
+        providesTags: ['channels', 'brands'],
+      }),
+      createChannel: build.mutation<
+        CreateChannelApiResponse,
+        CreateChannelApiArg
+      >({
+        query: queryArg => ({
+          url: `/channels`,
+          method: 'POST',
+          body: queryArg.newChannelRequest,
+        }),
+        invalidatesTags: ['channels'],
+      }),
+      removeChannel: build.mutation<
+        RemoveChannelApiResponse,
+        RemoveChannelApiArg
+      >({
+        query: queryArg => ({
+          url: `/channels/${encodeURIComponent(String(queryArg.channelId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['channels', 'posts'],
+      }),
+      registerDevice: build.mutation<
+        RegisterDeviceApiResponse,
+        RegisterDeviceApiArg
+      >({
+        query: queryArg => ({
+          url: `/devices`,
+          method: 'POST',
+          body: queryArg.deviceRequest,
+        }),
+        invalidatesTags: ['devices'],
+      }),
+      listHolidayRegions: build.query<
+        ListHolidayRegionsApiResponse,
+        ListHolidayRegionsApiArg
+      >({
+        query: queryArg => ({
+          url: `/holiday-countries/${encodeURIComponent(String(queryArg.country))}/regions`,
+        }),
+        providesTags: ['options'],
+      }),
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({url: `/me`}),
+        providesTags: ['me'],
+      }),
+      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+        query: queryArg => ({
+          url: `/me`,
+          method: 'PATCH',
+          body: queryArg.patchedProfileRequest,
+        }),
+        invalidatesTags: ['me'],
+      }),
+      listNetworkLimits: build.query<
+        ListNetworkLimitsApiResponse,
+        ListNetworkLimitsApiArg
+      >({
+        query: () => ({url: `/network-limits`}),
+        providesTags: ['options'],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: queryArg => ({
+          url: `/notifications`,
+          params: {
+            createdAfter: queryArg.createdAfter,
+          },
+        }),
+        providesTags: ['notifications'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export {injectedRtkApi as api};
+export type RequestCodeApiResponse = unknown;
+export type RequestCodeApiArg = {
+  signInCodeRequest: SignInCodeRequest;
+};
+export type RefreshTokensApiResponse = /** status 200  */ TokenPair;
+export type RefreshTokensApiArg = {
+  refreshRequest: RefreshRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type VerifyCodeApiResponse = /** status 200  */ TokenPair;
+export type VerifyCodeApiArg = {
+  verificationRequest: VerificationRequest;
+};
+export type GetBillingStatusApiResponse = /** status 200  */ BillingStatus;
+export type GetBillingStatusApiArg = void;
+export type ReceiveBillingWebhookApiResponse = unknown;
+export type ReceiveBillingWebhookApiArg = {
+  planChangeRequest: PlanChangeRequest;
+};
+export type GetBrandOptionsApiResponse = /** status 200  */ BrandOptions;
+export type GetBrandOptionsApiArg = void;
+export type ListBrandsApiResponse = /** status 200  */ BrandList;
+export type ListBrandsApiArg = void;
+export type CreateBrandApiResponse = /** status 201  */ Brand;
+export type CreateBrandApiArg = {
+  newBrandRequest: NewBrandRequest;
+};
+export type UpdateBrandApiResponse = /** status 200  */ Brand;
+export type UpdateBrandApiArg = {
+  brandId: string;
+  patchedBrandSettingsRequest: PatchedBrandSettingsRequest;
+};
+export type ListChannelsApiResponse = /** status 200  */ ChannelList;
+export type ListChannelsApiArg = void;
+export type CreateChannelApiResponse = /** status 201  */ Channel;
+export type CreateChannelApiArg = {
+  newChannelRequest: NewChannelRequest;
+};
+export type RemoveChannelApiResponse = unknown;
+export type RemoveChannelApiArg = {
+  channelId: string;
+};
+export type RegisterDeviceApiResponse = unknown;
+export type RegisterDeviceApiArg = {
+  deviceRequest: DeviceRequest;
+};
+export type ListHolidayRegionsApiResponse = /** status 200  */ RegionList;
+export type ListHolidayRegionsApiArg = {
+  country: string;
+};
+export type GetMeApiResponse = /** status 200  */ Me;
+export type GetMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200  */ Me;
+export type UpdateMeApiArg = {
+  patchedProfileRequest: PatchedProfileRequest;
+};
+export type ListNetworkLimitsApiResponse = /** status 200  */ NetworkLimitsList;
+export type ListNetworkLimitsApiArg = void;
+export type ListNotificationsApiResponse = /** status 200  */ NotificationList;
+export type ListNotificationsApiArg = {
+  createdAfter?: string;
+};
+export type ErrorBody = {
+  code:
+    | 'code_expired'
+    | 'code_incorrect'
+    | 'invalid_input'
+    | 'mail_unavailable'
+    | 'no_posting_day'
+    | 'not_authenticated'
+    | 'not_found'
+    | 'plan_expired'
+    | 'rate_limited'
+    | 'request_too_large'
+    | 'role_required'
+    | 'too_many_brands'
+    | 'too_many_channels'
+    | 'unknown_holiday_region'
+    | 'unknown_time_zone';
+  message: string;
+  details: {
+    [key: string]: unknown;
+  };
+  fields: {
+    field: string;
+    code: string;
+    message: string;
+  }[];
+};
+export type SignInCodeRequest = {
+  email: string;
+  locale?: 'en' | 'de' | 'hu';
+};
+export type TokenPair = {
+  refresh: string;
+  access: string;
+};
+export type RefreshRequest = {
+  refresh: string;
+};
+export type VerificationRequest = {
+  email: string;
+  locale?: 'en' | 'de' | 'hu';
+  code: string;
+};
+export type BillingStatus = {
+  plan: 'trial' | 'active' | 'expired';
+  trialEndsAt: string;
+  paidUntil: string | null;
+  /** Null when the operator has configured no checkout. */
+  checkoutUrl: string | null;
+};
+export type PlanChangeRequest = {
+  userId: string;
+  paidUntil: string | null;
+};
+export type TimeZone = {
+  name: string;
+  holidayCountry: string;
+};
+export type Region = {
+  code: string;
+  name: string;
+};
+export type BrandOptions = {
+  timeZones: TimeZone[];
+  holidayCountries: Region[];
+};
+export type Brand = {
+  name: string;
+  language: 'en' | 'de' | 'hu';
+  timezone: string;
+  /** 0 is Monday. */
+  postingDays: number[];
+  defaultTimes: string[];
+  topics: string[];
+  audience: string;
+  color: string;
+  formOfAddress: 'informal' | 'formal';
+  websiteUrl: string;
+  holidayCountry: string;
+  holidayRegion: string;
+  isPaused: boolean;
+  isArchived: boolean;
+  generatesAutomatically: boolean;
+  generationDay: number;
+  requiresClientApproval: boolean;
+  followedUserId: string | null;
+  postsOnTravelDays: boolean;
+  id: string;
+};
+export type BrandList = {
+  results: Brand[];
+};
+export type NewBrandRequest = {
+  name: string;
+  language: 'en' | 'de' | 'hu';
+  timezone: string;
+  /** 0 is Monday. */
+  postingDays: number[];
+  defaultTimes?: string[];
+  topics?: string[];
+  audience?: string;
+  color?: string;
+  formOfAddress?: 'informal' | 'formal';
+  websiteUrl?: string;
+  holidayCountry?: string;
+  holidayRegion?: string;
+  isPaused?: boolean;
+  isArchived?: boolean;
+  generatesAutomatically?: boolean;
+  generationDay?: number;
+  requiresClientApproval?: boolean;
+  followedUserId?: string | null;
+  postsOnTravelDays?: boolean;
+};
+export type PatchedBrandSettingsRequest = {
+  name?: string;
+  language?: 'en' | 'de' | 'hu';
+  timezone?: string;
+  /** 0 is Monday. */
+  postingDays?: number[];
+  defaultTimes?: string[];
+  topics?: string[];
+  audience?: string;
+  color?: string;
+  formOfAddress?: 'informal' | 'formal';
+  websiteUrl?: string;
+  holidayCountry?: string;
+  holidayRegion?: string;
+  isPaused?: boolean;
+  isArchived?: boolean;
+  generatesAutomatically?: boolean;
+  generationDay?: number;
+  requiresClientApproval?: boolean;
+  followedUserId?: string | null;
+  postsOnTravelDays?: boolean;
+};
+export type Channel = {
+  brandId: string;
+  network:
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler';
+  id: string;
+  status: 'disconnected' | 'connected' | 'expired' | 'error';
+  accountName: string;
+  lastSyncAt: string | null;
+};
+export type ChannelList = {
+  results: Channel[];
+};
+export type NewChannelRequest = {
+  brandId: string;
+  network:
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler';
+};
+export type DeviceRequest = {
+  token: string;
+  deviceName: string;
+};
+export type RegionList = {
+  results: Region[];
+};
+export type MyWorkspace = {
+  id: string;
+  name: string;
+  role: 'owner' | 'admin' | 'approver' | 'editor';
+  plan: 'trial' | 'active' | 'expired';
+  trialEndsAt: string;
+};
+export type Me = {
+  id: string;
+  email: string;
+  name: string;
+  locale: 'en' | 'de' | 'hu';
+  plan: 'trial' | 'active' | 'expired';
+  trialEndsAt: string;
+  /** The default workspace is first. */
+  workspaces: MyWorkspace[];
+};
+export type PatchedProfileRequest = {
+  name?: string;
+  locale?: 'en' | 'de' | 'hu';
+};
+export type NetworkLimits = {
+  network:
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler';
+  maxTextLength: number;
+  foldLength: number;
+  maxImageCount: number;
+  requiredMedia: 'none' | 'image_or_video' | 'video';
+};
+export type NetworkLimitsList = {
+  results: NetworkLimits[];
+};
+export type Notification = {
+  id: string;
+  kind:
+    | 'week_ready'
+    | 'approval_requested'
+    | 'changes_requested'
+    | 'client_approved'
+    | 'client_commented'
+    | 'client_review_pending'
+    | 'post_due'
+    | 'post_failed'
+    | 'posts_missed'
+    | 'post_moved'
+    | 'channel_expiring'
+    | 'channel_expired'
+    | 'source_expired'
+    | 'report_ready';
+  title: string;
+  body: string;
+  createdAt: string;
+  workspaceId: string;
+  postId: string | null;
+  revision: number | null;
+  channelId: string | null;
+  weekStart: string | null;
+};
+export type NotificationList = {
+  results: Notification[];
+};
+export const {
+  useRequestCodeMutation,
+  useRefreshTokensMutation,
+  useSignOutMutation,
+  useVerifyCodeMutation,
+  useGetBillingStatusQuery,
+  useLazyGetBillingStatusQuery,
+  useReceiveBillingWebhookMutation,
+  useGetBrandOptionsQuery,
+  useLazyGetBrandOptionsQuery,
+  useListBrandsQuery,
+  useLazyListBrandsQuery,
+  useCreateBrandMutation,
+  useUpdateBrandMutation,
+  useListChannelsQuery,
+  useLazyListChannelsQuery,
+  useCreateChannelMutation,
+  useRemoveChannelMutation,
+  useRegisterDeviceMutation,
+  useListHolidayRegionsQuery,
+  useLazyListHolidayRegionsQuery,
+  useGetMeQuery,
+  useLazyGetMeQuery,
+  useUpdateMeMutation,
+  useListNetworkLimitsQuery,
+  useLazyListNetworkLimitsQuery,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+} = injectedRtkApi;
