@@ -3,6 +3,73 @@ info:
   title: Weekvoice API
   version: 1.0.0
 paths:
+  /account:
+    delete:
+      operationId: deleteAccount
+      description: Requires a signed-in user. Neither a workspace nor its plan is
+        involved.
+      tags:
+      - account
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /account/exports:
+    post:
+      operationId: createExportLink
+      description: Requires a signed-in user. Neither a workspace nor its plan is
+        involved.
+      tags:
+      - account
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportLink'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /account/exports/{token}:
+    get:
+      operationId: downloadExport
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - account
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /auth/code:
     post:
       operationId: requestCode
@@ -690,6 +757,14 @@ components:
       required:
       - deviceName
       - token
+    ExportLink:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+      required:
+      - url
     Me:
       type: object
       properties:
@@ -1197,6 +1272,7 @@ components:
           - no_posting_day
           - not_authenticated
           - not_found
+          - ownership_transfer_required
           - plan_expired
           - rate_limited
           - request_too_large

@@ -4,3 +4,5 @@ urlpatterns = [
     path("api/v1/", include("weekvoice.api.urls")),
     path("", include("weekvoice.web.urls")),
 ]
+
+handler404 = "weekvoice.api.common.error_views.handle_not_found"

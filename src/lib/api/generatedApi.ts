@@ -1,5 +1,6 @@
 import {baseApi as api} from './baseApi';
 export const addTagTypes = [
+  'account',
   'auth',
   'me',
   'billing',
@@ -16,6 +17,29 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: build => ({
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({url: `/account`, method: 'DELETE'}),
+        invalidatesTags: ['account'],
+      }),
+      createExportLink: build.mutation<
+        CreateExportLinkApiResponse,
+        CreateExportLinkApiArg
+      >({
+        query: () => ({url: `/account/exports`, method: 'POST'}),
+        invalidatesTags: ['account'],
+      }),
+      downloadExport: build.query<
+        DownloadExportApiResponse,
+        DownloadExportApiArg
+      >({
+        query: queryArg => ({
+          url: `/account/exports/${encodeURIComponent(String(queryArg.token))}`,
+        }),
+        providesTags: ['account'],
+      }),
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
         query: queryArg => ({
           url: `/auth/code`,
@@ -172,6 +196,16 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export {injectedRtkApi as api};
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type CreateExportLinkApiResponse = /** status 200  */ ExportLink;
+export type CreateExportLinkApiArg = void;
+export type DownloadExportApiResponse = /** status 200  */ {
+  [key: string]: unknown;
+};
+export type DownloadExportApiArg = {
+  token: string;
+};
 export type RequestCodeApiResponse = unknown;
 export type RequestCodeApiArg = {
   signInCodeRequest: SignInCodeRequest;
@@ -244,6 +278,7 @@ export type ErrorBody = {
     | 'no_posting_day'
     | 'not_authenticated'
     | 'not_found'
+    | 'ownership_transfer_required'
     | 'plan_expired'
     | 'rate_limited'
     | 'request_too_large'
@@ -261,6 +296,9 @@ export type ErrorBody = {
     code: string;
     message: string;
   }[];
+};
+export type ExportLink = {
+  url: string;
 };
 export type SignInCodeRequest = {
   email: string;
@@ -475,6 +513,10 @@ export type NotificationList = {
   results: Notification[];
 };
 export const {
+  useDeleteAccountMutation,
+  useCreateExportLinkMutation,
+  useDownloadExportQuery,
+  useLazyDownloadExportQuery,
   useRequestCodeMutation,
   useRefreshTokensMutation,
   useSignOutMutation,
