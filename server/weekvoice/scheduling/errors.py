@@ -1,0 +1,6 @@
+from weekvoice.core.errors import ApplicationError
+
+
+class NoFreeSlotError(ApplicationError):
+    code = "no_free_slot"
+    status_code = 409
