@@ -87,7 +87,10 @@ class PostRevision(BaseModel):
     post = models.ForeignKey(Post, models.CASCADE, related_name="revisions")
     number = models.PositiveIntegerField()
     author = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
+    # True while `text` is the AI's wording, which the voice must not learn from.
     is_generated = models.BooleanField(default=False)
+    # The earlier revision whose content this one repeats, as after an undo.
+    restored_number = models.PositiveIntegerField(null=True)
     channel = models.ForeignKey(Channel, models.CASCADE, related_name="+")
     text = models.TextField(blank=True)
     media_ids = ArrayField(models.UUIDField(), default=list)
@@ -97,3 +100,8 @@ class PostRevision(BaseModel):
         constraints = [
             models.UniqueConstraint(fields=["post", "number"], name="unique_post_revision")
         ]
+
+    @property
+    def content_number(self) -> int:
+        """The number of the revision that introduced this content."""
+        return self.restored_number or self.number
