@@ -1,7 +1,14 @@
+import uuid
+from pathlib import PurePosixPath
+
 from django.db import models
 
 from weekvoice.core.models import BaseModel
 from weekvoice.workspaces.models import Workspace
+
+MAX_ALT_TEXT_LENGTH = 1000
+MAX_POST_MEDIA_COUNT = 20
+UPLOAD_DIRECTORY = "uploads"
 
 
 class MediaKind(models.TextChoices):
@@ -15,16 +22,27 @@ class MediaOrigin(models.TextChoices):
     TEXT_CARD = "text_card"
 
 
+def build_storage_path(media: "Media", file_name: str) -> str:
+    suffix = PurePosixPath(file_name).suffix
+    return f"{UPLOAD_DIRECTORY}/{media.workspace_id}/{uuid.uuid4().hex}{suffix}"
+
+
 class Media(BaseModel):
-    """Immutable, because approvals refer to it: a crop or a new alt text creates another row."""
+    """Immutable, because approvals refer to it: a crop or a new alt text creates another row.
+
+    Such rows share files, so only `cleanup` deletes a file.
+    """
 
     workspace = models.ForeignKey(Workspace, models.CASCADE, related_name="media")
     kind = models.CharField(max_length=5, choices=MediaKind)
     origin = models.CharField(max_length=15, choices=MediaOrigin, default=MediaOrigin.UPLOAD)
-    file = models.FileField(max_length=200)
+    file = models.FileField(max_length=200, upload_to=build_storage_path)
+    thumbnail = models.FileField(max_length=200, upload_to=build_storage_path, blank=True)
+    # The image before any crop or padding; empty when that is `file`.
+    original_file = models.FileField(max_length=200, upload_to=build_storage_path, blank=True)
     content_type = models.CharField(max_length=30)
     byte_count = models.PositiveBigIntegerField()
-    width = models.PositiveIntegerField(null=True)
-    height = models.PositiveIntegerField(null=True)
+    width = models.PositiveIntegerField()
+    height = models.PositiveIntegerField()
     duration_seconds = models.FloatField(null=True)
-    alt_text = models.CharField(max_length=1000, blank=True)
+    alt_text = models.CharField(max_length=MAX_ALT_TEXT_LENGTH, blank=True)

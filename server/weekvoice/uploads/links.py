@@ -1,0 +1,40 @@
+"""Signed, expiring URLs. They need no bearer token, so networks and browsers can fetch them."""
+
+import time
+from enum import StrEnum
+from uuid import UUID
+
+from django.conf import settings
+from django.core.signing import Signer
+from django.utils.crypto import constant_time_compare
+
+# A URL is the same throughout one window, which keeps image caches valid, and lasts one more.
+SIGNING_WINDOW_SECONDS = 24 * 60 * 60
+
+
+class FileVariant(StrEnum):
+    FILE = "file"
+    THUMBNAIL = "thumbnail"
+    ORIGINAL = "original"
+
+
+def compute_signature(media_id: UUID, variant: str, expiry_timestamp: int) -> str:
+    return Signer(salt=__name__).signature(f"{media_id}:{variant}:{expiry_timestamp}")
+
+
+def build_media_url(media_id: UUID, variant: FileVariant = FileVariant.FILE) -> str:
+    """Returns an absolute URL that is valid for 24 to 48 hours. Makes no query."""
+    window_index = int(time.time()) // SIGNING_WINDOW_SECONDS
+    expiry_timestamp = (window_index + 2) * SIGNING_WINDOW_SECONDS
+    signature = compute_signature(media_id, variant, expiry_timestamp)
+    return f"{settings.PUBLIC_URL}/api/v1/media/{media_id}/{variant}/{expiry_timestamp}/{signature}"
+
+
+def build_thumbnail_url(media_id: UUID) -> str:
+    """Returns the URL of a small JPEG of an image, or of a video's first frame."""
+    return build_media_url(media_id, FileVariant.THUMBNAIL)
+
+
+def is_valid_link(media_id: UUID, variant: str, expiry_timestamp: int, signature: str) -> bool:
+    expected_signature = compute_signature(media_id, variant, expiry_timestamp)
+    return constant_time_compare(signature, expected_signature) and time.time() < expiry_timestamp
