@@ -1265,8 +1265,12 @@ components:
         code:
           type: string
           enum:
+          - authorization_expired
+          - authorization_failed
           - code_expired
           - code_incorrect
+          - consent_denied
+          - consent_incomplete
           - invalid_input
           - mail_unavailable
           - no_posting_day
@@ -1274,7 +1278,11 @@ components:
           - not_found
           - ownership_transfer_required
           - plan_expired
+          - provider_not_configured
+          - provider_rejected
+          - provider_unavailable
           - rate_limited
+          - reconnect_required
           - request_too_large
           - role_required
           - too_many_brands

@@ -271,8 +271,12 @@ export type ListNotificationsApiArg = {
 };
 export type ErrorBody = {
   code:
+    | 'authorization_expired'
+    | 'authorization_failed'
     | 'code_expired'
     | 'code_incorrect'
+    | 'consent_denied'
+    | 'consent_incomplete'
     | 'invalid_input'
     | 'mail_unavailable'
     | 'no_posting_day'
@@ -280,7 +284,11 @@ export type ErrorBody = {
     | 'not_found'
     | 'ownership_transfer_required'
     | 'plan_expired'
+    | 'provider_not_configured'
+    | 'provider_rejected'
+    | 'provider_unavailable'
     | 'rate_limited'
+    | 'reconnect_required'
     | 'request_too_large'
     | 'role_required'
     | 'too_many_brands'

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from weekvoice.api.connections import views
+
+urlpatterns = [path("oauth/<slug:client_name>/callback", views.handle_oauth_callback)]
