@@ -6,13 +6,12 @@ from uuid import UUID
 
 from weekvoice.accounts.models import User
 from weekvoice.brands.models import Brand, Channel
-from weekvoice.core.errors import NotFoundError
 from weekvoice.posts.errors import ChannelUnavailableError, NothingToUndoError
 from weekvoice.posts.locking import lock_post, require_editable, require_revision
 from weekvoice.posts.models import Post, PostRevision
 from weekvoice.posts.tracking import tag_site_links
 from weekvoice.posts.transitions import PostEvent, apply_event
-from weekvoice.uploads.models import Media
+from weekvoice.uploads.selectors import list_media
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -46,13 +45,12 @@ def get_current_revision(post: Post) -> PostRevision:
 
 
 def validate_content(content: PostContent, brand: Brand) -> None:
+    """Raises unless the channel belongs to `brand` and the media to its workspace."""
     if content.channel.brand_id != brand.id or content.channel.is_archived:
         raise ChannelUnavailableError(
             f"channel_id={content.channel.id} is not an active channel of brand_id={brand.id}"
         )
-    media = Media.objects.filter(workspace_id=brand.workspace_id, id__in=content.media_ids)
-    if media.count() != len(set(content.media_ids)):
-        raise NotFoundError(f"media_ids has an id outside workspace_id={brand.workspace_id}")
+    list_media(brand.workspace_id, content.media_ids)
 
 
 def tag_content_links(content: PostContent, brand: Brand, post_id: UUID) -> PostContent:
