@@ -312,6 +312,247 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /brands/{brandId}/voice:
+    get:
+      operationId: getVoiceProfile
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voice
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceProfile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateVoiceProfile
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voice
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedVoiceSettingsRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceProfile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /brands/{brandId}/voice/edits:
+    delete:
+      operationId: resetLearnedEdits
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voice
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /brands/{brandId}/voice/linkedin-export:
+    post:
+      operationId: importPostExport
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voice
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PostExportRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceImportResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /brands/{brandId}/voice/samples:
+    get:
+      operationId: listVoiceSamples
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voice
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceSampleList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: importPastedPosts
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voice
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PastedPostsRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceImportResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteAllVoiceSamples
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voice
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /brands/{brandId}/voice/samples/{sampleId}:
+    delete:
+      operationId: deleteVoiceSample
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: sampleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voice
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /channels:
     get:
       operationId: listChannels
@@ -440,6 +681,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /masking/preview:
+    post:
+      operationId: previewMasking
+      description: Returns the text as the AI would receive it. Nothing is stored
+        or sent.
+      tags:
+      - masking
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MaskingPreviewInputRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaskingPreview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /me:
     get:
       operationId: getMe
@@ -538,8 +807,94 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /sensitive-terms:
+    get:
+      operationId: listSensitiveTerms
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - masking
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SensitiveTermList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: addSensitiveTerm
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - masking
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSensitiveTermRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SensitiveTerm'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sensitive-terms/{termId}:
+    delete:
+      operationId: removeSensitiveTerm
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: termId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - masking
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
+    BestPost:
+      type: object
+      properties:
+        text:
+          type: string
+        engagementRate:
+          type: number
+          format: double
+          description: Reactions divided by reach.
+      required:
+      - engagementRate
+      - text
     BillingStatus:
       type: object
       properties:
@@ -765,6 +1120,56 @@ components:
           format: uri
       required:
       - url
+    LearnedHabit:
+      type: object
+      properties:
+        habit:
+          enum:
+          - removes_hashtags
+          - reduces_hashtags
+          - adds_hashtags
+          - removes_emoji
+          - adds_emoji
+          - removes_questions
+          - adds_questions
+          - removes_exclamations
+          - adds_exclamations
+          - removes_line_breaks
+          - adds_line_breaks
+          - removes_dashes
+          - shortens
+          - lengthens
+          type: string
+          x-spec-enum-id: 6bc8bf5e4dd254d6
+        editCount:
+          type: integer
+      required:
+      - editCount
+      - habit
+    MaskingPreview:
+      type: object
+      properties:
+        text:
+          type: string
+      required:
+      - text
+    MaskingPreviewInputRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 5000
+        language:
+          enum:
+          - en
+          - de
+          - hu
+          type: string
+          x-spec-enum-id: 4837ab2f939192fd
+      required:
+      - language
+      - text
     Me:
       type: object
       properties:
@@ -805,6 +1210,39 @@ components:
       - plan
       - trialEndsAt
       - workspaces
+    MeasuredStyle:
+      type: object
+      properties:
+        wordsPerPost:
+          type: integer
+        wordsPerSentence:
+          type: integer
+        paragraphsPerPost:
+          type: integer
+        emojiPerPost:
+          type: number
+          format: double
+        hashtagsPerPost:
+          type: number
+          format: double
+        percentWithQuestion:
+          type: integer
+        formOfAddress:
+          enum:
+          - informal
+          - formal
+          - null
+          type: string
+          x-spec-enum-id: 0c6d78e6533ab172
+          nullable: true
+      required:
+      - emojiPerPost
+      - formOfAddress
+      - hashtagsPerPost
+      - paragraphsPerPost
+      - percentWithQuestion
+      - wordsPerPost
+      - wordsPerSentence
     MyWorkspace:
       type: object
       description: A workspace of the user. Its plan is the owner's, which governs
@@ -990,6 +1428,22 @@ components:
       required:
       - brandId
       - network
+    NewSensitiveTermRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+        rule:
+          enum:
+          - always_hide
+          - never_hide
+          type: string
+          x-spec-enum-id: 294e9aaaaf10caab
+      required:
+      - rule
+      - text
     Notification:
       type: object
       properties:
@@ -1059,6 +1513,16 @@ components:
             $ref: '#/components/schemas/Notification'
       required:
       - results
+    PastedPostsRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          description: Posts separated by a line of `---` or by two blank lines.
+          maxLength: 200000
+      required:
+      - text
     PatchedBrandSettingsRequest:
       type: object
       properties:
@@ -1156,6 +1620,19 @@ components:
           - hu
           type: string
           x-spec-enum-id: 4837ab2f939192fd
+    PatchedVoiceSettingsRequest:
+      type: object
+      properties:
+        styleNotes:
+          type: string
+          maxLength: 2000
+        bannedWords:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 100
     PlanChangeRequest:
       type: object
       properties:
@@ -1169,6 +1646,15 @@ components:
       required:
       - paidUntil
       - userId
+    PostExportRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+          description: LinkedIn's ZIP or its Shares.csv.
+      required:
+      - file
     RefreshRequest:
       type: object
       properties:
@@ -1197,6 +1683,43 @@ components:
             $ref: '#/components/schemas/Region'
       required:
       - results
+    SensitiveTerm:
+      type: object
+      properties:
+        text:
+          type: string
+          maxLength: 200
+        rule:
+          enum:
+          - always_hide
+          - never_hide
+          type: string
+          x-spec-enum-id: 294e9aaaaf10caab
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - rule
+      - text
+    SensitiveTermList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SensitiveTerm'
+        sourceTermCount:
+          type: integer
+          description: Names from connected sources.
+        canRevealTerms:
+          type: boolean
+          description: Whether the member may add never-hide terms and remove always-hide
+            terms.
+      required:
+      - canRevealTerms
+      - results
+      - sourceTermCount
     SignInCodeRequest:
       type: object
       properties:
@@ -1259,6 +1782,115 @@ components:
       required:
       - code
       - email
+    VoiceImportResult:
+      type: object
+      properties:
+        importedCount:
+          type: integer
+        duplicateCount:
+          type: integer
+        generatedCount:
+          type: integer
+          description: Unedited AI drafts, which are skipped.
+        tooShortCount:
+          type: integer
+        tooLongCount:
+          type: integer
+        overLimitCount:
+          type: integer
+      required:
+      - duplicateCount
+      - generatedCount
+      - importedCount
+      - overLimitCount
+      - tooLongCount
+      - tooShortCount
+    VoiceProfile:
+      type: object
+      properties:
+        styleNotes:
+          type: string
+          maxLength: 2000
+        bannedWords:
+          type: array
+          items:
+            type: string
+            maxLength: 40
+          maxItems: 100
+        brandId:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+          nullable: true
+        sampleCount:
+          type: integer
+        measuredPostCount:
+          type: integer
+        measuredStyle:
+          allOf:
+          - $ref: '#/components/schemas/MeasuredStyle'
+          nullable: true
+        editCount:
+          type: integer
+        habits:
+          type: array
+          items:
+            $ref: '#/components/schemas/LearnedHabit'
+        avoidedWords:
+          type: array
+          items:
+            type: string
+        bestPosts:
+          type: array
+          items:
+            $ref: '#/components/schemas/BestPost'
+      required:
+      - avoidedWords
+      - bannedWords
+      - bestPosts
+      - brandId
+      - editCount
+      - habits
+      - measuredPostCount
+      - measuredStyle
+      - sampleCount
+      - styleNotes
+      - updatedAt
+    VoiceSample:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+        sampleOrigin:
+          enum:
+          - paste
+          - linkedin_export
+          - channel
+          type: string
+          x-spec-enum-id: 8468909367cea09e
+        publishedOn:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - id
+      - publishedOn
+      - sampleOrigin
+      - text
+    VoiceSampleList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/VoiceSample'
+      required:
+      - results
     ErrorBody:
       type: object
       properties:
@@ -1278,6 +1910,12 @@ components:
           - not_found
           - ownership_transfer_required
           - plan_expired
+          - post_export_archive_damaged
+          - post_export_column_missing
+          - post_export_encoding
+          - post_export_file_missing
+          - post_export_row_malformed
+          - post_export_too_large
           - provider_not_configured
           - provider_rejected
           - provider_unavailable
@@ -1285,8 +1923,10 @@ components:
           - reconnect_required
           - request_too_large
           - role_required
+          - term_too_short
           - too_many_brands
           - too_many_channels
+          - too_many_terms
           - unknown_holiday_region
           - unknown_time_zone
         message:

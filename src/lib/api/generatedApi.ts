@@ -6,9 +6,11 @@ export const addTagTypes = [
   'billing',
   'options',
   'brands',
-  'channels',
+  'voice',
   'posts',
+  'channels',
   'devices',
+  'masking',
   'notifications',
 ] as const;
 const injectedRtkApi = api
@@ -116,6 +118,87 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['brands'],
       }),
+      getVoiceProfile: build.query<
+        GetVoiceProfileApiResponse,
+        GetVoiceProfileApiArg
+      >({
+        query: queryArg => ({
+          url: `/brands/${encodeURIComponent(String(queryArg.brandId))}/voice`,
+        }),
+        providesTags: ['voice', 'posts'],
+      }),
+      updateVoiceProfile: build.mutation<
+        UpdateVoiceProfileApiResponse,
+        UpdateVoiceProfileApiArg
+      >({
+        query: queryArg => ({
+          url: `/brands/${encodeURIComponent(String(queryArg.brandId))}/voice`,
+          method: 'PATCH',
+          body: queryArg.patchedVoiceSettingsRequest,
+        }),
+        invalidatesTags: ['voice'],
+      }),
+      resetLearnedEdits: build.mutation<
+        ResetLearnedEditsApiResponse,
+        ResetLearnedEditsApiArg
+      >({
+        query: queryArg => ({
+          url: `/brands/${encodeURIComponent(String(queryArg.brandId))}/voice/edits`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['voice'],
+      }),
+      importPostExport: build.mutation<
+        ImportPostExportApiResponse,
+        ImportPostExportApiArg
+      >({
+        query: queryArg => ({
+          url: `/brands/${encodeURIComponent(String(queryArg.brandId))}/voice/linkedin-export`,
+          method: 'POST',
+          body: queryArg.postExportRequest,
+        }),
+        invalidatesTags: ['voice'],
+      }),
+      listVoiceSamples: build.query<
+        ListVoiceSamplesApiResponse,
+        ListVoiceSamplesApiArg
+      >({
+        query: queryArg => ({
+          url: `/brands/${encodeURIComponent(String(queryArg.brandId))}/voice/samples`,
+        }),
+        providesTags: ['voice'],
+      }),
+      importPastedPosts: build.mutation<
+        ImportPastedPostsApiResponse,
+        ImportPastedPostsApiArg
+      >({
+        query: queryArg => ({
+          url: `/brands/${encodeURIComponent(String(queryArg.brandId))}/voice/samples`,
+          method: 'POST',
+          body: queryArg.pastedPostsRequest,
+        }),
+        invalidatesTags: ['voice'],
+      }),
+      deleteAllVoiceSamples: build.mutation<
+        DeleteAllVoiceSamplesApiResponse,
+        DeleteAllVoiceSamplesApiArg
+      >({
+        query: queryArg => ({
+          url: `/brands/${encodeURIComponent(String(queryArg.brandId))}/voice/samples`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['voice'],
+      }),
+      deleteVoiceSample: build.mutation<
+        DeleteVoiceSampleApiResponse,
+        DeleteVoiceSampleApiArg
+      >({
+        query: queryArg => ({
+          url: `/brands/${encodeURIComponent(String(queryArg.brandId))}/voice/samples/${encodeURIComponent(String(queryArg.sampleId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['voice'],
+      }),
       listChannels: build.query<ListChannelsApiResponse, ListChannelsApiArg>({
         query: () => ({url: `/channels`}),
         providesTags: ['channels', 'brands'],
@@ -161,6 +244,17 @@ const injectedRtkApi = api
         }),
         providesTags: ['options'],
       }),
+      previewMasking: build.mutation<
+        PreviewMaskingApiResponse,
+        PreviewMaskingApiArg
+      >({
+        query: queryArg => ({
+          url: `/masking/preview`,
+          method: 'POST',
+          body: queryArg.maskingPreviewInputRequest,
+        }),
+        invalidatesTags: ['masking'],
+      }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({url: `/me`}),
         providesTags: ['me'],
@@ -191,6 +285,34 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['notifications'],
+      }),
+      listSensitiveTerms: build.query<
+        ListSensitiveTermsApiResponse,
+        ListSensitiveTermsApiArg
+      >({
+        query: () => ({url: `/sensitive-terms`}),
+        providesTags: ['masking'],
+      }),
+      addSensitiveTerm: build.mutation<
+        AddSensitiveTermApiResponse,
+        AddSensitiveTermApiArg
+      >({
+        query: queryArg => ({
+          url: `/sensitive-terms`,
+          method: 'POST',
+          body: queryArg.newSensitiveTermRequest,
+        }),
+        invalidatesTags: ['masking'],
+      }),
+      removeSensitiveTerm: build.mutation<
+        RemoveSensitiveTermApiResponse,
+        RemoveSensitiveTermApiArg
+      >({
+        query: queryArg => ({
+          url: `/sensitive-terms/${encodeURIComponent(String(queryArg.termId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['masking'],
       }),
     }),
     overrideExisting: false,
@@ -239,6 +361,42 @@ export type UpdateBrandApiArg = {
   brandId: string;
   patchedBrandSettingsRequest: PatchedBrandSettingsRequest;
 };
+export type GetVoiceProfileApiResponse = /** status 200  */ VoiceProfile;
+export type GetVoiceProfileApiArg = {
+  brandId: string;
+};
+export type UpdateVoiceProfileApiResponse = /** status 200  */ VoiceProfile;
+export type UpdateVoiceProfileApiArg = {
+  brandId: string;
+  patchedVoiceSettingsRequest: PatchedVoiceSettingsRequest;
+};
+export type ResetLearnedEditsApiResponse = unknown;
+export type ResetLearnedEditsApiArg = {
+  brandId: string;
+};
+export type ImportPostExportApiResponse = /** status 200  */ VoiceImportResult;
+export type ImportPostExportApiArg = {
+  brandId: string;
+  postExportRequest: PostExportRequest;
+};
+export type ListVoiceSamplesApiResponse = /** status 200  */ VoiceSampleList;
+export type ListVoiceSamplesApiArg = {
+  brandId: string;
+};
+export type ImportPastedPostsApiResponse = /** status 200  */ VoiceImportResult;
+export type ImportPastedPostsApiArg = {
+  brandId: string;
+  pastedPostsRequest: PastedPostsRequest;
+};
+export type DeleteAllVoiceSamplesApiResponse = unknown;
+export type DeleteAllVoiceSamplesApiArg = {
+  brandId: string;
+};
+export type DeleteVoiceSampleApiResponse = unknown;
+export type DeleteVoiceSampleApiArg = {
+  brandId: string;
+  sampleId: string;
+};
 export type ListChannelsApiResponse = /** status 200  */ ChannelList;
 export type ListChannelsApiArg = void;
 export type CreateChannelApiResponse = /** status 201  */ Channel;
@@ -257,6 +415,10 @@ export type ListHolidayRegionsApiResponse = /** status 200  */ RegionList;
 export type ListHolidayRegionsApiArg = {
   country: string;
 };
+export type PreviewMaskingApiResponse = /** status 200  */ MaskingPreview;
+export type PreviewMaskingApiArg = {
+  maskingPreviewInputRequest: MaskingPreviewInputRequest;
+};
 export type GetMeApiResponse = /** status 200  */ Me;
 export type GetMeApiArg = void;
 export type UpdateMeApiResponse = /** status 200  */ Me;
@@ -268,6 +430,17 @@ export type ListNetworkLimitsApiArg = void;
 export type ListNotificationsApiResponse = /** status 200  */ NotificationList;
 export type ListNotificationsApiArg = {
   createdAfter?: string;
+};
+export type ListSensitiveTermsApiResponse =
+  /** status 200  */ SensitiveTermList;
+export type ListSensitiveTermsApiArg = void;
+export type AddSensitiveTermApiResponse = /** status 201  */ SensitiveTerm;
+export type AddSensitiveTermApiArg = {
+  newSensitiveTermRequest: NewSensitiveTermRequest;
+};
+export type RemoveSensitiveTermApiResponse = unknown;
+export type RemoveSensitiveTermApiArg = {
+  termId: string;
 };
 export type ErrorBody = {
   code:
@@ -284,6 +457,12 @@ export type ErrorBody = {
     | 'not_found'
     | 'ownership_transfer_required'
     | 'plan_expired'
+    | 'post_export_archive_damaged'
+    | 'post_export_column_missing'
+    | 'post_export_encoding'
+    | 'post_export_file_missing'
+    | 'post_export_row_malformed'
+    | 'post_export_too_large'
     | 'provider_not_configured'
     | 'provider_rejected'
     | 'provider_unavailable'
@@ -291,8 +470,10 @@ export type ErrorBody = {
     | 'reconnect_required'
     | 'request_too_large'
     | 'role_required'
+    | 'term_too_short'
     | 'too_many_brands'
     | 'too_many_channels'
+    | 'too_many_terms'
     | 'unknown_holiday_region'
     | 'unknown_time_zone';
   message: string;
@@ -417,6 +598,81 @@ export type PatchedBrandSettingsRequest = {
   followedUserId?: string | null;
   postsOnTravelDays?: boolean;
 };
+export type MeasuredStyle = {
+  wordsPerPost: number;
+  wordsPerSentence: number;
+  paragraphsPerPost: number;
+  emojiPerPost: number;
+  hashtagsPerPost: number;
+  percentWithQuestion: number;
+  formOfAddress: ('informal' | 'formal' | null) | null;
+};
+export type LearnedHabit = {
+  habit:
+    | 'removes_hashtags'
+    | 'reduces_hashtags'
+    | 'adds_hashtags'
+    | 'removes_emoji'
+    | 'adds_emoji'
+    | 'removes_questions'
+    | 'adds_questions'
+    | 'removes_exclamations'
+    | 'adds_exclamations'
+    | 'removes_line_breaks'
+    | 'adds_line_breaks'
+    | 'removes_dashes'
+    | 'shortens'
+    | 'lengthens';
+  editCount: number;
+};
+export type BestPost = {
+  text: string;
+  /** Reactions divided by reach. */
+  engagementRate: number;
+};
+export type VoiceProfile = {
+  styleNotes: string;
+  bannedWords: string[];
+  brandId: string;
+  updatedAt: string | null;
+  sampleCount: number;
+  measuredPostCount: number;
+  measuredStyle: MeasuredStyle | null;
+  editCount: number;
+  habits: LearnedHabit[];
+  avoidedWords: string[];
+  bestPosts: BestPost[];
+};
+export type PatchedVoiceSettingsRequest = {
+  styleNotes?: string;
+  bannedWords?: string[];
+};
+export type VoiceImportResult = {
+  importedCount: number;
+  duplicateCount: number;
+  /** Unedited AI drafts, which are skipped. */
+  generatedCount: number;
+  tooShortCount: number;
+  tooLongCount: number;
+  overLimitCount: number;
+};
+export type PostExportRequest = {
+  /** LinkedIn's ZIP or its Shares.csv. */
+  file: Blob;
+};
+export type VoiceSample = {
+  id: string;
+  text: string;
+  sampleOrigin: 'paste' | 'linkedin_export' | 'channel';
+  publishedOn: string | null;
+};
+export type VoiceSampleList = {
+  results: VoiceSample[];
+};
+export type PastedPostsRequest = {
+  /** Posts separated by a line of `---` or by two blank lines. */
+  text: string;
+};
 export type Channel = {
   brandId: string;
   network:
@@ -452,6 +708,13 @@ export type DeviceRequest = {
 };
 export type RegionList = {
   results: Region[];
+};
+export type MaskingPreview = {
+  text: string;
+};
+export type MaskingPreviewInputRequest = {
+  text: string;
+  language: 'en' | 'de' | 'hu';
 };
 export type MyWorkspace = {
   id: string;
@@ -520,6 +783,22 @@ export type Notification = {
 export type NotificationList = {
   results: Notification[];
 };
+export type SensitiveTerm = {
+  text: string;
+  rule: 'always_hide' | 'never_hide';
+  id: string;
+};
+export type SensitiveTermList = {
+  results: SensitiveTerm[];
+  /** Names from connected sources. */
+  sourceTermCount: number;
+  /** Whether the member may add never-hide terms and remove always-hide terms. */
+  canRevealTerms: boolean;
+};
+export type NewSensitiveTermRequest = {
+  text: string;
+  rule: 'always_hide' | 'never_hide';
+};
 export const {
   useDeleteAccountMutation,
   useCreateExportLinkMutation,
@@ -538,6 +817,16 @@ export const {
   useLazyListBrandsQuery,
   useCreateBrandMutation,
   useUpdateBrandMutation,
+  useGetVoiceProfileQuery,
+  useLazyGetVoiceProfileQuery,
+  useUpdateVoiceProfileMutation,
+  useResetLearnedEditsMutation,
+  useImportPostExportMutation,
+  useListVoiceSamplesQuery,
+  useLazyListVoiceSamplesQuery,
+  useImportPastedPostsMutation,
+  useDeleteAllVoiceSamplesMutation,
+  useDeleteVoiceSampleMutation,
   useListChannelsQuery,
   useLazyListChannelsQuery,
   useCreateChannelMutation,
@@ -545,6 +834,7 @@ export const {
   useRegisterDeviceMutation,
   useListHolidayRegionsQuery,
   useLazyListHolidayRegionsQuery,
+  usePreviewMaskingMutation,
   useGetMeQuery,
   useLazyGetMeQuery,
   useUpdateMeMutation,
@@ -552,4 +842,8 @@ export const {
   useLazyListNetworkLimitsQuery,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
+  useListSensitiveTermsQuery,
+  useLazyListSensitiveTermsQuery,
+  useAddSensitiveTermMutation,
+  useRemoveSensitiveTermMutation,
 } = injectedRtkApi;
