@@ -681,6 +681,206 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /ideas:
+    get:
+      operationId: listIdeas
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 10000
+          minimum: 0
+          default: 0
+      tags:
+      - ideas
+      - posts
+      - channels
+      - brands
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IdeaPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createIdea
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - ideas
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewIdeaRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Idea'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ideas/{ideaId}:
+    get:
+      operationId: getIdea
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: ideaId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ideas
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Idea'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ideas/{ideaId}/assignment:
+    put:
+      operationId: assignIdea
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: ideaId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ideas
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IdeaAssignmentRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ideas/{ideaId}/dismissal:
+    put:
+      operationId: dismissIdea
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: ideaId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ideas
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: restoreIdea
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: ideaId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ideas
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ideas/{ideaId}/text:
+    put:
+      operationId: editIdeaText
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: ideaId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ideas
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IdeaTextRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /masking/preview:
     post:
       operationId: previewMasking
@@ -1120,6 +1320,189 @@ components:
           format: uri
       required:
       - url
+    Idea:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        origin:
+          enum:
+          - typed
+          - voice
+          - share
+          - reminder
+          - assistant
+          type: string
+          x-spec-enum-id: e879d508490613f7
+        brandId:
+          type: string
+          format: uuid
+          nullable: true
+        suggestedBrandId:
+          type: string
+          format: uuid
+          nullable: true
+        suggestedChannelId:
+          type: string
+          format: uuid
+          nullable: true
+        suggestedSlot:
+          type: string
+          format: date-time
+          nullable: true
+        wordCount:
+          type: integer
+        splitCount:
+          type: integer
+          description: 0 when the idea is too short to split.
+        url:
+          type: string
+        linkStatus:
+          enum:
+          - none
+          - pending
+          - read
+          - failed
+          type: string
+          x-spec-enum-id: db56967555057288
+        title:
+          type: string
+        text:
+          type: string
+        status:
+          enum:
+          - new
+          - used
+          - dismissed
+          type: string
+          x-spec-enum-id: 87e0e6296e005683
+      required:
+      - brandId
+      - createdAt
+      - id
+      - linkStatus
+      - origin
+      - splitCount
+      - status
+      - suggestedBrandId
+      - suggestedChannelId
+      - suggestedSlot
+      - text
+      - title
+      - url
+      - wordCount
+    IdeaAssignmentRequest:
+      type: object
+      properties:
+        slot:
+          type: string
+          format: date-time
+          description: Defaults to the next free slot.
+        channelId:
+          type: string
+          format: uuid
+      required:
+      - channelId
+    IdeaPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/IdeaSummary'
+        totalCount:
+          type: integer
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
+      - results
+      - totalCount
+    IdeaSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        origin:
+          enum:
+          - typed
+          - voice
+          - share
+          - reminder
+          - assistant
+          type: string
+          x-spec-enum-id: e879d508490613f7
+        brandId:
+          type: string
+          format: uuid
+          nullable: true
+        suggestedBrandId:
+          type: string
+          format: uuid
+          nullable: true
+        suggestedChannelId:
+          type: string
+          format: uuid
+          nullable: true
+        suggestedSlot:
+          type: string
+          format: date-time
+          nullable: true
+        wordCount:
+          type: integer
+        splitCount:
+          type: integer
+          description: 0 when the idea is too short to split.
+        url:
+          type: string
+        linkStatus:
+          enum:
+          - none
+          - pending
+          - read
+          - failed
+          type: string
+          x-spec-enum-id: db56967555057288
+        title:
+          type: string
+        excerpt:
+          type: string
+        needsText:
+          type: boolean
+          description: The idea is a link that was not read.
+      required:
+      - brandId
+      - createdAt
+      - excerpt
+      - id
+      - linkStatus
+      - needsText
+      - origin
+      - splitCount
+      - suggestedBrandId
+      - suggestedChannelId
+      - suggestedSlot
+      - title
+      - url
+      - wordCount
+    IdeaTextRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          description: At most 200000 characters.
+      required:
+      - text
     LearnedHabit:
       type: object
       properties:
@@ -1428,6 +1811,33 @@ components:
       required:
       - brandId
       - network
+    NewIdeaRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          description: At most 200000 characters.
+        id:
+          type: string
+          format: uuid
+          description: Makes a repeated request harmless.
+        origin:
+          enum:
+          - typed
+          - voice
+          - share
+          - reminder
+          - assistant
+          type: string
+          x-spec-enum-id: e879d508490613f7
+          default: typed
+        brandId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - text
     NewSensitiveTermRequest:
       type: object
       properties:
@@ -1903,8 +2313,14 @@ components:
           - code_incorrect
           - consent_denied
           - consent_incomplete
+          - idea_closed
+          - idea_needs_channel
+          - idea_needs_text
+          - idea_not_splittable
+          - idea_too_long
           - invalid_input
           - mail_unavailable
+          - no_free_slot
           - no_posting_day
           - not_authenticated
           - not_found

@@ -1,18 +1,14 @@
 """UTM parameters, through which web analytics attributes a visit to a post."""
 
-import re
 from collections.abc import Iterator
 from urllib.parse import urlsplit
 from uuid import UUID
 
 from weekvoice.brands.models import Network
+from weekvoice.core.links import find_links
 
 POST_ID_PARAMETER = "utm_content"
 CAMPAIGN = "weekvoice"
-LINK_PATTERN = re.compile(
-    r"(?<![\w@./])(?:https?://|www\.)[\w\-.~:/?#\[\]@!$&'()*+,;=%|]+", re.IGNORECASE
-)
-TRAILING_PUNCTUATION = ".,;:!?'*)]"
 NETWORK_SOURCES = {f"utm_source={label.lower()}" for label in map(str, Network.labels)}
 
 
@@ -26,20 +22,12 @@ def get_site_host(url: str) -> str:
     return host.removeprefix("www.")
 
 
-def trim_link(candidate: str) -> str:
-    """Removes the sentence's punctuation, but keeps a parenthesis that the link itself opened."""
-    link = candidate.rstrip(TRAILING_PUNCTUATION)
-    is_unclosed = link.count("(") > link.count(")")
-    return f"{link})" if is_unclosed and candidate.startswith(f"{link})") else link
-
-
 def find_site_links(text: str, website_url: str) -> Iterator[tuple[int, str]]:
     """Yields the index and text of each link to the host of `website_url` or a subdomain of it."""
     site_host = get_site_host(website_url)
-    for match in LINK_PATTERN.finditer(text):
-        link = trim_link(match[0])
+    for index, link in find_links(text):
         if site_host and f".{get_site_host(link)}".endswith(f".{site_host}"):
-            yield match.start(), link
+            yield index, link
 
 
 def tag_link(link: str, *, network: str, post_id: UUID) -> str:

@@ -10,6 +10,7 @@ export const addTagTypes = [
   'posts',
   'channels',
   'devices',
+  'ideas',
   'masking',
   'notifications',
 ] as const;
@@ -244,6 +245,61 @@ const injectedRtkApi = api
         }),
         providesTags: ['options'],
       }),
+      listIdeas: build.query<ListIdeasApiResponse, ListIdeasApiArg>({
+        query: queryArg => ({
+          url: `/ideas`,
+          params: {
+            offset: queryArg.offset,
+          },
+        }),
+        providesTags: ['ideas', 'posts', 'channels', 'brands'],
+      }),
+      createIdea: build.mutation<CreateIdeaApiResponse, CreateIdeaApiArg>({
+        query: queryArg => ({
+          url: `/ideas`,
+          method: 'POST',
+          body: queryArg.newIdeaRequest,
+        }),
+        invalidatesTags: ['ideas'],
+      }),
+      getIdea: build.query<GetIdeaApiResponse, GetIdeaApiArg>({
+        query: queryArg => ({
+          url: `/ideas/${encodeURIComponent(String(queryArg.ideaId))}`,
+        }),
+        providesTags: ['ideas'],
+      }),
+      assignIdea: build.mutation<AssignIdeaApiResponse, AssignIdeaApiArg>({
+        query: queryArg => ({
+          url: `/ideas/${encodeURIComponent(String(queryArg.ideaId))}/assignment`,
+          method: 'PUT',
+          body: queryArg.ideaAssignmentRequest,
+        }),
+        invalidatesTags: ['ideas'],
+      }),
+      dismissIdea: build.mutation<DismissIdeaApiResponse, DismissIdeaApiArg>({
+        query: queryArg => ({
+          url: `/ideas/${encodeURIComponent(String(queryArg.ideaId))}/dismissal`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['ideas'],
+      }),
+      restoreIdea: build.mutation<RestoreIdeaApiResponse, RestoreIdeaApiArg>({
+        query: queryArg => ({
+          url: `/ideas/${encodeURIComponent(String(queryArg.ideaId))}/dismissal`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['ideas'],
+      }),
+      editIdeaText: build.mutation<EditIdeaTextApiResponse, EditIdeaTextApiArg>(
+        {
+          query: queryArg => ({
+            url: `/ideas/${encodeURIComponent(String(queryArg.ideaId))}/text`,
+            method: 'PUT',
+            body: queryArg.ideaTextRequest,
+          }),
+          invalidatesTags: ['ideas'],
+        },
+      ),
       previewMasking: build.mutation<
         PreviewMaskingApiResponse,
         PreviewMaskingApiArg
@@ -415,6 +471,36 @@ export type ListHolidayRegionsApiResponse = /** status 200  */ RegionList;
 export type ListHolidayRegionsApiArg = {
   country: string;
 };
+export type ListIdeasApiResponse = /** status 200  */ IdeaPage;
+export type ListIdeasApiArg = {
+  offset?: number;
+};
+export type CreateIdeaApiResponse = /** status 201  */ Idea;
+export type CreateIdeaApiArg = {
+  newIdeaRequest: NewIdeaRequest;
+};
+export type GetIdeaApiResponse = /** status 200  */ Idea;
+export type GetIdeaApiArg = {
+  ideaId: string;
+};
+export type AssignIdeaApiResponse = unknown;
+export type AssignIdeaApiArg = {
+  ideaId: string;
+  ideaAssignmentRequest: IdeaAssignmentRequest;
+};
+export type DismissIdeaApiResponse = unknown;
+export type DismissIdeaApiArg = {
+  ideaId: string;
+};
+export type RestoreIdeaApiResponse = unknown;
+export type RestoreIdeaApiArg = {
+  ideaId: string;
+};
+export type EditIdeaTextApiResponse = unknown;
+export type EditIdeaTextApiArg = {
+  ideaId: string;
+  ideaTextRequest: IdeaTextRequest;
+};
 export type PreviewMaskingApiResponse = /** status 200  */ MaskingPreview;
 export type PreviewMaskingApiArg = {
   maskingPreviewInputRequest: MaskingPreviewInputRequest;
@@ -450,8 +536,14 @@ export type ErrorBody = {
     | 'code_incorrect'
     | 'consent_denied'
     | 'consent_incomplete'
+    | 'idea_closed'
+    | 'idea_needs_channel'
+    | 'idea_needs_text'
+    | 'idea_not_splittable'
+    | 'idea_too_long'
     | 'invalid_input'
     | 'mail_unavailable'
+    | 'no_free_slot'
     | 'no_posting_day'
     | 'not_authenticated'
     | 'not_found'
@@ -709,6 +801,63 @@ export type DeviceRequest = {
 export type RegionList = {
   results: Region[];
 };
+export type IdeaSummary = {
+  id: string;
+  createdAt: string;
+  origin: 'typed' | 'voice' | 'share' | 'reminder' | 'assistant';
+  brandId: string | null;
+  suggestedBrandId: string | null;
+  suggestedChannelId: string | null;
+  suggestedSlot: string | null;
+  wordCount: number;
+  /** 0 when the idea is too short to split. */
+  splitCount: number;
+  url: string;
+  linkStatus: 'none' | 'pending' | 'read' | 'failed';
+  title: string;
+  excerpt: string;
+  /** The idea is a link that was not read. */
+  needsText: boolean;
+};
+export type IdeaPage = {
+  results: IdeaSummary[];
+  totalCount: number;
+  nextOffset: number | null;
+};
+export type Idea = {
+  id: string;
+  createdAt: string;
+  origin: 'typed' | 'voice' | 'share' | 'reminder' | 'assistant';
+  brandId: string | null;
+  suggestedBrandId: string | null;
+  suggestedChannelId: string | null;
+  suggestedSlot: string | null;
+  wordCount: number;
+  /** 0 when the idea is too short to split. */
+  splitCount: number;
+  url: string;
+  linkStatus: 'none' | 'pending' | 'read' | 'failed';
+  title: string;
+  text: string;
+  status: 'new' | 'used' | 'dismissed';
+};
+export type NewIdeaRequest = {
+  /** At most 200000 characters. */
+  text: string;
+  /** Makes a repeated request harmless. */
+  id?: string;
+  origin?: 'typed' | 'voice' | 'share' | 'reminder' | 'assistant';
+  brandId?: string | null;
+};
+export type IdeaAssignmentRequest = {
+  /** Defaults to the next free slot. */
+  slot?: string;
+  channelId: string;
+};
+export type IdeaTextRequest = {
+  /** At most 200000 characters. */
+  text: string;
+};
 export type MaskingPreview = {
   text: string;
 };
@@ -834,6 +983,15 @@ export const {
   useRegisterDeviceMutation,
   useListHolidayRegionsQuery,
   useLazyListHolidayRegionsQuery,
+  useListIdeasQuery,
+  useLazyListIdeasQuery,
+  useCreateIdeaMutation,
+  useGetIdeaQuery,
+  useLazyGetIdeaQuery,
+  useAssignIdeaMutation,
+  useDismissIdeaMutation,
+  useRestoreIdeaMutation,
+  useEditIdeaTextMutation,
   usePreviewMaskingMutation,
   useGetMeQuery,
   useLazyGetMeQuery,

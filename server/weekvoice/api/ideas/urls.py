@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from weekvoice.api.ideas import views
+
+urlpatterns = [
+    path("ideas", views.IdeaListView.as_view()),
+    path("ideas/<uuid:idea_id>", views.IdeaView.as_view()),
+    path("ideas/<uuid:idea_id>/text", views.IdeaTextView.as_view()),
+    path("ideas/<uuid:idea_id>/assignment", views.IdeaAssignmentView.as_view()),
+    path("ideas/<uuid:idea_id>/dismissal", views.IdeaDismissalView.as_view()),
+]
