@@ -1,0 +1,80 @@
+"""What members do in a review. The functions for one post reload the `post` that they are given."""
+
+from collections.abc import Sequence
+from functools import partial
+
+from weekvoice.accounts.models import User
+from weekvoice.posts.models import Post
+from weekvoice.posts.selectors import list_visible_posts
+from weekvoice.posts.transitions import PostEvent, apply_event, can_apply_event
+from weekvoice.reviews.batches import Batch, RevisionReference, lock_revision, run_batch
+from weekvoice.reviews.decisions import (
+    ReviewResult,
+    record_approval,
+    record_change_request,
+    record_submission,
+)
+from weekvoice.reviews.notifications import (
+    notify_changes_requested,
+    request_approval,
+    request_second_approval,
+)
+from weekvoice.reviews.reviewers import build_member_reviewer
+from weekvoice.workspaces.access import APPROVER_ROLES, require_role
+from weekvoice.workspaces.models import Membership
+
+
+def submit_locked_post(post: Post, *, user: User) -> ReviewResult:
+    record_submission(post, user)
+    return ReviewResult(post)
+
+
+def approve_locked_post(post: Post, *, user: User) -> ReviewResult:
+    """Approving a draft implies submitting it."""
+    if can_apply_event(post.status, PostEvent.SUBMIT):
+        apply_event(post, PostEvent.SUBMIT)
+    return record_approval(post, build_member_reviewer(user))
+
+
+def submit_post(membership: Membership, post: Post, *, revision: int) -> ReviewResult:
+    with lock_revision(post.id, revision) as locked_post:
+        result = submit_locked_post(locked_post, user=membership.user)
+        request_approval([locked_post], build_member_reviewer(membership.user))
+        post.refresh_from_db()
+    return result
+
+
+def approve_post(membership: Membership, post: Post, *, revision: int) -> ReviewResult:
+    require_role(membership, APPROVER_ROLES)
+    with lock_revision(post.id, revision) as locked_post:
+        result = approve_locked_post(locked_post, user=membership.user)
+        request_second_approval([locked_post], build_member_reviewer(membership.user))
+        post.refresh_from_db()
+    return result
+
+
+def request_changes(
+    membership: Membership, post: Post, *, revision: int, comment: str
+) -> ReviewResult:
+    require_role(membership, APPROVER_ROLES)
+    reviewer = build_member_reviewer(membership.user)
+    with lock_revision(post.id, revision) as locked_post:
+        record_change_request(locked_post, reviewer, comment=comment)
+        notify_changes_requested(locked_post, reviewer, comment=comment)
+        post.refresh_from_db()
+    return ReviewResult(locked_post)
+
+
+def submit_posts(membership: Membership, references: Sequence[RevisionReference]) -> Batch:
+    posts = list_visible_posts(membership.workspace_id)
+    batch = run_batch(posts, references, partial(submit_locked_post, user=membership.user))
+    request_approval(batch.posts, build_member_reviewer(membership.user))
+    return batch
+
+
+def approve_posts(membership: Membership, references: Sequence[RevisionReference]) -> Batch:
+    require_role(membership, APPROVER_ROLES)
+    posts = list_visible_posts(membership.workspace_id)
+    batch = run_batch(posts, references, partial(approve_locked_post, user=membership.user))
+    request_second_approval(batch.posts, build_member_reviewer(membership.user))
+    return batch

@@ -1,0 +1,37 @@
+from datetime import timedelta
+
+from django.db.models import Prefetch
+from django.utils import timezone
+
+from weekvoice.core.jobs import register_periodic_task
+from weekvoice.notifications.models import NotificationKind
+from weekvoice.notifications.services import notify_user
+from weekvoice.posts.models import Post
+from weekvoice.posts.selectors import IS_VISIBLE
+from weekvoice.reviews.links import list_valid_links
+from weekvoice.reviews.notifications import build_excerpt, build_target
+from weekvoice.reviews.selectors import build_with_client_condition
+
+REMINDER_LEAD_TIME = timedelta(hours=24)
+
+
+@register_periodic_task(timedelta(minutes=5))
+def send_client_review_reminders() -> None:
+    """Tells each link's creator, once per post and time, that the client has not answered."""
+    now = timezone.now()
+    posts = (
+        Post.objects.filter(IS_VISIBLE, build_with_client_condition())
+        .filter(scheduled_at__range=(now, now + REMINDER_LEAD_TIME))
+        .select_related("brand")
+        .prefetch_related(Prefetch("review_links", list_valid_links().select_related("created_by")))
+    )
+    for post in posts:
+        for link in post.review_links.all():
+            notify_user(
+                user=link.created_by,
+                kind=NotificationKind.CLIENT_REVIEW_PENDING,
+                message_key="reviews.client_review_pending",
+                values={"brand": post.brand.name, "excerpt": build_excerpt(post.text)},
+                target=build_target([post]),
+                deduplication_key=f"{post.id}:{post.scheduled_at.isoformat()}",
+            )
