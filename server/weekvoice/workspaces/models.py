@@ -18,6 +18,10 @@ class Workspace(BaseModel):
     white_label_logo = models.FileField(upload_to="logos", blank=True)
     white_label_color = models.CharField(max_length=7, blank=True)
 
+    @property
+    def is_white_labelled(self) -> bool:
+        return bool(self.white_label_logo or self.white_label_color)
+
 
 class Membership(BaseModel):
     workspace = models.ForeignKey(Workspace, models.CASCADE, related_name="memberships")
@@ -27,4 +31,19 @@ class Membership(BaseModel):
     class Meta:
         constraints = [
             models.UniqueConstraint(fields=["workspace", "user"], name="unique_membership")
+        ]
+
+
+class Invitation(BaseModel):
+    """Bound to the address, not to a token: signing in with `email` proves the right to accept."""
+
+    workspace = models.ForeignKey(Workspace, models.CASCADE, related_name="invitations")
+    email = models.EmailField(db_index=True)
+    role = models.CharField(max_length=10, choices=Role)
+    invited_by = models.ForeignKey(User, models.CASCADE, related_name="+")
+    expires_at = models.DateTimeField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["workspace", "email"], name="unique_invitation")
         ]

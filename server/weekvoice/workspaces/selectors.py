@@ -2,10 +2,12 @@ from collections.abc import Collection
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
 
 from weekvoice.accounts.models import User
 from weekvoice.core.errors import NotFoundError
-from weekvoice.workspaces.models import Membership, Role
+from weekvoice.workspaces.models import Invitation, Membership, Role
 
 
 def list_memberships(user: User) -> QuerySet[Membership]:
@@ -32,3 +34,24 @@ def get_membership(user: User, workspace_id: UUID | None) -> Membership:
 
 def list_users_with_roles(workspace_id: UUID, roles: Collection[Role]) -> QuerySet[User]:
     return User.objects.filter(memberships__workspace_id=workspace_id, memberships__role__in=roles)
+
+
+def list_members(membership: Membership) -> QuerySet[Membership]:
+    return membership.workspace.memberships.select_related("user").order_by("created_at")
+
+
+def get_member(membership: Membership, user_id: UUID) -> Membership:
+    return get_object_or_404(list_members(membership), user_id=user_id)
+
+
+def list_sent_invitations(membership: Membership) -> QuerySet[Invitation]:
+    """Includes expired invitations, which can be sent again."""
+    return membership.workspace.invitations.order_by("created_at")
+
+
+def list_received_invitations(user: User) -> QuerySet[Invitation]:
+    return (
+        Invitation.objects.filter(email=user.email, expires_at__gt=timezone.now())
+        .select_related("workspace", "invited_by")
+        .order_by("created_at")
+    )

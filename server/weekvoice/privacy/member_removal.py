@@ -1,0 +1,23 @@
+from django.db import transaction
+
+from weekvoice.connections.models import Credential
+from weekvoice.notifications.live import broadcast_change
+from weekvoice.workspaces.members import delete_membership
+from weekvoice.workspaces.models import Membership
+
+
+@transaction.atomic
+def remove_member(membership: Membership, member: Membership) -> None:
+    """Ends the access of `member`, and the workspace's access to their sources and location.
+
+    Their review links are revoked, because a token is enough to read and approve posts.
+    """
+    workspace, user = member.workspace, member.user
+    delete_membership(membership, member)
+    workspace.brands.filter(followed_user=user).update(followed_user=None)
+    workspace.review_links.filter(created_by=user).update(revoked=True)
+    sources = workspace.sources.filter(user=user)
+    Credential.objects.filter(sources__in=sources, channels=None).delete()
+    sources.delete()
+    for resource in ("brands", "reviewLinks", "sources"):
+        broadcast_change(workspace.id, resource)
