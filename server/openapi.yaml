@@ -70,6 +70,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /approvals:
+    post:
+      operationId: approvePosts
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RevisionReferenceListRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewBatch'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /auth/code:
     post:
       operationId: requestCode
@@ -881,6 +909,80 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /invitations:
+    get:
+      operationId: listInvitations
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - invitations
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitationList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: inviteMember
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - invitations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewInvitationRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invitation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invitations/{invitationId}:
+    delete:
+      operationId: cancelInvitation
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: invitationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invitations
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /masking/preview:
     post:
       operationId: previewMasking
@@ -957,6 +1059,163 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /me/invitations:
+    get:
+      operationId: listReceivedInvitations
+      description: Requires a signed-in user. Neither a workspace nor its plan is
+        involved.
+      tags:
+      - invitations
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReceivedInvitationList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/invitations/{invitationId}:
+    delete:
+      operationId: declineInvitation
+      description: Requires a signed-in user. Neither a workspace nor its plan is
+        involved.
+      parameters:
+      - in: path
+        name: invitationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invitations
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/invitations/{invitationId}/accept:
+    post:
+      operationId: acceptInvitation
+      description: Requires a signed-in user. Neither a workspace nor its plan is
+        involved.
+      parameters:
+      - in: path
+        name: invitationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invitations
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /members:
+    get:
+      operationId: listMembers
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - members
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /members/{userId}:
+    put:
+      operationId: changeMemberRole
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      - invitations
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberRoleRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: removeMember
+      description: With the caller's own `userId`, leaves the workspace.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      - invitations
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /network-limits:
     get:
       operationId: listNetworkLimits
@@ -1000,6 +1259,172 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/NotificationList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/approve:
+    post:
+      operationId: approvePost
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewedRevisionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/comments:
+    post:
+      operationId: addReviewComment
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reviews
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewReviewCommentRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/history:
+    get:
+      operationId: getPostHistory
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reviews
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/History'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/request-changes:
+    post:
+      operationId: requestChanges
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChangeRequestRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/submit:
+    post:
+      operationId: submitPost
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewedRevisionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewResult'
           description: ''
         default:
           description: Error
@@ -1081,6 +1506,109 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /submissions:
+    post:
+      operationId: submitPosts
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RevisionReferenceListRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewBatch'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workspace:
+    get:
+      operationId: getWorkspace
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - workspace
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workspace'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateWorkspace
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - workspace
+      - me
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedWorkspaceSettingsRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workspace'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workspace/owner:
+    put:
+      operationId: transferOwnership
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - members
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OwnershipTransferRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
     BestPost:
@@ -1122,6 +1650,54 @@ components:
       - paidUntil
       - plan
       - trialEndsAt
+    Blocker:
+      type: object
+      properties:
+        code:
+          enum:
+          - empty_text
+          - text_too_long
+          - placeholder_left
+          - forbidden_characters
+          - too_many_hashtags
+          - too_many_mentions
+          - needs_image
+          - needs_video
+          - too_many_images
+          - too_many_videos
+          - mixed_media
+          - image_ratio
+          - video_too_large
+          - video_too_short
+          - video_too_long
+          - youtube_title_required
+          - youtube_title_invalid
+          - youtube_visibility_required
+          - youtube_audience_required
+          - youtube_tags_too_long
+          - tiktok_privacy_required
+          - tiktok_disclosure_required
+          - tiktok_branded_private
+          type: string
+          x-spec-enum-id: a0d4513f991d6efb
+        details:
+          $ref: '#/components/schemas/BlockerDetails'
+      required:
+      - code
+      - details
+    BlockerDetails:
+      type: object
+      properties:
+        count:
+          type: integer
+        limit:
+          type: integer
+        position:
+          type: integer
+        placeholder:
+          type: string
+        characters:
+          type: string
     Brand:
       type: object
       properties:
@@ -1249,6 +1825,20 @@ components:
       required:
       - holidayCountries
       - timeZones
+    ChangeRequestRequest:
+      type: object
+      properties:
+        revision:
+          type: integer
+          minimum: 1
+          description: The revision that was on screen.
+        comment:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - comment
+      - revision
     Channel:
       type: object
       properties:
@@ -1320,6 +1910,52 @@ components:
           format: uri
       required:
       - url
+    History:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/HistoryEntry'
+      required:
+      - results
+    HistoryEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - submitted
+          - sent_to_client
+          - approved
+          - changes_requested
+          - comment
+          type: string
+          x-spec-enum-id: 54c7a6c5daca85ba
+        createdAt:
+          type: string
+          format: date-time
+        authorName:
+          type: string
+        isByClient:
+          type: boolean
+        isSuperseded:
+          type: boolean
+        text:
+          type: string
+        isInternal:
+          type: boolean
+      required:
+      - authorName
+      - createdAt
+      - id
+      - isByClient
+      - isInternal
+      - isSuperseded
+      - kind
+      - text
     Idea:
       type: object
       properties:
@@ -1503,6 +2139,38 @@ components:
           description: At most 200000 characters.
       required:
       - text
+    Invitation:
+      type: object
+      properties:
+        role:
+          enum:
+          - admin
+          - approver
+          - editor
+          type: string
+          x-spec-enum-id: ca4ae91d175d7d8b
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - email
+      - expiresAt
+      - id
+      - role
+    InvitationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invitation'
+      required:
+      - results
     LearnedHabit:
       type: object
       properties:
@@ -1626,6 +2294,50 @@ components:
       - percentWithQuestion
       - wordsPerPost
       - wordsPerSentence
+    Member:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+        role:
+          enum:
+          - owner
+          - admin
+          - approver
+          - editor
+          type: string
+          x-spec-enum-id: 4cd9ff42054b93b5
+      required:
+      - email
+      - name
+      - role
+      - userId
+    MemberList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+      required:
+      - results
+    MemberRoleRequest:
+      type: object
+      properties:
+        role:
+          enum:
+          - admin
+          - approver
+          - editor
+          type: string
+          x-spec-enum-id: ca4ae91d175d7d8b
+      required:
+      - role
     MyWorkspace:
       type: object
       description: A workspace of the user. Its plan is the owner's, which governs
@@ -1838,6 +2550,36 @@ components:
           nullable: true
       required:
       - text
+    NewInvitationRequest:
+      type: object
+      properties:
+        role:
+          enum:
+          - admin
+          - approver
+          - editor
+          type: string
+          x-spec-enum-id: ca4ae91d175d7d8b
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+      - role
+    NewReviewCommentRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        isInternal:
+          type: boolean
+          default: true
+      required:
+      - text
     NewSensitiveTermRequest:
       type: object
       properties:
@@ -1923,6 +2665,14 @@ components:
             $ref: '#/components/schemas/Notification'
       required:
       - results
+    OwnershipTransferRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
     PastedPostsRequest:
       type: object
       properties:
@@ -2043,6 +2793,21 @@ components:
             minLength: 1
             maxLength: 40
           maxItems: 100
+    PatchedWorkspaceSettingsRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        twoStepApproval:
+          type: boolean
+        whiteLabelColor:
+          oneOf:
+          - type: string
+            pattern: ^#[0-9A-Fa-f]{6}$
+          - type: string
+            maxLength: 0
     PlanChangeRequest:
       type: object
       properties:
@@ -2065,6 +2830,41 @@ components:
           description: LinkedIn's ZIP or its Shares.csv.
       required:
       - file
+    ReceivedInvitation:
+      type: object
+      properties:
+        role:
+          enum:
+          - admin
+          - approver
+          - editor
+          type: string
+          x-spec-enum-id: ca4ae91d175d7d8b
+        id:
+          type: string
+          format: uuid
+        workspaceId:
+          type: string
+          format: uuid
+        workspaceName:
+          type: string
+        inviterName:
+          type: string
+      required:
+      - id
+      - inviterName
+      - role
+      - workspaceId
+      - workspaceName
+    ReceivedInvitationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceivedInvitation'
+      required:
+      - results
     RefreshRequest:
       type: object
       properties:
@@ -2074,6 +2874,23 @@ components:
           maxLength: 2000
       required:
       - refresh
+    Refusal:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+          description: The error code that a request for this post gets.
+        blockers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Blocker'
+      required:
+      - blockers
+      - code
+      - id
     Region:
       type: object
       properties:
@@ -2093,6 +2910,82 @@ components:
             $ref: '#/components/schemas/Region'
       required:
       - results
+    ReviewBatch:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewResult'
+        refusals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Refusal'
+      required:
+      - refusals
+      - results
+    ReviewResult:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - draft
+          - in_review
+          - changes_requested
+          - approved_1
+          - approved
+          - scheduled
+          - published
+          - failed
+          type: string
+          x-spec-enum-id: ad23d59a3cc5690a
+        scheduledAt:
+          type: string
+          format: date-time
+        isMoved:
+          type: boolean
+          description: The time had passed; this is the next slot.
+      required:
+      - id
+      - isMoved
+      - scheduledAt
+      - status
+    ReviewedRevisionRequest:
+      type: object
+      properties:
+        revision:
+          type: integer
+          minimum: 1
+          description: The revision that was on screen.
+      required:
+      - revision
+    RevisionReferenceListRequest:
+      type: object
+      properties:
+        posts:
+          type: array
+          items:
+            $ref: '#/components/schemas/RevisionReferenceRequest'
+          maxItems: 300
+          minItems: 1
+      required:
+      - posts
+    RevisionReferenceRequest:
+      type: object
+      properties:
+        revision:
+          type: integer
+          minimum: 1
+          description: The revision that was on screen.
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - revision
     SensitiveTerm:
       type: object
       properties:
@@ -2301,16 +3194,37 @@ components:
             $ref: '#/components/schemas/VoiceSample'
       required:
       - results
+    Workspace:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        twoStepApproval:
+          type: boolean
+        whiteLabelColor:
+          type: string
+      required:
+      - id
+      - name
+      - twoStepApproval
+      - whiteLabelColor
     ErrorBody:
       type: object
       properties:
         code:
           type: string
           enum:
+          - already_approved
+          - already_member
           - authorization_expired
           - authorization_failed
+          - channel_unavailable
           - code_expired
           - code_incorrect
+          - comment_required
           - consent_denied
           - consent_incomplete
           - idea_closed
@@ -2319,32 +3233,55 @@ components:
           - idea_not_splittable
           - idea_too_long
           - invalid_input
+          - invalid_transition
+          - link_not_valid
           - mail_unavailable
+          - media_id_conflict
+          - media_not_found
+          - media_storage_full
+          - media_too_large
+          - mixed_brands
           - no_free_slot
           - no_posting_day
+          - not_an_image
           - not_authenticated
           - not_found
+          - nothing_to_undo
+          - owner_membership
           - ownership_transfer_required
           - plan_expired
+          - post_blocked
           - post_export_archive_damaged
           - post_export_column_missing
           - post_export_encoding
           - post_export_file_missing
           - post_export_row_malformed
           - post_export_too_large
+          - post_published
+          - post_publishing
           - provider_not_configured
           - provider_rejected
           - provider_unavailable
           - rate_limited
           - reconnect_required
           - request_too_large
+          - revision_conflict
+          - revision_not_sent
           - role_required
           - term_too_short
+          - text_card_empty
+          - text_card_unsupported_script
           - too_many_brands
           - too_many_channels
+          - too_many_comments
+          - too_many_members
+          - too_many_pixels
           - too_many_terms
           - unknown_holiday_region
           - unknown_time_zone
+          - unreadable_image
+          - unreadable_video
+          - unsupported_media
         message:
           type: string
         details:

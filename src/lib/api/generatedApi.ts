@@ -1,18 +1,22 @@
 import {baseApi as api} from './baseApi';
 export const addTagTypes = [
   'account',
+  'posts',
   'auth',
   'me',
   'billing',
   'options',
   'brands',
   'voice',
-  'posts',
   'channels',
   'devices',
   'ideas',
+  'invitations',
   'masking',
+  'members',
   'notifications',
+  'reviews',
+  'workspace',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -43,6 +47,16 @@ const injectedRtkApi = api
         }),
         providesTags: ['account'],
       }),
+      approvePosts: build.mutation<ApprovePostsApiResponse, ApprovePostsApiArg>(
+        {
+          query: queryArg => ({
+            url: `/approvals`,
+            method: 'POST',
+            body: queryArg.revisionReferenceListRequest,
+          }),
+          invalidatesTags: ['posts'],
+        },
+      ),
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
         query: queryArg => ({
           url: `/auth/code`,
@@ -300,6 +314,33 @@ const injectedRtkApi = api
           invalidatesTags: ['ideas'],
         },
       ),
+      listInvitations: build.query<
+        ListInvitationsApiResponse,
+        ListInvitationsApiArg
+      >({
+        query: () => ({url: `/invitations`}),
+        providesTags: ['invitations'],
+      }),
+      inviteMember: build.mutation<InviteMemberApiResponse, InviteMemberApiArg>(
+        {
+          query: queryArg => ({
+            url: `/invitations`,
+            method: 'POST',
+            body: queryArg.newInvitationRequest,
+          }),
+          invalidatesTags: ['invitations'],
+        },
+      ),
+      cancelInvitation: build.mutation<
+        CancelInvitationApiResponse,
+        CancelInvitationApiArg
+      >({
+        query: queryArg => ({
+          url: `/invitations/${encodeURIComponent(String(queryArg.invitationId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['invitations'],
+      }),
       previewMasking: build.mutation<
         PreviewMaskingApiResponse,
         PreviewMaskingApiArg
@@ -323,6 +364,57 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['me'],
       }),
+      listReceivedInvitations: build.query<
+        ListReceivedInvitationsApiResponse,
+        ListReceivedInvitationsApiArg
+      >({
+        query: () => ({url: `/me/invitations`}),
+        providesTags: ['invitations'],
+      }),
+      declineInvitation: build.mutation<
+        DeclineInvitationApiResponse,
+        DeclineInvitationApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/invitations/${encodeURIComponent(String(queryArg.invitationId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['invitations'],
+      }),
+      acceptInvitation: build.mutation<
+        AcceptInvitationApiResponse,
+        AcceptInvitationApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/invitations/${encodeURIComponent(String(queryArg.invitationId))}/accept`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['invitations', 'me'],
+      }),
+      listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+        query: () => ({url: `/members`}),
+        providesTags: ['members'],
+      }),
+      changeMemberRole: build.mutation<
+        ChangeMemberRoleApiResponse,
+        ChangeMemberRoleApiArg
+      >({
+        query: queryArg => ({
+          url: `/members/${encodeURIComponent(String(queryArg.userId))}`,
+          method: 'PUT',
+          body: queryArg.memberRoleRequest,
+        }),
+        invalidatesTags: ['members', 'invitations', 'me'],
+      }),
+      removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>(
+        {
+          query: queryArg => ({
+            url: `/members/${encodeURIComponent(String(queryArg.userId))}`,
+            method: 'DELETE',
+          }),
+          invalidatesTags: ['members', 'invitations', 'me'],
+        },
+      ),
       listNetworkLimits: build.query<
         ListNetworkLimitsApiResponse,
         ListNetworkLimitsApiArg
@@ -341,6 +433,53 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['notifications'],
+      }),
+      approvePost: build.mutation<ApprovePostApiResponse, ApprovePostApiArg>({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/approve`,
+          method: 'POST',
+          body: queryArg.reviewedRevisionRequest,
+        }),
+        invalidatesTags: ['posts'],
+      }),
+      addReviewComment: build.mutation<
+        AddReviewCommentApiResponse,
+        AddReviewCommentApiArg
+      >({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/comments`,
+          method: 'POST',
+          body: queryArg.newReviewCommentRequest,
+        }),
+        invalidatesTags: ['reviews'],
+      }),
+      getPostHistory: build.query<
+        GetPostHistoryApiResponse,
+        GetPostHistoryApiArg
+      >({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/history`,
+        }),
+        providesTags: ['reviews', 'posts'],
+      }),
+      requestChanges: build.mutation<
+        RequestChangesApiResponse,
+        RequestChangesApiArg
+      >({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/request-changes`,
+          method: 'POST',
+          body: queryArg.changeRequestRequest,
+        }),
+        invalidatesTags: ['posts'],
+      }),
+      submitPost: build.mutation<SubmitPostApiResponse, SubmitPostApiArg>({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/submit`,
+          method: 'POST',
+          body: queryArg.reviewedRevisionRequest,
+        }),
+        invalidatesTags: ['posts'],
       }),
       listSensitiveTerms: build.query<
         ListSensitiveTermsApiResponse,
@@ -370,6 +509,40 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['masking'],
       }),
+      submitPosts: build.mutation<SubmitPostsApiResponse, SubmitPostsApiArg>({
+        query: queryArg => ({
+          url: `/submissions`,
+          method: 'POST',
+          body: queryArg.revisionReferenceListRequest,
+        }),
+        invalidatesTags: ['posts'],
+      }),
+      getWorkspace: build.query<GetWorkspaceApiResponse, GetWorkspaceApiArg>({
+        query: () => ({url: `/workspace`}),
+        providesTags: ['workspace'],
+      }),
+      updateWorkspace: build.mutation<
+        UpdateWorkspaceApiResponse,
+        UpdateWorkspaceApiArg
+      >({
+        query: queryArg => ({
+          url: `/workspace`,
+          method: 'PATCH',
+          body: queryArg.patchedWorkspaceSettingsRequest,
+        }),
+        invalidatesTags: ['workspace', 'me', 'posts'],
+      }),
+      transferOwnership: build.mutation<
+        TransferOwnershipApiResponse,
+        TransferOwnershipApiArg
+      >({
+        query: queryArg => ({
+          url: `/workspace/owner`,
+          method: 'PUT',
+          body: queryArg.ownershipTransferRequest,
+        }),
+        invalidatesTags: ['members', 'me'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -383,6 +556,10 @@ export type DownloadExportApiResponse = /** status 200  */ {
 };
 export type DownloadExportApiArg = {
   token: string;
+};
+export type ApprovePostsApiResponse = /** status 200  */ ReviewBatch;
+export type ApprovePostsApiArg = {
+  revisionReferenceListRequest: RevisionReferenceListRequest;
 };
 export type RequestCodeApiResponse = unknown;
 export type RequestCodeApiArg = {
@@ -501,6 +678,16 @@ export type EditIdeaTextApiArg = {
   ideaId: string;
   ideaTextRequest: IdeaTextRequest;
 };
+export type ListInvitationsApiResponse = /** status 200  */ InvitationList;
+export type ListInvitationsApiArg = void;
+export type InviteMemberApiResponse = /** status 201  */ Invitation;
+export type InviteMemberApiArg = {
+  newInvitationRequest: NewInvitationRequest;
+};
+export type CancelInvitationApiResponse = unknown;
+export type CancelInvitationApiArg = {
+  invitationId: string;
+};
 export type PreviewMaskingApiResponse = /** status 200  */ MaskingPreview;
 export type PreviewMaskingApiArg = {
   maskingPreviewInputRequest: MaskingPreviewInputRequest;
@@ -511,11 +698,57 @@ export type UpdateMeApiResponse = /** status 200  */ Me;
 export type UpdateMeApiArg = {
   patchedProfileRequest: PatchedProfileRequest;
 };
+export type ListReceivedInvitationsApiResponse =
+  /** status 200  */ ReceivedInvitationList;
+export type ListReceivedInvitationsApiArg = void;
+export type DeclineInvitationApiResponse = unknown;
+export type DeclineInvitationApiArg = {
+  invitationId: string;
+};
+export type AcceptInvitationApiResponse = unknown;
+export type AcceptInvitationApiArg = {
+  invitationId: string;
+};
+export type ListMembersApiResponse = /** status 200  */ MemberList;
+export type ListMembersApiArg = void;
+export type ChangeMemberRoleApiResponse = /** status 200  */ Member;
+export type ChangeMemberRoleApiArg = {
+  userId: string;
+  memberRoleRequest: MemberRoleRequest;
+};
+export type RemoveMemberApiResponse = unknown;
+export type RemoveMemberApiArg = {
+  userId: string;
+};
 export type ListNetworkLimitsApiResponse = /** status 200  */ NetworkLimitsList;
 export type ListNetworkLimitsApiArg = void;
 export type ListNotificationsApiResponse = /** status 200  */ NotificationList;
 export type ListNotificationsApiArg = {
   createdAfter?: string;
+};
+export type ApprovePostApiResponse = /** status 200  */ ReviewResult;
+export type ApprovePostApiArg = {
+  postId: string;
+  reviewedRevisionRequest: ReviewedRevisionRequest;
+};
+export type AddReviewCommentApiResponse = unknown;
+export type AddReviewCommentApiArg = {
+  postId: string;
+  newReviewCommentRequest: NewReviewCommentRequest;
+};
+export type GetPostHistoryApiResponse = /** status 200  */ History;
+export type GetPostHistoryApiArg = {
+  postId: string;
+};
+export type RequestChangesApiResponse = /** status 200  */ ReviewResult;
+export type RequestChangesApiArg = {
+  postId: string;
+  changeRequestRequest: ChangeRequestRequest;
+};
+export type SubmitPostApiResponse = /** status 200  */ ReviewResult;
+export type SubmitPostApiArg = {
+  postId: string;
+  reviewedRevisionRequest: ReviewedRevisionRequest;
 };
 export type ListSensitiveTermsApiResponse =
   /** status 200  */ SensitiveTermList;
@@ -528,12 +761,30 @@ export type RemoveSensitiveTermApiResponse = unknown;
 export type RemoveSensitiveTermApiArg = {
   termId: string;
 };
+export type SubmitPostsApiResponse = /** status 200  */ ReviewBatch;
+export type SubmitPostsApiArg = {
+  revisionReferenceListRequest: RevisionReferenceListRequest;
+};
+export type GetWorkspaceApiResponse = /** status 200  */ Workspace;
+export type GetWorkspaceApiArg = void;
+export type UpdateWorkspaceApiResponse = /** status 200  */ Workspace;
+export type UpdateWorkspaceApiArg = {
+  patchedWorkspaceSettingsRequest: PatchedWorkspaceSettingsRequest;
+};
+export type TransferOwnershipApiResponse = unknown;
+export type TransferOwnershipApiArg = {
+  ownershipTransferRequest: OwnershipTransferRequest;
+};
 export type ErrorBody = {
   code:
+    | 'already_approved'
+    | 'already_member'
     | 'authorization_expired'
     | 'authorization_failed'
+    | 'channel_unavailable'
     | 'code_expired'
     | 'code_incorrect'
+    | 'comment_required'
     | 'consent_denied'
     | 'consent_incomplete'
     | 'idea_closed'
@@ -542,32 +793,55 @@ export type ErrorBody = {
     | 'idea_not_splittable'
     | 'idea_too_long'
     | 'invalid_input'
+    | 'invalid_transition'
+    | 'link_not_valid'
     | 'mail_unavailable'
+    | 'media_id_conflict'
+    | 'media_not_found'
+    | 'media_storage_full'
+    | 'media_too_large'
+    | 'mixed_brands'
     | 'no_free_slot'
     | 'no_posting_day'
+    | 'not_an_image'
     | 'not_authenticated'
     | 'not_found'
+    | 'nothing_to_undo'
+    | 'owner_membership'
     | 'ownership_transfer_required'
     | 'plan_expired'
+    | 'post_blocked'
     | 'post_export_archive_damaged'
     | 'post_export_column_missing'
     | 'post_export_encoding'
     | 'post_export_file_missing'
     | 'post_export_row_malformed'
     | 'post_export_too_large'
+    | 'post_published'
+    | 'post_publishing'
     | 'provider_not_configured'
     | 'provider_rejected'
     | 'provider_unavailable'
     | 'rate_limited'
     | 'reconnect_required'
     | 'request_too_large'
+    | 'revision_conflict'
+    | 'revision_not_sent'
     | 'role_required'
     | 'term_too_short'
+    | 'text_card_empty'
+    | 'text_card_unsupported_script'
     | 'too_many_brands'
     | 'too_many_channels'
+    | 'too_many_comments'
+    | 'too_many_members'
+    | 'too_many_pixels'
     | 'too_many_terms'
     | 'unknown_holiday_region'
-    | 'unknown_time_zone';
+    | 'unknown_time_zone'
+    | 'unreadable_image'
+    | 'unreadable_video'
+    | 'unsupported_media';
   message: string;
   details: {
     [key: string]: unknown;
@@ -580,6 +854,73 @@ export type ErrorBody = {
 };
 export type ExportLink = {
   url: string;
+};
+export type ReviewResult = {
+  id: string;
+  status:
+    | 'draft'
+    | 'in_review'
+    | 'changes_requested'
+    | 'approved_1'
+    | 'approved'
+    | 'scheduled'
+    | 'published'
+    | 'failed';
+  scheduledAt: string;
+  /** The time had passed; this is the next slot. */
+  isMoved: boolean;
+};
+export type BlockerDetails = {
+  count?: number;
+  limit?: number;
+  position?: number;
+  placeholder?: string;
+  characters?: string;
+};
+export type Blocker = {
+  code:
+    | 'empty_text'
+    | 'text_too_long'
+    | 'placeholder_left'
+    | 'forbidden_characters'
+    | 'too_many_hashtags'
+    | 'too_many_mentions'
+    | 'needs_image'
+    | 'needs_video'
+    | 'too_many_images'
+    | 'too_many_videos'
+    | 'mixed_media'
+    | 'image_ratio'
+    | 'video_too_large'
+    | 'video_too_short'
+    | 'video_too_long'
+    | 'youtube_title_required'
+    | 'youtube_title_invalid'
+    | 'youtube_visibility_required'
+    | 'youtube_audience_required'
+    | 'youtube_tags_too_long'
+    | 'tiktok_privacy_required'
+    | 'tiktok_disclosure_required'
+    | 'tiktok_branded_private';
+  details: BlockerDetails;
+};
+export type Refusal = {
+  id: string;
+  /** The error code that a request for this post gets. */
+  code: string;
+  blockers: Blocker[];
+};
+export type ReviewBatch = {
+  results: ReviewResult[];
+  refusals: Refusal[];
+};
+export type RevisionReferenceRequest = {
+  /** The revision that was on screen. */
+  revision: number;
+  id: string;
+};
+export type RevisionReferenceListRequest = {
+  posts: RevisionReferenceRequest[];
 };
 export type SignInCodeRequest = {
   email: string;
@@ -858,6 +1199,19 @@ export type IdeaTextRequest = {
   /** At most 200000 characters. */
   text: string;
 };
+export type Invitation = {
+  role: 'admin' | 'approver' | 'editor';
+  id: string;
+  email: string;
+  expiresAt: string;
+};
+export type InvitationList = {
+  results: Invitation[];
+};
+export type NewInvitationRequest = {
+  role: 'admin' | 'approver' | 'editor';
+  email: string;
+};
 export type MaskingPreview = {
   text: string;
 };
@@ -885,6 +1239,28 @@ export type Me = {
 export type PatchedProfileRequest = {
   name?: string;
   locale?: 'en' | 'de' | 'hu';
+};
+export type ReceivedInvitation = {
+  role: 'admin' | 'approver' | 'editor';
+  id: string;
+  workspaceId: string;
+  workspaceName: string;
+  inviterName: string;
+};
+export type ReceivedInvitationList = {
+  results: ReceivedInvitation[];
+};
+export type Member = {
+  userId: string;
+  name: string;
+  email: string;
+  role: 'owner' | 'admin' | 'approver' | 'editor';
+};
+export type MemberList = {
+  results: Member[];
+};
+export type MemberRoleRequest = {
+  role: 'admin' | 'approver' | 'editor';
 };
 export type NetworkLimits = {
   network:
@@ -932,6 +1308,37 @@ export type Notification = {
 export type NotificationList = {
   results: Notification[];
 };
+export type ReviewedRevisionRequest = {
+  /** The revision that was on screen. */
+  revision: number;
+};
+export type NewReviewCommentRequest = {
+  text: string;
+  isInternal?: boolean;
+};
+export type HistoryEntry = {
+  id: string;
+  kind:
+    | 'submitted'
+    | 'sent_to_client'
+    | 'approved'
+    | 'changes_requested'
+    | 'comment';
+  createdAt: string;
+  authorName: string;
+  isByClient: boolean;
+  isSuperseded: boolean;
+  text: string;
+  isInternal: boolean;
+};
+export type History = {
+  results: HistoryEntry[];
+};
+export type ChangeRequestRequest = {
+  /** The revision that was on screen. */
+  revision: number;
+  comment: string;
+};
 export type SensitiveTerm = {
   text: string;
   rule: 'always_hide' | 'never_hide';
@@ -948,11 +1355,26 @@ export type NewSensitiveTermRequest = {
   text: string;
   rule: 'always_hide' | 'never_hide';
 };
+export type Workspace = {
+  id: string;
+  name: string;
+  twoStepApproval: boolean;
+  whiteLabelColor: string;
+};
+export type PatchedWorkspaceSettingsRequest = {
+  name?: string;
+  twoStepApproval?: boolean;
+  whiteLabelColor?: string;
+};
+export type OwnershipTransferRequest = {
+  userId: string;
+};
 export const {
   useDeleteAccountMutation,
   useCreateExportLinkMutation,
   useDownloadExportQuery,
   useLazyDownloadExportQuery,
+  useApprovePostsMutation,
   useRequestCodeMutation,
   useRefreshTokensMutation,
   useSignOutMutation,
@@ -992,16 +1414,39 @@ export const {
   useDismissIdeaMutation,
   useRestoreIdeaMutation,
   useEditIdeaTextMutation,
+  useListInvitationsQuery,
+  useLazyListInvitationsQuery,
+  useInviteMemberMutation,
+  useCancelInvitationMutation,
   usePreviewMaskingMutation,
   useGetMeQuery,
   useLazyGetMeQuery,
   useUpdateMeMutation,
+  useListReceivedInvitationsQuery,
+  useLazyListReceivedInvitationsQuery,
+  useDeclineInvitationMutation,
+  useAcceptInvitationMutation,
+  useListMembersQuery,
+  useLazyListMembersQuery,
+  useChangeMemberRoleMutation,
+  useRemoveMemberMutation,
   useListNetworkLimitsQuery,
   useLazyListNetworkLimitsQuery,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
+  useApprovePostMutation,
+  useAddReviewCommentMutation,
+  useGetPostHistoryQuery,
+  useLazyGetPostHistoryQuery,
+  useRequestChangesMutation,
+  useSubmitPostMutation,
   useListSensitiveTermsQuery,
   useLazyListSensitiveTermsQuery,
   useAddSensitiveTermMutation,
   useRemoveSensitiveTermMutation,
+  useSubmitPostsMutation,
+  useGetWorkspaceQuery,
+  useLazyGetWorkspaceQuery,
+  useUpdateWorkspaceMutation,
+  useTransferOwnershipMutation,
 } = injectedRtkApi;
