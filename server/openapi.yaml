@@ -657,6 +657,179 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /design-connection:
+    get:
+      operationId: getDesignConnection
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - designConnection
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DesignConnection'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: connectDesignTool
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - designConnection
+      - designs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AuthorizationResultRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: disconnectDesignTool
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - designConnection
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /design-connection/authorization:
+    post:
+      operationId: startDesignAuthorization
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - authorizations
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthorizationUrl'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /design-exports:
+    post:
+      operationId: startDesignExport
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - media
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DesignPageRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DesignExport'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /design-exports/{exportId}/import:
+    post:
+      operationId: importDesignExport
+      description: Repeat the request until `media` is set.
+      parameters:
+      - in: path
+        name: exportId
+        schema:
+          type: string
+        required: true
+      tags:
+      - media
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DesignImport'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /designs:
+    get:
+      operationId: listDesigns
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          maxLength: 4000
+      - in: query
+        name: query
+        schema:
+          type: string
+          maxLength: 255
+      tags:
+      - designs
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DesignList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /devices:
     post:
       operationId: registerDevice
@@ -1132,6 +1305,155 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /media:
+    post:
+      operationId: uploadMedia
+      description: Applies one rate limit to every request that stores a file.
+      tags:
+      - media
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/MediaUploadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Media'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /media/{mediaId}/alt-text:
+    post:
+      operationId: describeImage
+      description: Returns a copy with the alt text. The image itself never changes.
+      parameters:
+      - in: path
+        name: mediaId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AltTextRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Media'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /media/{mediaId}/framing:
+    get:
+      operationId: getFramingOptions
+      description: Returns the uncropped image and the ratios that it can be given.
+      parameters:
+      - in: path
+        name: mediaId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - options
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FramingOptions'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: frameImage
+      description: Returns a cropped or padded copy. The image itself never changes.
+      parameters:
+      - in: path
+        name: mediaId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FramingRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Media'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /media/text-cards:
+    post:
+      operationId: createTextCard
+      description: Draws the opening line of `text` on the brand's color.
+      tags:
+      - media
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TextCardRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Media'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /members:
     get:
       operationId: listMembers
@@ -1432,6 +1754,37 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/text-card:
+    post:
+      operationId: attachTextCard
+      description: Adds a text card as a new revision. A post that already has media
+        stays as it is.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostTextCardRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /sensitive-terms:
     get:
       operationId: listSensitiveTerms
@@ -1611,6 +1964,31 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
+    AltTextRequest:
+      type: object
+      properties:
+        altText:
+          type: string
+          maxLength: 1000
+      required:
+      - altText
+    AuthorizationResultRequest:
+      type: object
+      properties:
+        resultId:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - resultId
+    AuthorizationUrl:
+      type: object
+      properties:
+        authorizationUrl:
+          type: string
+          format: uri
+      required:
+      - authorizationUrl
     BestPost:
       type: object
       properties:
@@ -1889,6 +2267,83 @@ components:
             $ref: '#/components/schemas/Channel'
       required:
       - results
+    Design:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        thumbnailUrl:
+          type: string
+          format: uri
+          nullable: true
+          description: Expires after 15 minutes.
+        pageCount:
+          type: integer
+      required:
+      - id
+      - pageCount
+      - thumbnailUrl
+      - title
+    DesignConnection:
+      type: object
+      properties:
+        status:
+          enum:
+          - unavailable
+          - disconnected
+          - connected
+          - expired
+          type: string
+          x-spec-enum-id: 5c4805a579547653
+      required:
+      - status
+    DesignExport:
+      type: object
+      properties:
+        id:
+          type: string
+      required:
+      - id
+    DesignImport:
+      type: object
+      properties:
+        media:
+          allOf:
+          - $ref: '#/components/schemas/Media'
+          nullable: true
+          description: Null while the export is in progress.
+      required:
+      - media
+    DesignList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Design'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    DesignPageRequest:
+      type: object
+      properties:
+        designId:
+          type: string
+          minLength: 1
+          maxLength: 50
+          pattern: ^[-a-zA-Z0-9_]+$
+        pageNumber:
+          type: integer
+          maximum: 500
+          minimum: 1
+      required:
+      - designId
+      - pageNumber
     DeviceRequest:
       type: object
       properties:
@@ -1910,6 +2365,49 @@ components:
           format: uri
       required:
       - url
+    FramingOptions:
+      type: object
+      properties:
+        originalUrl:
+          type: string
+          format: uri
+        originalWidth:
+          type: integer
+        originalHeight:
+          type: integer
+        presets:
+          type: array
+          items:
+            $ref: '#/components/schemas/RatioPreset'
+      required:
+      - originalHeight
+      - originalUrl
+      - originalWidth
+      - presets
+    FramingRequest:
+      type: object
+      properties:
+        ratio:
+          enum:
+          - portrait
+          - square
+          - landscape
+          type: string
+          x-spec-enum-id: d9508978e7b82fb7
+        mode:
+          enum:
+          - crop
+          - pad
+          type: string
+          x-spec-enum-id: b780adfdfe744445
+        position:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+      required:
+      - mode
+      - ratio
     History:
       type: object
       properties:
@@ -2294,6 +2792,63 @@ components:
       - percentWithQuestion
       - wordsPerPost
       - wordsPerSentence
+    Media:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - image
+          - video
+          type: string
+          x-spec-enum-id: 34bdef6543e74c4d
+        origin:
+          enum:
+          - upload
+          - design_tool
+          - text_card
+          type: string
+          x-spec-enum-id: 768896344004ae8c
+        url:
+          type: string
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          readOnly: true
+        width:
+          type: integer
+        height:
+          type: integer
+        durationSeconds:
+          type: number
+          format: double
+          nullable: true
+        altText:
+          type: string
+      required:
+      - altText
+      - durationSeconds
+      - height
+      - id
+      - kind
+      - origin
+      - thumbnailUrl
+      - url
+      - width
+    MediaUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Repeating an id returns the first upload.
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     Member:
       type: object
       properties:
@@ -2830,6 +3385,35 @@ components:
           description: LinkedIn's ZIP or its Shares.csv.
       required:
       - file
+    PostTextCardRequest:
+      type: object
+      properties:
+        revision:
+          type: integer
+          minimum: 1
+      required:
+      - revision
+    RatioPreset:
+      type: object
+      properties:
+        ratio:
+          enum:
+          - portrait
+          - square
+          - landscape
+          type: string
+          x-spec-enum-id: d9508978e7b82fb7
+        name:
+          type: string
+        width:
+          type: integer
+        height:
+          type: integer
+      required:
+      - height
+      - name
+      - ratio
+      - width
     ReceivedInvitation:
       type: object
       properties:
@@ -3041,6 +3625,18 @@ components:
           default: en
       required:
       - email
+    TextCardRequest:
+      type: object
+      properties:
+        brandId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 70000
+      required:
+      - brandId
+      - text
     TimeZone:
       type: object
       properties:
@@ -3227,6 +3823,10 @@ components:
           - comment_required
           - consent_denied
           - consent_incomplete
+          - design_approval_required
+          - design_license_required
+          - design_not_exportable
+          - design_tool_not_connected
           - idea_closed
           - idea_needs_channel
           - idea_needs_text
@@ -3270,6 +3870,7 @@ components:
           - role_required
           - term_too_short
           - text_card_empty
+          - text_card_placeholder
           - text_card_unsupported_script
           - too_many_brands
           - too_many_channels

@@ -3,3 +3,5 @@
 from config.env import SERVER_DIRECTORY, env
 
 MEDIA_ROOT: str = env.str("MEDIA_ROOT", default=str(SERVER_DIRECTORY / "var" / "media"))
+MAX_VIDEO_MEGABYTES: int = env.int("MAX_VIDEO_MEGABYTES", default=500)
+MAX_WORKSPACE_MEDIA_GIGABYTES: int = env.int("MAX_WORKSPACE_MEDIA_GIGABYTES", default=20)

@@ -6,7 +6,7 @@ from typing import Any
 
 from django.db import models
 
-from weekvoice.brands.limits import NetworkLimits, RequiredMedia
+from weekvoice.brands.limits import MEGABYTE, NetworkLimits, RequiredMedia
 from weekvoice.brands.models import Network
 from weekvoice.core.text import count_utf16_units
 from weekvoice.uploads.models import Media, MediaKind
@@ -59,7 +59,9 @@ def find_image_blockers(limits: NetworkLimits, images: Sequence[Media]) -> Itera
 
 def find_video_blockers(limits: NetworkLimits, video: Media) -> Iterator[Blocker]:
     if limits.max_video_bytes and video.byte_count > limits.max_video_bytes:
-        yield Blocker(MediaBlockerCode.VIDEO_TOO_LARGE, {"limit": limits.max_video_bytes // 10**6})
+        yield Blocker(
+            MediaBlockerCode.VIDEO_TOO_LARGE, {"limit": limits.max_video_bytes // MEGABYTE}
+        )
     if video.duration_seconds is None:
         return
     if limits.min_video_seconds and video.duration_seconds < limits.min_video_seconds:

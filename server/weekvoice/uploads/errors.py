@@ -46,3 +46,27 @@ class TextCardEmptyError(ApplicationError):
 
 class TextCardScriptError(ApplicationError):
     code = "text_card_unsupported_script"
+
+
+class TextCardPlaceholderError(ApplicationError):
+    code = "text_card_placeholder"
+
+
+class DesignToolNotConnectedError(ApplicationError):
+    code = "design_tool_not_connected"
+    status_code = 409
+
+
+class DesignLicenseRequiredError(ApplicationError):
+    code = "design_license_required"
+    status_code = 409
+
+
+class DesignApprovalRequiredError(ApplicationError):
+    code = "design_approval_required"
+    status_code = 409
+
+
+class DesignNotExportableError(ApplicationError):
+    code = "design_not_exportable"
+    status_code = 409

@@ -4,12 +4,17 @@ from contextlib import suppress
 from io import BytesIO
 
 from django.core.files.base import ContentFile, File
-from PIL import Image, ImageCms, ImageOps
+from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 
-from weekvoice.uploads.errors import MediaTooLargeError, TooManyPixelsError, UnreadableImageError
+from weekvoice.brands.limits import MEGABYTE
+from weekvoice.uploads.errors import (
+    MediaTooLargeError,
+    TooManyPixelsError,
+    UnreadableImageError,
+    UnsupportedMediaError,
+)
 
-MEGABYTE = 1_000_000
 MAX_IMAGE_MEGABYTES = 30
 MAX_MEGAPIXELS = 52
 # Divisible by 5, so that a 4:5 image is still within Instagram's range after downsizing.
@@ -69,6 +74,8 @@ def load_image(file: "File[bytes]", max_side: int = MAX_IMAGE_SIDE) -> Image.Ima
         raise TooManyPixelsError(
             f"image exceeds MAX_MEGAPIXELS={MAX_MEGAPIXELS}", max_megapixels=MAX_MEGAPIXELS
         ) from None
+    except UnidentifiedImageError:
+        raise UnsupportedMediaError(f"content is none of IMAGE_FORMATS={IMAGE_FORMATS}") from None
     except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
         raise UnreadableImageError(f"decoding failed with {type(error).__name__}") from None
 

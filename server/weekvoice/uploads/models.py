@@ -3,8 +3,9 @@ from pathlib import PurePosixPath
 
 from django.db import models
 
+from weekvoice.connections.models import Credential
 from weekvoice.core.models import BaseModel
-from weekvoice.workspaces.models import Workspace
+from weekvoice.workspaces.models import Membership, Workspace
 
 MAX_ALT_TEXT_LENGTH = 1000
 MAX_POST_MEDIA_COUNT = 20
@@ -46,3 +47,11 @@ class Media(BaseModel):
     height = models.PositiveIntegerField()
     duration_seconds = models.FloatField(null=True)
     alt_text = models.CharField(max_length=MAX_ALT_TEXT_LENGTH, blank=True)
+
+
+class DesignConnection(BaseModel):
+    """A member's own Canva account. Other members never see its designs."""
+
+    membership = models.OneToOneField(Membership, models.CASCADE, related_name="+")
+    credential = models.ForeignKey(Credential, models.CASCADE, related_name="+")
+    is_expired = models.BooleanField(default=False)

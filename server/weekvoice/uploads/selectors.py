@@ -7,6 +7,10 @@ from weekvoice.uploads.errors import MediaNotFoundError
 from weekvoice.uploads.models import Media
 
 
+def find_media(workspace_id: UUID, media_id: UUID) -> Media | None:
+    return Media.objects.filter(workspace_id=workspace_id, id=media_id).first()
+
+
 def get_media(workspace_id: UUID, media_id: UUID) -> Media:
     return get_object_or_404(Media, workspace_id=workspace_id, id=media_id)
 

@@ -9,6 +9,10 @@ export const addTagTypes = [
   'brands',
   'voice',
   'channels',
+  'designConnection',
+  'designs',
+  'authorizations',
+  'media',
   'devices',
   'ideas',
   'invitations',
@@ -239,6 +243,72 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['channels', 'posts'],
       }),
+      getDesignConnection: build.query<
+        GetDesignConnectionApiResponse,
+        GetDesignConnectionApiArg
+      >({
+        query: () => ({url: `/design-connection`}),
+        providesTags: ['designConnection'],
+      }),
+      connectDesignTool: build.mutation<
+        ConnectDesignToolApiResponse,
+        ConnectDesignToolApiArg
+      >({
+        query: queryArg => ({
+          url: `/design-connection`,
+          method: 'POST',
+          body: queryArg.authorizationResultRequest,
+        }),
+        invalidatesTags: ['designConnection', 'designs'],
+      }),
+      disconnectDesignTool: build.mutation<
+        DisconnectDesignToolApiResponse,
+        DisconnectDesignToolApiArg
+      >({
+        query: () => ({url: `/design-connection`, method: 'DELETE'}),
+        invalidatesTags: ['designConnection'],
+      }),
+      startDesignAuthorization: build.mutation<
+        StartDesignAuthorizationApiResponse,
+        StartDesignAuthorizationApiArg
+      >({
+        query: () => ({
+          url: `/design-connection/authorization`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['authorizations'],
+      }),
+      startDesignExport: build.mutation<
+        StartDesignExportApiResponse,
+        StartDesignExportApiArg
+      >({
+        query: queryArg => ({
+          url: `/design-exports`,
+          method: 'POST',
+          body: queryArg.designPageRequest,
+        }),
+        invalidatesTags: ['media'],
+      }),
+      importDesignExport: build.mutation<
+        ImportDesignExportApiResponse,
+        ImportDesignExportApiArg
+      >({
+        query: queryArg => ({
+          url: `/design-exports/${encodeURIComponent(String(queryArg.exportId))}/import`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['media'],
+      }),
+      listDesigns: build.query<ListDesignsApiResponse, ListDesignsApiArg>({
+        query: queryArg => ({
+          url: `/designs`,
+          params: {
+            cursor: queryArg.cursor,
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ['designs'],
+      }),
       registerDevice: build.mutation<
         RegisterDeviceApiResponse,
         RegisterDeviceApiArg
@@ -391,6 +461,53 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['invitations', 'me'],
       }),
+      uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+        query: queryArg => ({
+          url: `/media`,
+          method: 'POST',
+          body: queryArg.mediaUploadRequest,
+        }),
+        invalidatesTags: ['media'],
+      }),
+      describeImage: build.mutation<
+        DescribeImageApiResponse,
+        DescribeImageApiArg
+      >({
+        query: queryArg => ({
+          url: `/media/${encodeURIComponent(String(queryArg.mediaId))}/alt-text`,
+          method: 'POST',
+          body: queryArg.altTextRequest,
+        }),
+        invalidatesTags: ['media'],
+      }),
+      getFramingOptions: build.query<
+        GetFramingOptionsApiResponse,
+        GetFramingOptionsApiArg
+      >({
+        query: queryArg => ({
+          url: `/media/${encodeURIComponent(String(queryArg.mediaId))}/framing`,
+        }),
+        providesTags: ['options'],
+      }),
+      frameImage: build.mutation<FrameImageApiResponse, FrameImageApiArg>({
+        query: queryArg => ({
+          url: `/media/${encodeURIComponent(String(queryArg.mediaId))}/framing`,
+          method: 'POST',
+          body: queryArg.framingRequest,
+        }),
+        invalidatesTags: ['media'],
+      }),
+      createTextCard: build.mutation<
+        CreateTextCardApiResponse,
+        CreateTextCardApiArg
+      >({
+        query: queryArg => ({
+          url: `/media/text-cards`,
+          method: 'POST',
+          body: queryArg.textCardRequest,
+        }),
+        invalidatesTags: ['media'],
+      }),
       listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
         query: () => ({url: `/members`}),
         providesTags: ['members'],
@@ -478,6 +595,17 @@ const injectedRtkApi = api
           url: `/posts/${encodeURIComponent(String(queryArg.postId))}/submit`,
           method: 'POST',
           body: queryArg.reviewedRevisionRequest,
+        }),
+        invalidatesTags: ['posts'],
+      }),
+      attachTextCard: build.mutation<
+        AttachTextCardApiResponse,
+        AttachTextCardApiArg
+      >({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/text-card`,
+          method: 'POST',
+          body: queryArg.postTextCardRequest,
         }),
         invalidatesTags: ['posts'],
       }),
@@ -640,6 +768,31 @@ export type RemoveChannelApiResponse = unknown;
 export type RemoveChannelApiArg = {
   channelId: string;
 };
+export type GetDesignConnectionApiResponse =
+  /** status 200  */ DesignConnection;
+export type GetDesignConnectionApiArg = void;
+export type ConnectDesignToolApiResponse = unknown;
+export type ConnectDesignToolApiArg = {
+  authorizationResultRequest: AuthorizationResultRequest;
+};
+export type DisconnectDesignToolApiResponse = unknown;
+export type DisconnectDesignToolApiArg = void;
+export type StartDesignAuthorizationApiResponse =
+  /** status 200  */ AuthorizationUrl;
+export type StartDesignAuthorizationApiArg = void;
+export type StartDesignExportApiResponse = /** status 202  */ DesignExport;
+export type StartDesignExportApiArg = {
+  designPageRequest: DesignPageRequest;
+};
+export type ImportDesignExportApiResponse = /** status 200  */ DesignImportRead;
+export type ImportDesignExportApiArg = {
+  exportId: string;
+};
+export type ListDesignsApiResponse = /** status 200  */ DesignList;
+export type ListDesignsApiArg = {
+  cursor?: string;
+  query?: string;
+};
 export type RegisterDeviceApiResponse = unknown;
 export type RegisterDeviceApiArg = {
   deviceRequest: DeviceRequest;
@@ -709,6 +862,28 @@ export type AcceptInvitationApiResponse = unknown;
 export type AcceptInvitationApiArg = {
   invitationId: string;
 };
+export type UploadMediaApiResponse = /** status 201  */ MediaRead;
+export type UploadMediaApiArg = {
+  mediaUploadRequest: MediaUploadRequest;
+};
+export type DescribeImageApiResponse = /** status 201  */ MediaRead;
+export type DescribeImageApiArg = {
+  mediaId: string;
+  altTextRequest: AltTextRequest;
+};
+export type GetFramingOptionsApiResponse = /** status 200  */ FramingOptions;
+export type GetFramingOptionsApiArg = {
+  mediaId: string;
+};
+export type FrameImageApiResponse = /** status 201  */ MediaRead;
+export type FrameImageApiArg = {
+  mediaId: string;
+  framingRequest: FramingRequest;
+};
+export type CreateTextCardApiResponse = /** status 201  */ MediaRead;
+export type CreateTextCardApiArg = {
+  textCardRequest: TextCardRequest;
+};
 export type ListMembersApiResponse = /** status 200  */ MemberList;
 export type ListMembersApiArg = void;
 export type ChangeMemberRoleApiResponse = /** status 200  */ Member;
@@ -750,6 +925,11 @@ export type SubmitPostApiArg = {
   postId: string;
   reviewedRevisionRequest: ReviewedRevisionRequest;
 };
+export type AttachTextCardApiResponse = unknown;
+export type AttachTextCardApiArg = {
+  postId: string;
+  postTextCardRequest: PostTextCardRequest;
+};
 export type ListSensitiveTermsApiResponse =
   /** status 200  */ SensitiveTermList;
 export type ListSensitiveTermsApiArg = void;
@@ -787,6 +967,10 @@ export type ErrorBody = {
     | 'comment_required'
     | 'consent_denied'
     | 'consent_incomplete'
+    | 'design_approval_required'
+    | 'design_license_required'
+    | 'design_not_exportable'
+    | 'design_tool_not_connected'
     | 'idea_closed'
     | 'idea_needs_channel'
     | 'idea_needs_text'
@@ -830,6 +1014,7 @@ export type ErrorBody = {
     | 'role_required'
     | 'term_too_short'
     | 'text_card_empty'
+    | 'text_card_placeholder'
     | 'text_card_unsupported_script'
     | 'too_many_brands'
     | 'too_many_channels'
@@ -1135,6 +1320,61 @@ export type NewChannelRequest = {
     | 'youtube'
     | 'scheduler';
 };
+export type DesignConnection = {
+  status: 'unavailable' | 'disconnected' | 'connected' | 'expired';
+};
+export type AuthorizationResultRequest = {
+  resultId: string;
+};
+export type AuthorizationUrl = {
+  authorizationUrl: string;
+};
+export type DesignExport = {
+  id: string;
+};
+export type DesignPageRequest = {
+  designId: string;
+  pageNumber: number;
+};
+export type Media = {
+  id: string;
+  kind: 'image' | 'video';
+  origin: 'upload' | 'design_tool' | 'text_card';
+  width: number;
+  height: number;
+  durationSeconds: number | null;
+  altText: string;
+};
+export type MediaRead = {
+  id: string;
+  kind: 'image' | 'video';
+  origin: 'upload' | 'design_tool' | 'text_card';
+  url: string;
+  thumbnailUrl: string;
+  width: number;
+  height: number;
+  durationSeconds: number | null;
+  altText: string;
+};
+export type DesignImport = {
+  /** Null while the export is in progress. */
+  media: Media | null;
+};
+export type DesignImportRead = {
+  /** Null while the export is in progress. */
+  media: MediaRead | null;
+};
+export type Design = {
+  id: string;
+  title: string;
+  /** Expires after 15 minutes. */
+  thumbnailUrl: string | null;
+  pageCount: number;
+};
+export type DesignList = {
+  results: Design[];
+  nextCursor: string | null;
+};
 export type DeviceRequest = {
   token: string;
   deviceName: string;
@@ -1250,6 +1490,35 @@ export type ReceivedInvitation = {
 export type ReceivedInvitationList = {
   results: ReceivedInvitation[];
 };
+export type MediaUploadRequest = {
+  /** Repeating an id returns the first upload. */
+  id?: string;
+  file: Blob;
+};
+export type AltTextRequest = {
+  altText: string;
+};
+export type RatioPreset = {
+  ratio: 'portrait' | 'square' | 'landscape';
+  name: string;
+  width: number;
+  height: number;
+};
+export type FramingOptions = {
+  originalUrl: string;
+  originalWidth: number;
+  originalHeight: number;
+  presets: RatioPreset[];
+};
+export type FramingRequest = {
+  ratio: 'portrait' | 'square' | 'landscape';
+  mode: 'crop' | 'pad';
+  position?: number;
+};
+export type TextCardRequest = {
+  brandId: string;
+  text: string;
+};
 export type Member = {
   userId: string;
   name: string;
@@ -1339,6 +1608,9 @@ export type ChangeRequestRequest = {
   revision: number;
   comment: string;
 };
+export type PostTextCardRequest = {
+  revision: number;
+};
 export type SensitiveTerm = {
   text: string;
   rule: 'always_hide' | 'never_hide';
@@ -1402,6 +1674,15 @@ export const {
   useLazyListChannelsQuery,
   useCreateChannelMutation,
   useRemoveChannelMutation,
+  useGetDesignConnectionQuery,
+  useLazyGetDesignConnectionQuery,
+  useConnectDesignToolMutation,
+  useDisconnectDesignToolMutation,
+  useStartDesignAuthorizationMutation,
+  useStartDesignExportMutation,
+  useImportDesignExportMutation,
+  useListDesignsQuery,
+  useLazyListDesignsQuery,
   useRegisterDeviceMutation,
   useListHolidayRegionsQuery,
   useLazyListHolidayRegionsQuery,
@@ -1426,6 +1707,12 @@ export const {
   useLazyListReceivedInvitationsQuery,
   useDeclineInvitationMutation,
   useAcceptInvitationMutation,
+  useUploadMediaMutation,
+  useDescribeImageMutation,
+  useGetFramingOptionsQuery,
+  useLazyGetFramingOptionsQuery,
+  useFrameImageMutation,
+  useCreateTextCardMutation,
   useListMembersQuery,
   useLazyListMembersQuery,
   useChangeMemberRoleMutation,
@@ -1440,6 +1727,7 @@ export const {
   useLazyGetPostHistoryQuery,
   useRequestChangesMutation,
   useSubmitPostMutation,
+  useAttachTextCardMutation,
   useListSensitiveTermsQuery,
   useLazyListSensitiveTermsQuery,
   useAddSensitiveTermMutation,
