@@ -32,7 +32,6 @@ class NetworkLimits:
     # Width divided by height.
     min_image_ratio: float | None = None
     max_image_ratio: float | None = None
-    max_image_bytes: int | None = None
     min_video_seconds: int | None = None
     max_video_seconds: int | None = None
     max_video_bytes: int | None = None
@@ -46,9 +45,7 @@ LINKEDIN_LIMITS = NetworkLimits(
     max_video_seconds=30 * 60,
     max_video_bytes=500 * MEGABYTE,
 )
-FACEBOOK_LIMITS = NetworkLimits(
-    max_text_length=63206, fold_length=240, max_image_count=10, max_image_bytes=10 * MEGABYTE
-)
+FACEBOOK_LIMITS = NetworkLimits(max_text_length=63206, fold_length=240, max_image_count=10)
 INSTAGRAM_LIMITS = NetworkLimits(
     max_text_length=2200,
     fold_length=125,
@@ -58,7 +55,6 @@ INSTAGRAM_LIMITS = NetworkLimits(
     max_mention_count=20,
     min_image_ratio=4 / 5,
     max_image_ratio=1.91,
-    max_image_bytes=8 * MEGABYTE,
     min_video_seconds=3,
     max_video_seconds=15 * 60,
     max_video_bytes=300 * MEGABYTE,

@@ -1,0 +1,52 @@
+from django.conf import settings
+from pydantic import AliasChoices, BaseModel, Field
+
+from weekvoice.integrations.networks.linkedin.client import Collection, LinkedInClient
+from weekvoice.integrations.networks.responses import CamelCaseModel
+from weekvoice.integrations.networks.types import NetworkAccount
+
+PUBLISHING_ROLES = ("ADMINISTRATOR", "CONTENT_ADMINISTRATOR")
+
+
+class UserInfo(BaseModel):
+    sub: str
+    name: str
+
+
+class Member(CamelCaseModel):
+    id: str
+    localized_first_name: str
+    localized_last_name: str
+
+
+class RoleAssignment(BaseModel):
+    role: str
+    organization: str = Field(validation_alias=AliasChoices("organization", "organizationTarget"))
+
+
+class Organization(CamelCaseModel):
+    localized_name: str
+
+
+def fetch_profile(client: LinkedInClient) -> NetworkAccount:
+    if settings.LINKEDIN_COMMUNITY_MANAGEMENT:
+        member = client.fetch_entity("/v2/me", Member)
+        member_id, name = member.id, f"{member.localized_first_name} {member.localized_last_name}"
+    else:
+        user = client.fetch_entity("/v2/userinfo", UserInfo)
+        member_id, name = user.sub, user.name
+    return NetworkAccount("linkedin_profile", f"urn:li:person:{member_id}", name)
+
+
+def list_page_urns(client: LinkedInClient) -> list[str]:
+    """Returns the pages that the member may publish to."""
+    assignments = client.iterate_elements(
+        "/rest/organizationAcls?q=roleAssignee&state=APPROVED", Collection[RoleAssignment]
+    )
+    return sorted({item.organization for item in assignments if item.role in PUBLISHING_ROLES})
+
+
+def fetch_page(client: LinkedInClient, page_urn: str) -> NetworkAccount:
+    page_id = page_urn.rpartition(":")[2]
+    organization = client.fetch_entity(f"/rest/organizations/{page_id}", Organization)
+    return NetworkAccount("linkedin_page", page_urn, organization.localized_name)
