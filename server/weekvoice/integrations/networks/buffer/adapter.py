@@ -5,6 +5,7 @@ from weekvoice.integrations.errors import OutcomeUnknownError, PermanentError
 from weekvoice.integrations.networks.adapter import NetworkAdapter
 from weekvoice.integrations.networks.buffer import operations
 from weekvoice.integrations.networks.buffer.client import BufferClient, Result
+from weekvoice.integrations.networks.buffer.oauth import BufferProvider
 from weekvoice.integrations.networks.errors import (
     AccessDeniedError,
     FailureReason,
