@@ -1785,6 +1785,62 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /quick-posts:
+    post:
+      operationId: sendQuickPost
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuickPostRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SentPostList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /quick-posts/check:
+    post:
+      operationId: checkQuickPost
+      description: Returns each channel's blockers and the warnings for `scheduledAt`.
+        Stores nothing.
+      tags:
+      - quickPostChecks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuickPostContentRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QuickPostCheck'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /sensitive-terms:
     get:
       operationId: listSensitiveTerms
@@ -2203,6 +2259,27 @@ components:
       required:
       - holidayCountries
       - timeZones
+    BrandTimeWarning:
+      type: object
+      properties:
+        brandId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - holiday
+          - travel
+          - blocked
+          - non_posting_day
+          type: string
+          x-spec-enum-id: efedd7d2bf9c9244
+        name:
+          type: string
+          description: Of the holiday or the city.
+      required:
+      - brandId
+      - kind
+      - name
     ChangeRequestRequest:
       type: object
       properties:
@@ -2258,6 +2335,22 @@ components:
       - lastSyncAt
       - network
       - status
+    ChannelCheck:
+      type: object
+      properties:
+        channelId:
+          type: string
+          format: uuid
+        maxTextLength:
+          type: integer
+        blockers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Blocker'
+      required:
+      - blockers
+      - channelId
+      - maxTextLength
     ChannelList:
       type: object
       properties:
@@ -2969,6 +3062,54 @@ components:
             $ref: '#/components/schemas/NetworkLimits'
       required:
       - results
+    NetworkOptionsRequest:
+      type: object
+      description: 'A draft may be incomplete: a missing option is an approval blocker,
+        not a field error.'
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        visibility:
+          enum:
+          - public
+          - unlisted
+          - private
+          type: string
+          x-spec-enum-id: c6a5bae6bbbd286e
+        madeForKids:
+          type: boolean
+        categoryId:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{1,3}$
+        tags:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 500
+          maxItems: 500
+        privacyLevel:
+          enum:
+          - PUBLIC_TO_EVERYONE
+          - MUTUAL_FOLLOW_FRIENDS
+          - FOLLOWER_OF_CREATOR
+          - SELF_ONLY
+          type: string
+          x-spec-enum-id: 60b3732b4e5975e6
+        allowComment:
+          type: boolean
+        allowDuet:
+          type: boolean
+        allowStitch:
+          type: boolean
+        isCommercial:
+          type: boolean
+        promotesOwnBrand:
+          type: boolean
+        isBrandedContent:
+          type: boolean
     NewBrandRequest:
       type: object
       properties:
@@ -3393,6 +3534,92 @@ components:
           minimum: 1
       required:
       - revision
+    QuickPostCheck:
+      type: object
+      properties:
+        channels:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChannelCheck'
+        timeWarnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/BrandTimeWarning'
+      required:
+      - channels
+      - timeWarnings
+    QuickPostContentRequest:
+      type: object
+      properties:
+        targets:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuickPostTargetRequest'
+          maxItems: 50
+          minItems: 1
+        text:
+          type: string
+          maxLength: 70000
+        mediaIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20
+        scheduledAt:
+          type: string
+          format: date-time
+      required:
+      - mediaIds
+      - targets
+      - text
+    QuickPostRequest:
+      type: object
+      properties:
+        targets:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuickPostTargetRequest'
+          maxItems: 50
+          minItems: 1
+        text:
+          type: string
+          maxLength: 70000
+        mediaIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20
+        scheduledAt:
+          type: string
+          format: date-time
+        idempotencyKey:
+          type: string
+          format: uuid
+        timing:
+          enum:
+          - now
+          - next_slot
+          - manual
+          type: string
+          x-spec-enum-id: 0626178aef31a324
+      required:
+      - idempotencyKey
+      - mediaIds
+      - targets
+      - text
+      - timing
+    QuickPostTargetRequest:
+      type: object
+      properties:
+        channelId:
+          type: string
+          format: uuid
+        networkOptions:
+          $ref: '#/components/schemas/NetworkOptionsRequest'
+      required:
+      - channelId
     RatioPreset:
       type: object
       properties:
@@ -3607,6 +3834,53 @@ components:
       - canRevealTerms
       - results
       - sourceTermCount
+    SentPost:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        channelId:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - draft
+          - in_review
+          - changes_requested
+          - approved_1
+          - approved
+          - scheduled
+          - published
+          - failed
+          type: string
+          x-spec-enum-id: ad23d59a3cc5690a
+        scheduledAt:
+          type: string
+          format: date-time
+        timeReason:
+          enum:
+          - default_time
+          - best_hour
+          - manual
+          - immediate
+          type: string
+          x-spec-enum-id: 6499e57836c0f2aa
+      required:
+      - channelId
+      - id
+      - scheduledAt
+      - status
+      - timeReason
+    SentPostList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SentPost'
+      required:
+      - results
     SignInCodeRequest:
       type: object
       properties:
@@ -3862,6 +4136,9 @@ components:
           - provider_not_configured
           - provider_rejected
           - provider_unavailable
+          - quick_post_already_sent
+          - quick_post_blocked
+          - quick_post_time_passed
           - rate_limited
           - reconnect_required
           - request_too_large

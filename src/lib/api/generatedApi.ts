@@ -20,6 +20,7 @@ export const addTagTypes = [
   'members',
   'notifications',
   'reviews',
+  'quickPostChecks',
   'workspace',
 ] as const;
 const injectedRtkApi = api
@@ -609,6 +610,28 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['posts'],
       }),
+      sendQuickPost: build.mutation<
+        SendQuickPostApiResponse,
+        SendQuickPostApiArg
+      >({
+        query: queryArg => ({
+          url: `/quick-posts`,
+          method: 'POST',
+          body: queryArg.quickPostRequest,
+        }),
+        invalidatesTags: ['posts'],
+      }),
+      checkQuickPost: build.mutation<
+        CheckQuickPostApiResponse,
+        CheckQuickPostApiArg
+      >({
+        query: queryArg => ({
+          url: `/quick-posts/check`,
+          method: 'POST',
+          body: queryArg.quickPostContentRequest,
+        }),
+        invalidatesTags: ['quickPostChecks'],
+      }),
       listSensitiveTerms: build.query<
         ListSensitiveTermsApiResponse,
         ListSensitiveTermsApiArg
@@ -930,6 +953,14 @@ export type AttachTextCardApiArg = {
   postId: string;
   postTextCardRequest: PostTextCardRequest;
 };
+export type SendQuickPostApiResponse = /** status 201  */ SentPostList;
+export type SendQuickPostApiArg = {
+  quickPostRequest: QuickPostRequest;
+};
+export type CheckQuickPostApiResponse = /** status 200  */ QuickPostCheck;
+export type CheckQuickPostApiArg = {
+  quickPostContentRequest: QuickPostContentRequest;
+};
 export type ListSensitiveTermsApiResponse =
   /** status 200  */ SensitiveTermList;
 export type ListSensitiveTermsApiArg = void;
@@ -1006,6 +1037,9 @@ export type ErrorBody = {
     | 'provider_not_configured'
     | 'provider_rejected'
     | 'provider_unavailable'
+    | 'quick_post_already_sent'
+    | 'quick_post_blocked'
+    | 'quick_post_time_passed'
     | 'rate_limited'
     | 'reconnect_required'
     | 'request_too_large'
@@ -1611,6 +1645,75 @@ export type ChangeRequestRequest = {
 export type PostTextCardRequest = {
   revision: number;
 };
+export type SentPost = {
+  id: string;
+  channelId: string;
+  status:
+    | 'draft'
+    | 'in_review'
+    | 'changes_requested'
+    | 'approved_1'
+    | 'approved'
+    | 'scheduled'
+    | 'published'
+    | 'failed';
+  scheduledAt: string;
+  timeReason: 'default_time' | 'best_hour' | 'manual' | 'immediate';
+};
+export type SentPostList = {
+  results: SentPost[];
+};
+export type NetworkOptionsRequest = {
+  title?: string;
+  visibility?: 'public' | 'unlisted' | 'private';
+  madeForKids?: boolean;
+  categoryId?: string;
+  tags?: string[];
+  privacyLevel?:
+    | 'PUBLIC_TO_EVERYONE'
+    | 'MUTUAL_FOLLOW_FRIENDS'
+    | 'FOLLOWER_OF_CREATOR'
+    | 'SELF_ONLY';
+  allowComment?: boolean;
+  allowDuet?: boolean;
+  allowStitch?: boolean;
+  isCommercial?: boolean;
+  promotesOwnBrand?: boolean;
+  isBrandedContent?: boolean;
+};
+export type QuickPostTargetRequest = {
+  channelId: string;
+  networkOptions?: NetworkOptionsRequest;
+};
+export type QuickPostRequest = {
+  targets: QuickPostTargetRequest[];
+  text: string;
+  mediaIds: string[];
+  scheduledAt?: string;
+  idempotencyKey: string;
+  timing: 'now' | 'next_slot' | 'manual';
+};
+export type ChannelCheck = {
+  channelId: string;
+  maxTextLength: number;
+  blockers: Blocker[];
+};
+export type BrandTimeWarning = {
+  brandId: string;
+  kind: 'holiday' | 'travel' | 'blocked' | 'non_posting_day';
+  /** Of the holiday or the city. */
+  name: string;
+};
+export type QuickPostCheck = {
+  channels: ChannelCheck[];
+  timeWarnings: BrandTimeWarning[];
+};
+export type QuickPostContentRequest = {
+  targets: QuickPostTargetRequest[];
+  text: string;
+  mediaIds: string[];
+  scheduledAt?: string;
+};
 export type SensitiveTerm = {
   text: string;
   rule: 'always_hide' | 'never_hide';
@@ -1728,6 +1831,8 @@ export const {
   useRequestChangesMutation,
   useSubmitPostMutation,
   useAttachTextCardMutation,
+  useSendQuickPostMutation,
+  useCheckQuickPostMutation,
   useListSensitiveTermsQuery,
   useLazyListSensitiveTermsQuery,
   useAddSensitiveTermMutation,

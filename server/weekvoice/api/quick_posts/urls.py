@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from weekvoice.api.quick_posts import views
+
+urlpatterns = [
+    path("quick-posts", views.QuickPostView.as_view()),
+    path("quick-posts/check", views.QuickPostCheckView.as_view()),
+]
