@@ -854,6 +854,73 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /free-slots:
+    get:
+      operationId: listFreeSlots
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: query
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: count
+        schema:
+          type: integer
+          maximum: 30
+          minimum: 1
+          default: 6
+      tags:
+      - posts
+      - brands
+      - calendar
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FreeSlotList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /generation-jobs/{jobId}:
+    get:
+      operationId: getGenerationJob
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - weeks
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GenerationJob'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /holiday-countries/{country}/regions:
     get:
       operationId: listHolidayRegions
@@ -1654,6 +1721,37 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/dismiss-material:
+    post:
+      operationId: dismissPostMaterial
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - weeks
+      - posts
+      - ideas
+      security:
+      - bearerAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GenerationJob'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /posts/{postId}/history:
     get:
       operationId: getPostHistory
@@ -1677,6 +1775,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/History'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/prompt-records:
+    get:
+      operationId: listPromptRecords
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PromptRecordList'
           description: ''
         default:
           description: Error
@@ -1936,6 +2063,104 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ReviewBatch'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /weeks/generate:
+    post:
+      operationId: generateWeek
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - weeks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WeekSelectionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GenerationJob'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /weeks/opening:
+    get:
+      operationId: getOpeningWeek
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: query
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+        description: Without it, every brand.
+      tags:
+      - brands
+      - channels
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpeningWeek'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /weeks/overview:
+    get:
+      operationId: getWeekOverview
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: query
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+        description: Without it, every brand.
+      - in: query
+        name: weekStart
+        schema:
+          type: string
+          format: date
+        description: Any date stands for the week that contains it.
+        required: true
+      tags:
+      - weeks
+      - posts
+      - brands
+      - channels
+      - calendar
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WeekOverview'
           description: ''
         default:
           description: Error
@@ -2458,6 +2683,17 @@ components:
           format: uri
       required:
       - url
+    FailureCount:
+      type: object
+      properties:
+        reason:
+          type: string
+          description: An error code, or `generation_interrupted`.
+        count:
+          type: integer
+      required:
+      - count
+      - reason
     FramingOptions:
       type: object
       properties:
@@ -2501,6 +2737,107 @@ components:
       required:
       - mode
       - ratio
+    FreeSlot:
+      type: object
+      properties:
+        channelId:
+          type: string
+          format: uuid
+        localDate:
+          type: string
+          format: date
+        scheduledAt:
+          type: string
+          format: date-time
+        timeReason:
+          enum:
+          - default_time
+          - best_hour
+          - manual
+          - immediate
+          type: string
+          x-spec-enum-id: 71a98dde9425d398
+        timeSampleCount:
+          type: integer
+      required:
+      - channelId
+      - localDate
+      - scheduledAt
+      - timeReason
+      - timeSampleCount
+    FreeSlotList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FreeSlot'
+      required:
+      - results
+    GenerationJob:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        weekStart:
+          type: string
+          format: date
+        status:
+          enum:
+          - running
+          - succeeded
+          - partially_failed
+          - failed
+          type: string
+          x-spec-enum-id: 05be4aad9037334e
+        createdCount:
+          type: integer
+        skippedCount:
+          type: integer
+        failedCount:
+          type: integer
+        pendingSlots:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingSlot'
+        skips:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkipCount'
+        failures:
+          type: array
+          items:
+            $ref: '#/components/schemas/FailureCount'
+      required:
+      - createdCount
+      - failedCount
+      - failures
+      - id
+      - pendingSlots
+      - skippedCount
+      - skips
+      - status
+      - weekStart
+    HiddenCount:
+      type: object
+      properties:
+        kind:
+          enum:
+          - client
+          - amount
+          - email
+          - phone
+          - iban
+          - address
+          - birth_date
+          type: string
+          x-spec-enum-id: c0675fecb3dcbb83
+        count:
+          type: integer
+      required:
+      - count
+      - kind
     History:
       type: object
       properties:
@@ -3361,6 +3698,22 @@ components:
             $ref: '#/components/schemas/Notification'
       required:
       - results
+    OpeningWeek:
+      type: object
+      properties:
+        today:
+          type: string
+          format: date
+        weekStart:
+          type: string
+          format: date
+        remainingSlotCount:
+          type: integer
+          description: Free slots of the current week.
+      required:
+      - remainingSlotCount
+      - today
+      - weekStart
     OwnershipTransferRequest:
       type: object
       properties:
@@ -3504,6 +3857,18 @@ components:
             pattern: ^#[0-9A-Fa-f]{6}$
           - type: string
             maxLength: 0
+    PendingSlot:
+      type: object
+      properties:
+        channelId:
+          type: string
+          format: uuid
+        localDate:
+          type: string
+          format: date
+      required:
+      - channelId
+      - localDate
     PlanChangeRequest:
       type: object
       properties:
@@ -3534,6 +3899,40 @@ components:
           minimum: 1
       required:
       - revision
+    PromptRecord:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        instructions:
+          type: string
+          description: The system message; it holds no user text.
+        sentText:
+          type: string
+          description: The user message, a masked JSON document.
+        hiddenCounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/HiddenCount'
+      required:
+      - createdAt
+      - hiddenCounts
+      - id
+      - instructions
+      - sentText
+    PromptRecordList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PromptRecord'
+      required:
+      - results
     QuickPostCheck:
       type: object
       properties:
@@ -3899,6 +4298,23 @@ components:
           default: en
       required:
       - email
+    SkipCount:
+      type: object
+      properties:
+        reason:
+          enum:
+          - past
+          - filled
+          - holiday
+          - travel
+          - blocked
+          type: string
+          x-spec-enum-id: 75f8dc76e89851af
+        count:
+          type: integer
+      required:
+      - count
+      - reason
     TextCardRequest:
       type: object
       properties:
@@ -3932,6 +4348,25 @@ components:
       required:
       - access
       - refresh
+    UnavailableDate:
+      type: object
+      properties:
+        localDate:
+          type: string
+          format: date
+        kind:
+          enum:
+          - holiday
+          - travel
+          - blocked
+          type: string
+          x-spec-enum-id: 4ba5b5501b543485
+        name:
+          type: string
+      required:
+      - kind
+      - localDate
+      - name
     VerificationRequest:
       type: object
       properties:
@@ -4064,6 +4499,46 @@ components:
             $ref: '#/components/schemas/VoiceSample'
       required:
       - results
+    WeekOverview:
+      type: object
+      properties:
+        weekStart:
+          type: string
+          format: date
+        channelCount:
+          type: integer
+          description: Excludes the channels of paused brands.
+        freeSlots:
+          type: array
+          items:
+            $ref: '#/components/schemas/FreeSlot'
+        unavailableDays:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnavailableDate'
+        job:
+          allOf:
+          - $ref: '#/components/schemas/GenerationJob'
+          nullable: true
+      required:
+      - channelCount
+      - freeSlots
+      - job
+      - unavailableDays
+      - weekStart
+    WeekSelectionRequest:
+      type: object
+      properties:
+        brandId:
+          type: string
+          format: uuid
+          description: Without it, every brand.
+        weekStart:
+          type: string
+          format: date
+          description: Any date stands for the week that contains it.
+      required:
+      - weekStart
     Workspace:
       type: object
       properties:
@@ -4109,13 +4584,19 @@ components:
           - invalid_input
           - invalid_transition
           - link_not_valid
+          - llm_invalid_output
+          - llm_misconfigured
+          - llm_refused
+          - llm_unavailable
           - mail_unavailable
           - media_id_conflict
           - media_not_found
           - media_storage_full
           - media_too_large
           - mixed_brands
+          - no_active_channel
           - no_free_slot
+          - no_material
           - no_posting_day
           - not_an_image
           - not_authenticated

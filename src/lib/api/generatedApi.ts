@@ -14,6 +14,8 @@ export const addTagTypes = [
   'authorizations',
   'media',
   'devices',
+  'calendar',
+  'weeks',
   'ideas',
   'invitations',
   'masking',
@@ -321,6 +323,27 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['devices'],
       }),
+      listFreeSlots: build.query<ListFreeSlotsApiResponse, ListFreeSlotsApiArg>(
+        {
+          query: queryArg => ({
+            url: `/free-slots`,
+            params: {
+              channelId: queryArg.channelId,
+              count: queryArg.count,
+            },
+          }),
+          providesTags: ['posts', 'brands', 'calendar'],
+        },
+      ),
+      getGenerationJob: build.query<
+        GetGenerationJobApiResponse,
+        GetGenerationJobApiArg
+      >({
+        query: queryArg => ({
+          url: `/generation-jobs/${encodeURIComponent(String(queryArg.jobId))}`,
+        }),
+        providesTags: ['weeks'],
+      }),
       listHolidayRegions: build.query<
         ListHolidayRegionsApiResponse,
         ListHolidayRegionsApiArg
@@ -571,6 +594,16 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['reviews'],
       }),
+      dismissPostMaterial: build.mutation<
+        DismissPostMaterialApiResponse,
+        DismissPostMaterialApiArg
+      >({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/dismiss-material`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['weeks', 'posts', 'ideas'],
+      }),
       getPostHistory: build.query<
         GetPostHistoryApiResponse,
         GetPostHistoryApiArg
@@ -579,6 +612,15 @@ const injectedRtkApi = api
           url: `/posts/${encodeURIComponent(String(queryArg.postId))}/history`,
         }),
         providesTags: ['reviews', 'posts'],
+      }),
+      listPromptRecords: build.query<
+        ListPromptRecordsApiResponse,
+        ListPromptRecordsApiArg
+      >({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/prompt-records`,
+        }),
+        providesTags: ['posts'],
       }),
       requestChanges: build.mutation<
         RequestChangesApiResponse,
@@ -667,6 +709,41 @@ const injectedRtkApi = api
           body: queryArg.revisionReferenceListRequest,
         }),
         invalidatesTags: ['posts'],
+      }),
+      generateWeek: build.mutation<GenerateWeekApiResponse, GenerateWeekApiArg>(
+        {
+          query: queryArg => ({
+            url: `/weeks/generate`,
+            method: 'POST',
+            body: queryArg.weekSelectionRequest,
+          }),
+          invalidatesTags: ['weeks'],
+        },
+      ),
+      getOpeningWeek: build.query<
+        GetOpeningWeekApiResponse,
+        GetOpeningWeekApiArg
+      >({
+        query: queryArg => ({
+          url: `/weeks/opening`,
+          params: {
+            brandId: queryArg.brandId,
+          },
+        }),
+        providesTags: ['brands', 'channels'],
+      }),
+      getWeekOverview: build.query<
+        GetWeekOverviewApiResponse,
+        GetWeekOverviewApiArg
+      >({
+        query: queryArg => ({
+          url: `/weeks/overview`,
+          params: {
+            brandId: queryArg.brandId,
+            weekStart: queryArg.weekStart,
+          },
+        }),
+        providesTags: ['weeks', 'posts', 'brands', 'channels', 'calendar'],
       }),
       getWorkspace: build.query<GetWorkspaceApiResponse, GetWorkspaceApiArg>({
         query: () => ({url: `/workspace`}),
@@ -820,6 +897,15 @@ export type RegisterDeviceApiResponse = unknown;
 export type RegisterDeviceApiArg = {
   deviceRequest: DeviceRequest;
 };
+export type ListFreeSlotsApiResponse = /** status 200  */ FreeSlotList;
+export type ListFreeSlotsApiArg = {
+  channelId: string;
+  count?: number;
+};
+export type GetGenerationJobApiResponse = /** status 200  */ GenerationJob;
+export type GetGenerationJobApiArg = {
+  jobId: string;
+};
 export type ListHolidayRegionsApiResponse = /** status 200  */ RegionList;
 export type ListHolidayRegionsApiArg = {
   country: string;
@@ -934,8 +1020,16 @@ export type AddReviewCommentApiArg = {
   postId: string;
   newReviewCommentRequest: NewReviewCommentRequest;
 };
+export type DismissPostMaterialApiResponse = /** status 202  */ GenerationJob;
+export type DismissPostMaterialApiArg = {
+  postId: string;
+};
 export type GetPostHistoryApiResponse = /** status 200  */ History;
 export type GetPostHistoryApiArg = {
+  postId: string;
+};
+export type ListPromptRecordsApiResponse = /** status 200  */ PromptRecordList;
+export type ListPromptRecordsApiArg = {
   postId: string;
 };
 export type RequestChangesApiResponse = /** status 200  */ ReviewResult;
@@ -976,6 +1070,22 @@ export type SubmitPostsApiResponse = /** status 200  */ ReviewBatch;
 export type SubmitPostsApiArg = {
   revisionReferenceListRequest: RevisionReferenceListRequest;
 };
+export type GenerateWeekApiResponse = /** status 202  */ GenerationJob;
+export type GenerateWeekApiArg = {
+  weekSelectionRequest: WeekSelectionRequest;
+};
+export type GetOpeningWeekApiResponse = /** status 200  */ OpeningWeek;
+export type GetOpeningWeekApiArg = {
+  /** Without it, every brand. */
+  brandId?: string;
+};
+export type GetWeekOverviewApiResponse = /** status 200  */ WeekOverview;
+export type GetWeekOverviewApiArg = {
+  /** Without it, every brand. */
+  brandId?: string;
+  /** Any date stands for the week that contains it. */
+  weekStart: string;
+};
 export type GetWorkspaceApiResponse = /** status 200  */ Workspace;
 export type GetWorkspaceApiArg = void;
 export type UpdateWorkspaceApiResponse = /** status 200  */ Workspace;
@@ -1010,13 +1120,19 @@ export type ErrorBody = {
     | 'invalid_input'
     | 'invalid_transition'
     | 'link_not_valid'
+    | 'llm_invalid_output'
+    | 'llm_misconfigured'
+    | 'llm_refused'
+    | 'llm_unavailable'
     | 'mail_unavailable'
     | 'media_id_conflict'
     | 'media_not_found'
     | 'media_storage_full'
     | 'media_too_large'
     | 'mixed_brands'
+    | 'no_active_channel'
     | 'no_free_slot'
+    | 'no_material'
     | 'no_posting_day'
     | 'not_an_image'
     | 'not_authenticated'
@@ -1413,6 +1529,40 @@ export type DeviceRequest = {
   token: string;
   deviceName: string;
 };
+export type FreeSlot = {
+  channelId: string;
+  localDate: string;
+  scheduledAt: string;
+  timeReason: 'default_time' | 'best_hour' | 'manual' | 'immediate';
+  timeSampleCount: number;
+};
+export type FreeSlotList = {
+  results: FreeSlot[];
+};
+export type PendingSlot = {
+  channelId: string;
+  localDate: string;
+};
+export type SkipCount = {
+  reason: 'past' | 'filled' | 'holiday' | 'travel' | 'blocked';
+  count: number;
+};
+export type FailureCount = {
+  /** An error code, or `generation_interrupted`. */
+  reason: string;
+  count: number;
+};
+export type GenerationJob = {
+  id: string;
+  weekStart: string;
+  status: 'running' | 'succeeded' | 'partially_failed' | 'failed';
+  createdCount: number;
+  skippedCount: number;
+  failedCount: number;
+  pendingSlots: PendingSlot[];
+  skips: SkipCount[];
+  failures: FailureCount[];
+};
 export type RegionList = {
   results: Region[];
 };
@@ -1637,6 +1787,23 @@ export type HistoryEntry = {
 export type History = {
   results: HistoryEntry[];
 };
+export type HiddenCount = {
+  kind:
+    'client' | 'amount' | 'email' | 'phone' | 'iban' | 'address' | 'birth_date';
+  count: number;
+};
+export type PromptRecord = {
+  id: string;
+  createdAt: string;
+  /** The system message; it holds no user text. */
+  instructions: string;
+  /** The user message, a masked JSON document. */
+  sentText: string;
+  hiddenCounts: HiddenCount[];
+};
+export type PromptRecordList = {
+  results: PromptRecord[];
+};
 export type ChangeRequestRequest = {
   /** The revision that was on screen. */
   revision: number;
@@ -1730,6 +1897,31 @@ export type NewSensitiveTermRequest = {
   text: string;
   rule: 'always_hide' | 'never_hide';
 };
+export type WeekSelectionRequest = {
+  /** Without it, every brand. */
+  brandId?: string;
+  /** Any date stands for the week that contains it. */
+  weekStart: string;
+};
+export type OpeningWeek = {
+  today: string;
+  weekStart: string;
+  /** Free slots of the current week. */
+  remainingSlotCount: number;
+};
+export type UnavailableDate = {
+  localDate: string;
+  kind: 'holiday' | 'travel' | 'blocked';
+  name: string;
+};
+export type WeekOverview = {
+  weekStart: string;
+  /** Excludes the channels of paused brands. */
+  channelCount: number;
+  freeSlots: FreeSlot[];
+  unavailableDays: UnavailableDate[];
+  job: GenerationJob | null;
+};
 export type Workspace = {
   id: string;
   name: string;
@@ -1787,6 +1979,10 @@ export const {
   useListDesignsQuery,
   useLazyListDesignsQuery,
   useRegisterDeviceMutation,
+  useListFreeSlotsQuery,
+  useLazyListFreeSlotsQuery,
+  useGetGenerationJobQuery,
+  useLazyGetGenerationJobQuery,
   useListHolidayRegionsQuery,
   useLazyListHolidayRegionsQuery,
   useListIdeasQuery,
@@ -1826,8 +2022,11 @@ export const {
   useLazyListNotificationsQuery,
   useApprovePostMutation,
   useAddReviewCommentMutation,
+  useDismissPostMaterialMutation,
   useGetPostHistoryQuery,
   useLazyGetPostHistoryQuery,
+  useListPromptRecordsQuery,
+  useLazyListPromptRecordsQuery,
   useRequestChangesMutation,
   useSubmitPostMutation,
   useAttachTextCardMutation,
@@ -1838,6 +2037,11 @@ export const {
   useAddSensitiveTermMutation,
   useRemoveSensitiveTermMutation,
   useSubmitPostsMutation,
+  useGenerateWeekMutation,
+  useGetOpeningWeekQuery,
+  useLazyGetOpeningWeekQuery,
+  useGetWeekOverviewQuery,
+  useLazyGetWeekOverviewQuery,
   useGetWorkspaceQuery,
   useLazyGetWorkspaceQuery,
   useUpdateWorkspaceMutation,

@@ -1,0 +1,112 @@
+"""Composes a post from phrases. Each network and angle gets other ones, so a week has no repeat."""
+
+from typing import Any
+
+from dev.standins.prose.neutral_wording import list_neutral_sentences
+from dev.standins.prose.phrases import load_phrases
+from weekvoice.masking.placeholders import PLACEHOLDER_PATTERN
+
+Data = dict[str, Any]
+
+PARAGRAPH_INDEXES = {
+    "linkedin_profile": [0, 1],
+    "linkedin_page": [3, 1],
+    "fb_page": [2],
+    "instagram": [3],
+    "tiktok": [],
+    "youtube": [2, 0],
+    "scheduler": [],
+}
+HASHTAG_NETWORKS = {"linkedin_profile", "linkedin_page", "instagram", "tiktok"}
+MAX_QUOTED_SENTENCE_COUNT = 4
+MAX_QUOTED_SENTENCE_LENGTH = 400
+STEM_LENGTH = 5
+FUNCTION_WORDS = {
+    "en": {"the", "and", "with", "we", "our", "of", "to", "for", "that"},
+    "de": {"der", "die", "das", "und", "mit", "wir", "für", "nicht", "ein", "eine"},
+    "hu": {"az", "és", "hogy", "nem", "egy", "volt", "meg", "ma"},
+}
+
+
+def is_foreign_text(text: str, language: str) -> bool:
+    words = set(text.lower().split())
+    match_counts = {name: len(words & known) for name, known in FUNCTION_WORDS.items()}
+    return match_counts[language] < max(match_counts.values())
+
+
+def quote_material(data: Data) -> str:
+    """Returns "" for a topic, and for a text in another language, which rules cannot translate."""
+    language, material = data["brand"]["language"], data["material"]
+    if material["kind"] == "topic" or is_foreign_text(material["text"], language):
+        return ""
+    sentences = [
+        sentence
+        for sentence in list_neutral_sentences(material["text"], language)
+        if len(sentence) <= MAX_QUOTED_SENTENCE_LENGTH and not sentence.startswith(("#", "Http"))
+    ]
+    quotation = " ".join(sentences[:MAX_QUOTED_SENTENCE_COUNT])
+    lead: str = load_phrases(language)["leads"].get(material["kind"], "{title}")
+    return lead.format(title=quotation) if quotation else ""
+
+
+def choose_topic(data: Data, slot_index: int) -> str:
+    material = data["material"]
+    topics = [material["text"]] if material["kind"] == "topic" else data["brand"]["topics"]
+    topics = [topic for topic in topics if topic and not PLACEHOLDER_PATTERN.search(topic)]
+    topics = topics or load_phrases(data["brand"]["language"])["topics"]
+    text = material["text"].lower()
+    return max(
+        rotate_items(topics, slot_index),
+        key=lambda topic: sum(word[:STEM_LENGTH] in text for word in topic.lower().split()),
+    )
+
+
+def rotate_items(items: list[str], offset: int) -> list[str]:
+    index = offset % len(items)
+    return items[index:] + items[:index]
+
+
+def remove_banned_phrases(phrases: list[str], data: Data) -> list[str]:
+    banned_words = [word.lower() for word in data["voice"]["banned_words"]]
+    return [text for text in phrases if not any(word in text.lower() for word in banned_words)]
+
+
+def describe_stay(data: Data) -> str:
+    if not (stay := data.get("stay")):
+        return ""
+    is_current = stay["start_date"] <= data["post_date"] <= stay["end_date"]
+    phrase = load_phrases(data["brand"]["language"])["present_stay" if is_current else "past_stay"]
+    return str(phrase.format(city=stay["city"]))
+
+
+def build_hashtag(topic: str, data: Data) -> str:
+    habits = {item["habit"] for item in data["voice"]["edit_habits"]}
+    if data["network"] not in HASHTAG_NETWORKS or "removes_hashtags" in habits:
+        return ""
+    return "#" + "".join(filter(str.isalnum, topic.title()))
+
+
+def compose_reply(data: Data) -> Data:
+    phrases = load_phrases(data["brand"]["language"])
+    angle = phrases["angles"][data["angle"]]
+    variant = list(PARAGRAPH_INDEXES).index(data["network"]) + ("rejected_draft" in data)
+    # The factor keeps the posts of neighbouring days on different networks apart.
+    slot_index = int(data["post_date"][-2:]) + 5 * variant
+    topic = choose_topic(data, slot_index)
+    paragraphs = [angle["paragraphs"][index] for index in PARAGRAPH_INDEXES[data["network"]]]
+
+    if quotation := quote_material(data):
+        opening_lines = rotate_items(phrases["openings"], slot_index)
+    else:
+        lowercase_topic = topic if topic[:2].isupper() else topic[0].lower() + topic[1:]
+        opening_lines = [
+            line.format(Topic=topic, topic=lowercase_topic)
+            for line in rotate_items(angle["openings"], variant)
+        ]
+    closing = rotate_items(phrases["closings"], slot_index)[0]
+    body = [quotation, *paragraphs, describe_stay(data), closing, build_hashtag(topic, data)]
+    return {
+        "topic": topic,
+        "opening_lines": remove_banned_phrases(opening_lines, data)[:3],
+        "body": "\n\n".join(filter(None, remove_banned_phrases(body, data))),
+    }

@@ -1,0 +1,105 @@
+"""Writes a new post from material, and saves it."""
+
+from dataclasses import replace
+from datetime import date, timedelta
+from enum import StrEnum
+
+from django.db import transaction
+
+from weekvoice.accounts.models import User
+from weekvoice.brands.models import Channel, Network
+from weekvoice.core.text import count_utf16_units
+from weekvoice.core.time_zones import get_week_start
+from weekvoice.drafting.context import build_draft_context
+from weekvoice.drafting.material import Material, build_material_label
+from weekvoice.drafting.prompt_records import save_prompt_records
+from weekvoice.drafting.writing import Draft, DraftOutput, write_checked_draft
+from weekvoice.llm.prompts import Prompt
+from weekvoice.posts.models import Post
+from weekvoice.posts.revisions import PostContent
+from weekvoice.posts.selectors import list_posts_between
+from weekvoice.posts.services import PostOrigin, PostTime, create_post
+from weekvoice.voice.context import VoiceContext
+
+DRAFT_PROMPT = Prompt(
+    name="draft", template_name="drafting/prompts/draft.txt", output_model=DraftOutput
+)
+
+
+class Angle(StrEnum):
+    OPINION = "opinion"
+    HOW_TO = "how_to"
+    PRINCIPLE = "principle"
+    MISTAKE = "mistake"
+    QUESTION = "question"
+    CONTRAST = "contrast"
+    CHECKLIST = "checklist"
+
+
+def choose_angle(channel: Channel, post_date: date) -> Angle:
+    """Differs on each day of a channel's week, on each network of a day, and from week to week.
+
+    The drafts of a week are written concurrently, so they cannot take their cue from each other.
+    """
+    network_index = Network.values.index(channel.network)
+    index = post_date.weekday() + post_date.isocalendar().week + network_index
+    return list(Angle)[index % len(Angle)]
+
+
+def list_week_texts(channel: Channel, post_date: date) -> list[str]:
+    """Returns the texts that the channel's brand has on any channel in the week of `post_date`."""
+    brand, week_start = channel.brand, get_week_start(post_date)
+    posts = list_posts_between(brand.workspace_id, week_start, week_start + timedelta(days=6))
+    return list(posts.filter(brand=brand).values_list("text", flat=True))
+
+
+def write_draft(
+    channel: Channel, post_date: date, material: Material, voice: VoiceContext | None = None
+) -> Draft:
+    """Calls the model, so it must not run inside a transaction. `post_date` is brand-local."""
+    context = build_draft_context(channel, post_date, material.excerpt, voice)
+    citation = f"\n\n{material.url}" if material.url else ""
+    draft = write_checked_draft(
+        DRAFT_PROMPT,
+        context,
+        data={
+            "angle": choose_angle(channel, post_date),
+            "material": {
+                "kind": material.kind,
+                "date": material.event_date,
+                "text": material.excerpt,
+            },
+        },
+        rules=replace(
+            context.rules,
+            max_length=context.rules.max_length - count_utf16_units(citation),
+            material_text=join_known_facts(channel, material),
+        ),
+        list_other_texts=lambda: list_week_texts(channel, post_date),
+    )
+    return replace(draft, text=draft.text + citation)
+
+
+def join_known_facts(channel: Channel, material: Material) -> str:
+    """Returns the text whose figures a draft may use."""
+    brand, event_date = channel.brand, material.event_date
+    date_text = f"{event_date.day}/{event_date.year}" if event_date else ""
+    return "\n".join([material.excerpt, date_text, brand.name, brand.audience, *brand.topics])
+
+
+@transaction.atomic
+def save_draft(
+    draft: Draft, material: Material, channel: Channel, time: PostTime, *, author: User | None
+) -> Post:
+    origin = PostOrigin(
+        material_kind=material.kind,
+        material_label=build_material_label(material.title or material.text),
+        source_idea_id=material.idea_id,
+        source_event_id=material.event_id,
+        topic=draft.topic,
+        opening_lines=draft.opening_lines,
+    )
+    content = PostContent(channel=channel, text=draft.text)
+    post = create_post(content, time, author=author, origin=origin, is_generated=True)
+    save_prompt_records(post, draft.completions, join_known_facts(channel, material))
+    return post

@@ -1,0 +1,11 @@
+from weekvoice.core.errors import ApplicationError
+
+
+class NoActiveChannelError(ApplicationError):
+    code = "no_active_channel"
+    status_code = 409
+
+
+class NoMaterialError(ApplicationError):
+    code = "no_material"
+    status_code = 409

@@ -1,0 +1,140 @@
+"""Runs each job slot as a Celery task of its own.
+
+A workspace has at most `LLM_CONCURRENCY` tasks queued or running, and each finished task queues
+the next. Workspaces therefore take turns in the queue, however large their jobs are.
+"""
+
+from datetime import timedelta
+from functools import lru_cache, partial
+from threading import Lock
+from uuid import UUID
+
+from celery import shared_task
+from django.conf import settings
+from django.db import transaction
+from django.utils import timezone
+
+from weekvoice.brands.models import Brand
+from weekvoice.core.errors import ApplicationError
+from weekvoice.drafting.drafts import save_draft, write_draft
+from weekvoice.drafting.job_notifications import notify_job_result
+from weekvoice.drafting.material import Material, build_event_material, build_idea_material
+from weekvoice.drafting.models import UNFINISHED_STATUSES, JobSlot, JobSlotStatus
+from weekvoice.drafting.writing import Draft
+from weekvoice.ideas.models import Idea, IdeaStatus
+from weekvoice.notifications.live import broadcast_change
+from weekvoice.posts.models import MaterialKind
+from weekvoice.posts.services import PostTime
+from weekvoice.scheduling.slots import FILLED, reserve_slot
+from weekvoice.voice.context import VoiceContext, load_voice_context
+from weekvoice.workspaces.models import Workspace
+
+INTERRUPTED = "generation_interrupted"
+MAX_CACHED_VOICE_COUNT = 32
+
+# Without it, the threads that start a job together would each analyze the same voice.
+voice_cache_lock = Lock()
+
+
+def lock_workspace_jobs(workspace_id: UUID) -> None:
+    """Serializes the planning and dispatching of a workspace until the transaction ends."""
+    Workspace.objects.select_for_update(no_key=True).filter(id=workspace_id).values("id").first()
+
+
+@transaction.atomic
+def dispatch_slots(workspace_id: UUID) -> None:
+    lock_workspace_jobs(workspace_id)
+    slots = JobSlot.objects.filter(job__workspace_id=workspace_id)
+    running_count = slots.filter(status=JobSlotStatus.RUNNING).count()
+    capacity = max(0, settings.LLM_CONCURRENCY - running_count)
+    pending_slots = slots.filter(status=JobSlotStatus.PENDING).order_by("created_at")
+    slot_ids = list(pending_slots.values_list("id", flat=True)[:capacity])
+    JobSlot.objects.filter(id__in=slot_ids).update(
+        status=JobSlotStatus.RUNNING, started_at=timezone.now()
+    )
+    for slot_id in slot_ids:
+        transaction.on_commit(partial(draft_slot.delay, str(slot_id)))
+
+
+def build_slot_material(job_slot: JobSlot) -> Material:
+    if job_slot.source_idea:
+        return build_idea_material(job_slot.source_idea, job_slot.channel.brand)
+    if job_slot.source_event:
+        return build_event_material(job_slot.source_event, job_slot.channel.brand)
+    return Material(kind=MaterialKind.TOPIC, text=job_slot.topic)
+
+
+@lru_cache(maxsize=MAX_CACHED_VOICE_COUNT)
+def load_job_voice(_job_id: UUID, brand: Brand) -> VoiceContext:
+    """`_job_id` is part of the cache key, so that each job sees the latest edits."""
+    return load_voice_context(brand)
+
+
+def write_slot_draft(job_slot: JobSlot, material: Material) -> Draft:
+    with voice_cache_lock:
+        voice = load_job_voice(job_slot.job_id, job_slot.channel.brand)
+    return write_draft(job_slot.channel, job_slot.local_date, material, voice)
+
+
+def finish_slot(job_slot: JobSlot, status: JobSlotStatus, reason: str = "") -> bool:
+    """Returns False if the slot has already ended, as after a timeout or a second delivery."""
+    running_slots = JobSlot.objects.filter(id=job_slot.id, status=JobSlotStatus.RUNNING)
+    return running_slots.update(status=status, reason=reason) == 1
+
+
+def mark_idea_used(idea: Idea) -> None:
+    """An idea that can be split stays in the ideas box, because one draft does not exhaust it."""
+    unsplittable_ideas = Idea.objects.filter(id=idea.id, status=IdeaStatus.NEW, split_count=0)
+    if unsplittable_ideas.update(status=IdeaStatus.USED):
+        broadcast_change(idea.workspace_id, "ideas", [idea.id])
+
+
+@transaction.atomic
+def fill_slot(job_slot: JobSlot, draft: Draft, material: Material) -> None:
+    """Saves `draft` unless the slot was taken while the model was writing."""
+    slot = reserve_slot(job_slot.channel, job_slot.local_date)
+    if slot is None:
+        finish_slot(job_slot, JobSlotStatus.SKIPPED, FILLED)
+    elif finish_slot(job_slot, JobSlotStatus.CREATED):
+        time = PostTime(**slot.get_time_fields())
+        save_draft(draft, material, job_slot.channel, time, author=job_slot.job.requested_by)
+        if job_slot.source_idea:
+            mark_idea_used(job_slot.source_idea)
+
+
+@shared_task
+def draft_slot(job_slot_id: str) -> None:
+    job_slot = (
+        JobSlot.objects.filter(id=job_slot_id, status=JobSlotStatus.RUNNING)
+        .select_related("job__requested_by", "channel__brand", "source_idea", "source_event")
+        .first()
+    )
+    if job_slot is None:
+        return
+    try:
+        material = build_slot_material(job_slot)
+        fill_slot(job_slot, write_slot_draft(job_slot, material), material)
+    except ApplicationError as error:
+        finish_slot(job_slot, JobSlotStatus.FAILED, error.code)
+    except Exception:
+        finish_slot(job_slot, JobSlotStatus.FAILED, INTERRUPTED)
+        raise
+    finally:
+        dispatch_slots(job_slot.job.workspace_id)
+        broadcast_change(job_slot.job.workspace_id, "weeks")
+        notify_job_result(job_slot.job)
+
+
+def fail_stalled_jobs(workspace_id: UUID) -> None:
+    """Ends each job that has a slot whose worker died, so that it can be generated again."""
+    deadline = timezone.now() - timedelta(seconds=2 * settings.LLM_TIMEOUT_SECONDS)
+    stalled_slots = JobSlot.objects.filter(
+        job__workspace_id=workspace_id, status=JobSlotStatus.RUNNING, started_at__lt=deadline
+    )
+    for job in {slot.job for slot in stalled_slots.select_related("job")}:
+        with transaction.atomic():
+            lock_workspace_jobs(workspace_id)
+            unfinished_slots = job.slots.filter(status__in=UNFINISHED_STATUSES)
+            unfinished_slots.update(status=JobSlotStatus.FAILED, reason=INTERRUPTED)
+            broadcast_change(workspace_id, "weeks")
+            notify_job_result(job)
