@@ -1,6 +1,6 @@
 import re
 import secrets
-from base64 import b64encode
+from base64 import b64decode
 from dataclasses import dataclass
 from html import escape
 from pathlib import Path
@@ -90,8 +90,7 @@ class OAuthStandIn(StandIn):
 
     async def show_consent_page(self, request: Request) -> Response:
         query = request.query_params
-        client_id = settings.OAUTH_CLIENTS[self.client_name]["client_id"]
-        if query.get(self.client_id_parameter) != client_id:
+        if query.get(self.client_id_parameter) not in self.get_client_secrets():
             return HTMLResponse(f"Unknown {self.client_id_parameter}", 400)
         if self.requires_pkce and query.get("code_challenge_method") != "S256":
             return HTMLResponse("code_challenge_method must be S256", 400)
@@ -132,13 +131,20 @@ class OAuthStandIn(StandIn):
             return self.build_token_error("invalid_grant", 400)
         return JSONResponse(self.build_token_body(grant, fields))
 
+    def get_client_secrets(self) -> dict[str, str]:
+        """Returns the secret by id of the clients named `client_name` or `<client_name>_...`."""
+        return {
+            client["client_id"]: client["client_secret"]
+            for name, client in settings.OAUTH_CLIENTS.items()
+            if name == self.client_name or name.startswith(f"{self.client_name}_")
+        }
+
     def is_known_client(self, request: Request, fields: dict[str, str]) -> bool:
-        client = settings.OAUTH_CLIENTS[self.client_name]
-        expected = f"{client['client_id']}:{client['client_secret']}"
+        client_id, secret = fields.get(self.client_id_parameter), fields.get("client_secret")
         if self.client_authentication == "basic":
-            header = request.headers.get("Authorization")
-            return header == f"Basic {b64encode(expected.encode()).decode()}"
-        return f"{fields.get(self.client_id_parameter)}:{fields.get('client_secret')}" == expected
+            header = request.headers.get("Authorization", "").removeprefix("Basic ")
+            client_id, _, secret = b64decode(header).decode().partition(":")
+        return (client_id, secret) in self.get_client_secrets().items()
 
     def redeem_grant(self, fields: dict[str, str]) -> Grant | None:
         """Override to accept another `grant_type`."""

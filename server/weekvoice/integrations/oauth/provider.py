@@ -37,6 +37,7 @@ class OAuthProvider:
     client_authentication: Literal["body", "basic"] = "body"
     token_request_format: Literal["form", "json", "query"] = "form"
     extra_authorization_parameters: dict[str, str] = {}
+    extra_token_headers: dict[str, str] = {}
     # Fields of the token response to keep in `TokenSet.metadata`.
     metadata_fields: tuple[str, ...] = ()
     # Error codes of the token endpoint after which only a new consent helps.
@@ -95,7 +96,7 @@ class OAuthProvider:
 
     def request_tokens(self, fields: dict[str, str]) -> TokenSet:
         """Calls the token endpoint once. Codes and rotating tokens are single-use, so no retry."""
-        options: dict[str, Any] = {"headers": {"Accept": "application/json"}}
+        options: dict[str, Any] = {"headers": self.extra_token_headers}
         if self.client_authentication == "basic":
             options["auth"] = (self.client_id, self.client_secret)
         else:
