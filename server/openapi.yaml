@@ -1968,6 +1968,273 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /review-links:
+    get:
+      operationId: listReviewLinks
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - reviewLinks
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewLinkList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createReviewLink
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - reviewLinks
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RevisionReferenceListRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreatedReviewLink'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /review-links/{linkId}:
+    delete:
+      operationId: revokeReviewLink
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: linkId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reviewLinks
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /review-queue:
+    get:
+      operationId: getReviewQueue
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: query
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: weekStart
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewQueue'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reviews/{token}:
+    get:
+      operationId: getClientReview
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - clientReview
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientReview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reviews/{token}/approve:
+    post:
+      operationId: approveAsClient
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - clientReview
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientApprovalRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientReview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reviews/{token}/approve-all:
+    post:
+      operationId: approveAllAsClient
+      description: Skips each post that cannot be approved; the states in the reply
+        show which.
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - clientReview
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientBatchApprovalRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientReview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reviews/{token}/comment:
+    post:
+      operationId: commentAsClient
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - clientReview
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewClientCommentRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientReview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reviews/{token}/request-changes:
+    post:
+      operationId: requestChangesAsClient
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - clientReview
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientChangeRequestRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientReview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /sensitive-terms:
     get:
       operationId: listSensitiveTerms
@@ -2212,6 +2479,51 @@ paths:
               schema:
                 $ref: '#/components/schemas/Workspace'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workspace/logo:
+    post:
+      operationId: uploadLogo
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - workspace
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/LogoUploadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workspace'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: removeLogo
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - workspace
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -2584,6 +2896,202 @@ components:
           items:
             $ref: '#/components/schemas/Channel'
       required:
+      - results
+    ClientApprovalRequest:
+      type: object
+      properties:
+        author:
+          type: string
+          default: ''
+          maxLength: 100
+        postId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          default: ''
+          maxLength: 2000
+        revision:
+          type: integer
+          minimum: 1
+          description: The revision that was on screen.
+      required:
+      - postId
+      - revision
+    ClientBatchApprovalRequest:
+      type: object
+      properties:
+        author:
+          type: string
+          default: ''
+          maxLength: 100
+        posts:
+          type: array
+          items:
+            $ref: '#/components/schemas/RevisionReferenceRequest'
+          maxItems: 300
+          minItems: 1
+      required:
+      - posts
+    ClientChangeRequestRequest:
+      type: object
+      properties:
+        author:
+          type: string
+          default: ''
+          maxLength: 100
+        postId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        revision:
+          type: integer
+          minimum: 1
+          description: The revision that was on screen.
+      required:
+      - postId
+      - revision
+      - text
+    ClientComment:
+      type: object
+      properties:
+        author:
+          type: string
+        isByClient:
+          type: boolean
+        text:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - author
+      - createdAt
+      - isByClient
+      - text
+    ClientPost:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        network:
+          enum:
+          - linkedin_profile
+          - linkedin_page
+          - fb_page
+          - instagram
+          - tiktok
+          - youtube
+          - scheduler
+          type: string
+          x-spec-enum-id: ba04508e90259862
+        title:
+          type: string
+        text:
+          type: string
+        media:
+          type: array
+          items:
+            $ref: '#/components/schemas/Media'
+        scheduledAt:
+          type: string
+          format: date-time
+        state:
+          enum:
+          - waiting
+          - approved
+          - changes_requested
+          - revising
+          - published
+          type: string
+          x-spec-enum-id: 93bb95b501f0ad40
+        isOutdated:
+          type: boolean
+        isChangedSinceDecision:
+          type: boolean
+        isScheduled:
+          type: boolean
+        canApprove:
+          type: boolean
+        canRequestChanges:
+          type: boolean
+        comments:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientComment'
+      required:
+      - canApprove
+      - canRequestChanges
+      - comments
+      - id
+      - isChangedSinceDecision
+      - isOutdated
+      - isScheduled
+      - media
+      - network
+      - revision
+      - scheduledAt
+      - state
+      - text
+      - title
+    ClientReview:
+      type: object
+      properties:
+        workspaceName:
+          type: string
+        whiteLabelColor:
+          type: string
+        whiteLabelLogoUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        brandName:
+          type: string
+        language:
+          type: string
+        timezone:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+        posts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientPost'
+      required:
+      - brandName
+      - expiresAt
+      - language
+      - posts
+      - timezone
+      - whiteLabelColor
+      - whiteLabelLogoUrl
+      - workspaceName
+    CreatedReviewLink:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewResult'
+        refusals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Refusal'
+        link:
+          allOf:
+          - $ref: '#/components/schemas/ReviewLinkAddress'
+          nullable: true
+          description: Null if every post is refused.
+      required:
+      - link
+      - refusals
       - results
     Design:
       type: object
@@ -3125,6 +3633,14 @@ components:
       required:
       - editCount
       - habit
+    LogoUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     MaskingPreview:
       type: object
       properties:
@@ -3556,6 +4072,23 @@ components:
       required:
       - brandId
       - network
+    NewClientCommentRequest:
+      type: object
+      properties:
+        author:
+          type: string
+          default: ''
+          maxLength: 100
+        postId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - postId
+      - text
     NewIdeaRequest:
       type: object
       properties:
@@ -4134,6 +4667,161 @@ components:
       required:
       - refusals
       - results
+    ReviewLink:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        token:
+          type: string
+        url:
+          type: string
+          readOnly: true
+        expiresAt:
+          type: string
+          format: date-time
+        brandId:
+          type: string
+          format: uuid
+        brandName:
+          type: string
+        timezone:
+          type: string
+        creatorName:
+          type: string
+        postCount:
+          type: integer
+        approvedCount:
+          type: integer
+        firstScheduledAt:
+          type: string
+          format: date-time
+          nullable: true
+        lastScheduledAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - approvedCount
+      - brandId
+      - brandName
+      - creatorName
+      - expiresAt
+      - firstScheduledAt
+      - id
+      - lastScheduledAt
+      - postCount
+      - timezone
+      - token
+      - url
+    ReviewLinkAddress:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        token:
+          type: string
+        url:
+          type: string
+          readOnly: true
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - expiresAt
+      - id
+      - token
+      - url
+    ReviewLinkList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewLink'
+      required:
+      - results
+    ReviewQueue:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewQueueItem'
+      required:
+      - results
+    ReviewQueueItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        brandId:
+          type: string
+          format: uuid
+        brandName:
+          type: string
+        timezone:
+          type: string
+        network:
+          enum:
+          - linkedin_profile
+          - linkedin_page
+          - fb_page
+          - instagram
+          - tiktok
+          - youtube
+          - scheduler
+          type: string
+          x-spec-enum-id: ba04508e90259862
+        status:
+          enum:
+          - draft
+          - in_review
+          - changes_requested
+          - approved_1
+          - approved
+          - scheduled
+          - published
+          - failed
+          type: string
+          x-spec-enum-id: ad23d59a3cc5690a
+        scheduledAt:
+          type: string
+          format: date-time
+        title:
+          type: string
+          readOnly: true
+        text:
+          type: string
+        media:
+          type: array
+          items:
+            $ref: '#/components/schemas/Media'
+        blockers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Blocker'
+        isWithClient:
+          type: boolean
+      required:
+      - blockers
+      - brandId
+      - brandName
+      - id
+      - isWithClient
+      - media
+      - network
+      - revision
+      - scheduledAt
+      - status
+      - text
+      - timezone
+      - title
     ReviewResult:
       type: object
       properties:
@@ -4551,11 +5239,16 @@ components:
           type: boolean
         whiteLabelColor:
           type: string
+        whiteLabelLogoUrl:
+          type: string
+          nullable: true
+          readOnly: true
       required:
       - id
       - name
       - twoStepApproval
       - whiteLabelColor
+      - whiteLabelLogoUrl
     ErrorBody:
       type: object
       properties:

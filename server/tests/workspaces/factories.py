@@ -1,8 +1,11 @@
 from datetime import timedelta
+from io import BytesIO
 
 import factory
+from django.core.files.uploadedfile import SimpleUploadedFile
 from django.utils import timezone
 from factory.django import DjangoModelFactory
+from PIL import Image
 
 from tests.factories import WorkspaceFactory
 from weekvoice.workspaces.models import Invitation, Role
@@ -17,3 +20,9 @@ class InvitationFactory(DjangoModelFactory):
     email = "invitee@example.com"
     role = Role.APPROVER
     expires_at = factory.LazyFunction(lambda: timezone.now() + timedelta(days=14))
+
+
+def build_logo_file():
+    buffer = BytesIO()
+    Image.new("RGBA", (64, 32), (138, 45, 82, 128)).save(buffer, "PNG")
+    return SimpleUploadedFile("logo.png", buffer.getvalue())

@@ -38,7 +38,7 @@ def list_review_links(membership: Membership) -> QuerySet[ReviewLink]:
     return (
         list_valid_links()
         .filter(workspace_id=membership.workspace_id)
-        .select_related("created_by")
+        .select_related("brand", "created_by")
         .annotate(
             post_count=Count("posts"),
             approved_count=Count("posts", filter=Q(Exists(client_approvals))),

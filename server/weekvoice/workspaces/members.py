@@ -69,5 +69,5 @@ def delete_membership(membership: Membership, member: Membership) -> None:
     delete_sent_invitations(member)
     member.user.notifications.filter(workspace_id=member.workspace_id).delete()
     ensure_workspace(member.user)
-    broadcast_member_change(member)
     close_live_connections(member.user_id)
+    broadcast_member_change(member)

@@ -23,6 +23,8 @@ export const addTagTypes = [
   'notifications',
   'reviews',
   'quickPostChecks',
+  'reviewLinks',
+  'clientReview',
   'workspace',
 ] as const;
 const injectedRtkApi = api
@@ -674,6 +676,100 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['quickPostChecks'],
       }),
+      listReviewLinks: build.query<
+        ListReviewLinksApiResponse,
+        ListReviewLinksApiArg
+      >({
+        query: () => ({url: `/review-links`}),
+        providesTags: ['reviewLinks', 'posts'],
+      }),
+      createReviewLink: build.mutation<
+        CreateReviewLinkApiResponse,
+        CreateReviewLinkApiArg
+      >({
+        query: queryArg => ({
+          url: `/review-links`,
+          method: 'POST',
+          body: queryArg.revisionReferenceListRequest,
+        }),
+        invalidatesTags: ['reviewLinks', 'posts'],
+      }),
+      revokeReviewLink: build.mutation<
+        RevokeReviewLinkApiResponse,
+        RevokeReviewLinkApiArg
+      >({
+        query: queryArg => ({
+          url: `/review-links/${encodeURIComponent(String(queryArg.linkId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['reviewLinks', 'posts'],
+      }),
+      getReviewQueue: build.query<
+        GetReviewQueueApiResponse,
+        GetReviewQueueApiArg
+      >({
+        query: queryArg => ({
+          url: `/review-queue`,
+          params: {
+            brandId: queryArg.brandId,
+            weekStart: queryArg.weekStart,
+          },
+        }),
+        providesTags: ['posts'],
+      }),
+      getClientReview: build.query<
+        GetClientReviewApiResponse,
+        GetClientReviewApiArg
+      >({
+        query: queryArg => ({
+          url: `/reviews/${encodeURIComponent(String(queryArg.token))}`,
+        }),
+        providesTags: ['clientReview'],
+      }),
+      approveAsClient: build.mutation<
+        ApproveAsClientApiResponse,
+        ApproveAsClientApiArg
+      >({
+        query: queryArg => ({
+          url: `/reviews/${encodeURIComponent(String(queryArg.token))}/approve`,
+          method: 'POST',
+          body: queryArg.clientApprovalRequest,
+        }),
+        invalidatesTags: ['clientReview'],
+      }),
+      approveAllAsClient: build.mutation<
+        ApproveAllAsClientApiResponse,
+        ApproveAllAsClientApiArg
+      >({
+        query: queryArg => ({
+          url: `/reviews/${encodeURIComponent(String(queryArg.token))}/approve-all`,
+          method: 'POST',
+          body: queryArg.clientBatchApprovalRequest,
+        }),
+        invalidatesTags: ['clientReview'],
+      }),
+      commentAsClient: build.mutation<
+        CommentAsClientApiResponse,
+        CommentAsClientApiArg
+      >({
+        query: queryArg => ({
+          url: `/reviews/${encodeURIComponent(String(queryArg.token))}/comment`,
+          method: 'POST',
+          body: queryArg.newClientCommentRequest,
+        }),
+        invalidatesTags: ['clientReview'],
+      }),
+      requestChangesAsClient: build.mutation<
+        RequestChangesAsClientApiResponse,
+        RequestChangesAsClientApiArg
+      >({
+        query: queryArg => ({
+          url: `/reviews/${encodeURIComponent(String(queryArg.token))}/request-changes`,
+          method: 'POST',
+          body: queryArg.clientChangeRequestRequest,
+        }),
+        invalidatesTags: ['clientReview'],
+      }),
       listSensitiveTerms: build.query<
         ListSensitiveTermsApiResponse,
         ListSensitiveTermsApiArg
@@ -759,6 +855,18 @@ const injectedRtkApi = api
           body: queryArg.patchedWorkspaceSettingsRequest,
         }),
         invalidatesTags: ['workspace', 'me', 'posts'],
+      }),
+      uploadLogo: build.mutation<UploadLogoApiResponse, UploadLogoApiArg>({
+        query: queryArg => ({
+          url: `/workspace/logo`,
+          method: 'POST',
+          body: queryArg.logoUploadRequest,
+        }),
+        invalidatesTags: ['workspace'],
+      }),
+      removeLogo: build.mutation<RemoveLogoApiResponse, RemoveLogoApiArg>({
+        query: () => ({url: `/workspace/logo`, method: 'DELETE'}),
+        invalidatesTags: ['workspace'],
       }),
       transferOwnership: build.mutation<
         TransferOwnershipApiResponse,
@@ -1055,6 +1163,47 @@ export type CheckQuickPostApiResponse = /** status 200  */ QuickPostCheck;
 export type CheckQuickPostApiArg = {
   quickPostContentRequest: QuickPostContentRequest;
 };
+export type ListReviewLinksApiResponse = /** status 200  */ ReviewLinkListRead;
+export type ListReviewLinksApiArg = void;
+export type CreateReviewLinkApiResponse =
+  /** status 200  */ CreatedReviewLinkRead;
+export type CreateReviewLinkApiArg = {
+  revisionReferenceListRequest: RevisionReferenceListRequest;
+};
+export type RevokeReviewLinkApiResponse = unknown;
+export type RevokeReviewLinkApiArg = {
+  linkId: string;
+};
+export type GetReviewQueueApiResponse = /** status 200  */ ReviewQueueRead;
+export type GetReviewQueueApiArg = {
+  brandId?: string;
+  weekStart: string;
+};
+export type GetClientReviewApiResponse = /** status 200  */ ClientReviewRead;
+export type GetClientReviewApiArg = {
+  token: string;
+};
+export type ApproveAsClientApiResponse = /** status 200  */ ClientReviewRead;
+export type ApproveAsClientApiArg = {
+  token: string;
+  clientApprovalRequest: ClientApprovalRequest;
+};
+export type ApproveAllAsClientApiResponse = /** status 200  */ ClientReviewRead;
+export type ApproveAllAsClientApiArg = {
+  token: string;
+  clientBatchApprovalRequest: ClientBatchApprovalRequest;
+};
+export type CommentAsClientApiResponse = /** status 200  */ ClientReviewRead;
+export type CommentAsClientApiArg = {
+  token: string;
+  newClientCommentRequest: NewClientCommentRequest;
+};
+export type RequestChangesAsClientApiResponse =
+  /** status 200  */ ClientReviewRead;
+export type RequestChangesAsClientApiArg = {
+  token: string;
+  clientChangeRequestRequest: ClientChangeRequestRequest;
+};
 export type ListSensitiveTermsApiResponse =
   /** status 200  */ SensitiveTermList;
 export type ListSensitiveTermsApiArg = void;
@@ -1086,12 +1235,18 @@ export type GetWeekOverviewApiArg = {
   /** Any date stands for the week that contains it. */
   weekStart: string;
 };
-export type GetWorkspaceApiResponse = /** status 200  */ Workspace;
+export type GetWorkspaceApiResponse = /** status 200  */ WorkspaceRead;
 export type GetWorkspaceApiArg = void;
-export type UpdateWorkspaceApiResponse = /** status 200  */ Workspace;
+export type UpdateWorkspaceApiResponse = /** status 200  */ WorkspaceRead;
 export type UpdateWorkspaceApiArg = {
   patchedWorkspaceSettingsRequest: PatchedWorkspaceSettingsRequest;
 };
+export type UploadLogoApiResponse = /** status 200  */ WorkspaceRead;
+export type UploadLogoApiArg = {
+  logoUploadRequest: LogoUploadRequest;
+};
+export type RemoveLogoApiResponse = unknown;
+export type RemoveLogoApiArg = void;
 export type TransferOwnershipApiResponse = unknown;
 export type TransferOwnershipApiArg = {
   ownershipTransferRequest: OwnershipTransferRequest;
@@ -1881,6 +2036,223 @@ export type QuickPostContentRequest = {
   mediaIds: string[];
   scheduledAt?: string;
 };
+export type ReviewLink = {
+  id: string;
+  token: string;
+  expiresAt: string;
+  brandId: string;
+  brandName: string;
+  timezone: string;
+  creatorName: string;
+  postCount: number;
+  approvedCount: number;
+  firstScheduledAt: string | null;
+  lastScheduledAt: string | null;
+};
+export type ReviewLinkRead = {
+  id: string;
+  token: string;
+  url: string;
+  expiresAt: string;
+  brandId: string;
+  brandName: string;
+  timezone: string;
+  creatorName: string;
+  postCount: number;
+  approvedCount: number;
+  firstScheduledAt: string | null;
+  lastScheduledAt: string | null;
+};
+export type ReviewLinkList = {
+  results: ReviewLink[];
+};
+export type ReviewLinkListRead = {
+  results: ReviewLinkRead[];
+};
+export type ReviewLinkAddress = {
+  id: string;
+  token: string;
+  expiresAt: string;
+};
+export type ReviewLinkAddressRead = {
+  id: string;
+  token: string;
+  url: string;
+  expiresAt: string;
+};
+export type CreatedReviewLink = {
+  results: ReviewResult[];
+  refusals: Refusal[];
+  /** Null if every post is refused. */
+  link: ReviewLinkAddress | null;
+};
+export type CreatedReviewLinkRead = {
+  results: ReviewResult[];
+  refusals: Refusal[];
+  /** Null if every post is refused. */
+  link: ReviewLinkAddressRead | null;
+};
+export type ReviewQueueItem = {
+  id: string;
+  revision: number;
+  brandId: string;
+  brandName: string;
+  timezone: string;
+  network:
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler';
+  status:
+    | 'draft'
+    | 'in_review'
+    | 'changes_requested'
+    | 'approved_1'
+    | 'approved'
+    | 'scheduled'
+    | 'published'
+    | 'failed';
+  scheduledAt: string;
+  text: string;
+  media: Media[];
+  blockers: Blocker[];
+  isWithClient: boolean;
+};
+export type ReviewQueueItemRead = {
+  id: string;
+  revision: number;
+  brandId: string;
+  brandName: string;
+  timezone: string;
+  network:
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler';
+  status:
+    | 'draft'
+    | 'in_review'
+    | 'changes_requested'
+    | 'approved_1'
+    | 'approved'
+    | 'scheduled'
+    | 'published'
+    | 'failed';
+  scheduledAt: string;
+  title: string;
+  text: string;
+  media: MediaRead[];
+  blockers: Blocker[];
+  isWithClient: boolean;
+};
+export type ReviewQueue = {
+  results: ReviewQueueItem[];
+};
+export type ReviewQueueRead = {
+  results: ReviewQueueItemRead[];
+};
+export type ClientComment = {
+  author: string;
+  isByClient: boolean;
+  text: string;
+  createdAt: string;
+};
+export type ClientPost = {
+  id: string;
+  revision: number;
+  network:
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler';
+  title: string;
+  text: string;
+  media: Media[];
+  scheduledAt: string;
+  state:
+    'waiting' | 'approved' | 'changes_requested' | 'revising' | 'published';
+  isOutdated: boolean;
+  isChangedSinceDecision: boolean;
+  isScheduled: boolean;
+  canApprove: boolean;
+  canRequestChanges: boolean;
+  comments: ClientComment[];
+};
+export type ClientPostRead = {
+  id: string;
+  revision: number;
+  network:
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler';
+  title: string;
+  text: string;
+  media: MediaRead[];
+  scheduledAt: string;
+  state:
+    'waiting' | 'approved' | 'changes_requested' | 'revising' | 'published';
+  isOutdated: boolean;
+  isChangedSinceDecision: boolean;
+  isScheduled: boolean;
+  canApprove: boolean;
+  canRequestChanges: boolean;
+  comments: ClientComment[];
+};
+export type ClientReview = {
+  workspaceName: string;
+  whiteLabelColor: string;
+  brandName: string;
+  language: string;
+  timezone: string;
+  expiresAt: string;
+  posts: ClientPost[];
+};
+export type ClientReviewRead = {
+  workspaceName: string;
+  whiteLabelColor: string;
+  whiteLabelLogoUrl: string | null;
+  brandName: string;
+  language: string;
+  timezone: string;
+  expiresAt: string;
+  posts: ClientPostRead[];
+};
+export type ClientApprovalRequest = {
+  author?: string;
+  postId: string;
+  text?: string;
+  /** The revision that was on screen. */
+  revision: number;
+};
+export type ClientBatchApprovalRequest = {
+  author?: string;
+  posts: RevisionReferenceRequest[];
+};
+export type NewClientCommentRequest = {
+  author?: string;
+  postId: string;
+  text: string;
+};
+export type ClientChangeRequestRequest = {
+  author?: string;
+  postId: string;
+  text: string;
+  /** The revision that was on screen. */
+  revision: number;
+};
 export type SensitiveTerm = {
   text: string;
   rule: 'always_hide' | 'never_hide';
@@ -1928,10 +2300,20 @@ export type Workspace = {
   twoStepApproval: boolean;
   whiteLabelColor: string;
 };
+export type WorkspaceRead = {
+  id: string;
+  name: string;
+  twoStepApproval: boolean;
+  whiteLabelColor: string;
+  whiteLabelLogoUrl: string | null;
+};
 export type PatchedWorkspaceSettingsRequest = {
   name?: string;
   twoStepApproval?: boolean;
   whiteLabelColor?: string;
+};
+export type LogoUploadRequest = {
+  file: Blob;
 };
 export type OwnershipTransferRequest = {
   userId: string;
@@ -2032,6 +2414,18 @@ export const {
   useAttachTextCardMutation,
   useSendQuickPostMutation,
   useCheckQuickPostMutation,
+  useListReviewLinksQuery,
+  useLazyListReviewLinksQuery,
+  useCreateReviewLinkMutation,
+  useRevokeReviewLinkMutation,
+  useGetReviewQueueQuery,
+  useLazyGetReviewQueueQuery,
+  useGetClientReviewQuery,
+  useLazyGetClientReviewQuery,
+  useApproveAsClientMutation,
+  useApproveAllAsClientMutation,
+  useCommentAsClientMutation,
+  useRequestChangesAsClientMutation,
   useListSensitiveTermsQuery,
   useLazyListSensitiveTermsQuery,
   useAddSensitiveTermMutation,
@@ -2045,5 +2439,7 @@ export const {
   useGetWorkspaceQuery,
   useLazyGetWorkspaceQuery,
   useUpdateWorkspaceMutation,
+  useUploadLogoMutation,
+  useRemoveLogoMutation,
   useTransferOwnershipMutation,
 } = injectedRtkApi;

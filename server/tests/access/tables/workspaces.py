@@ -1,6 +1,6 @@
 from tests.access.rules import MANAGERS, MEMBERS, OWNER, Audience, Call, Rule
 from tests.factories import MembershipFactory
-from tests.workspaces.factories import InvitationFactory
+from tests.workspaces.factories import InvitationFactory, build_logo_file
 
 
 def create_member_id(scenario):
@@ -30,6 +30,12 @@ RULES = [
         lambda scenario: Call(body={"userId": create_member_id(scenario)}),
         is_open_after_expiry=True,
     ),
+    Rule(
+        "POST /workspace/logo",
+        MANAGERS,
+        lambda _scenario: Call(body={"file": build_logo_file()}, format="multipart"),
+    ),
+    Rule("DELETE /workspace/logo", MANAGERS),
     Rule("GET /members", MEMBERS),
     Rule(
         "PUT /members/{user_id}",

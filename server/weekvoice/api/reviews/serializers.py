@@ -2,12 +2,15 @@ from typing import Any
 
 from rest_framework import serializers
 
-from weekvoice.api.common.serializers import Serializer
+from weekvoice.api.common.serializers import BoundedDateField, Serializer
+from weekvoice.api.media.serializers import MediaSerializer
 from weekvoice.api.posts.blocker_serializers import BlockerSerializer
+from weekvoice.brands.models import Network
 from weekvoice.posts.models import PostStatus
 from weekvoice.reviews.batches import MAX_BATCH_SIZE, RevisionReference
 from weekvoice.reviews.history import EntryKind
 from weekvoice.reviews.models import MAX_COMMENT_LENGTH
+from weekvoice.reviews.queue import QueueItem
 
 
 class ReviewedRevisionSerializer(Serializer):
@@ -67,3 +70,31 @@ class HistoryEntrySerializer(Serializer):
 
 class HistorySerializer(Serializer):
     results = HistoryEntrySerializer(many=True)
+
+
+class ReviewQueueQuerySerializer(Serializer):
+    week_start = BoundedDateField()
+    brand_id = serializers.UUIDField(required=False)
+
+
+class ReviewQueueItemSerializer(Serializer):
+    id = serializers.UUIDField(source="post.id")
+    revision = serializers.IntegerField(source="post.revision")
+    brand_id = serializers.UUIDField(source="post.brand_id")
+    brand_name = serializers.CharField(source="post.brand.name")
+    timezone = serializers.CharField(source="post.brand.timezone")
+    network = serializers.ChoiceField(Network.choices, source="post.channel.network")
+    status = serializers.ChoiceField(PostStatus.choices, source="post.status")
+    scheduled_at = serializers.DateTimeField(source="post.scheduled_at")
+    title = serializers.SerializerMethodField()
+    text = serializers.CharField(source="post.text")
+    media = MediaSerializer(many=True)
+    blockers = BlockerSerializer(many=True)
+    is_with_client = serializers.BooleanField()
+
+    def get_title(self, item: QueueItem) -> str:
+        return str(item.post.network_options.get("title", ""))
+
+
+class ReviewQueueSerializer(Serializer):
+    results = ReviewQueueItemSerializer(many=True)

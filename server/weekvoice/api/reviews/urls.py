@@ -10,4 +10,5 @@ urlpatterns = [
     path("posts/<uuid:post_id>/comments", views.CommentView.as_view()),
     path("submissions", views.BatchSubmissionView.as_view()),
     path("approvals", views.BatchApprovalView.as_view()),
+    path("review-queue", views.ReviewQueueView.as_view()),
 ]

@@ -11,12 +11,15 @@ from weekvoice.api.reviews.serializers import (
     NewReviewCommentSerializer,
     ReviewBatchSerializer,
     ReviewedRevisionSerializer,
+    ReviewQueueQuerySerializer,
+    ReviewQueueSerializer,
     ReviewResultSerializer,
     RevisionReferenceListSerializer,
 )
 from weekvoice.posts.selectors import get_post
 from weekvoice.reviews.comments import add_comment
 from weekvoice.reviews.history import list_history
+from weekvoice.reviews.queue import list_review_queue
 from weekvoice.reviews.services import (
     approve_post,
     approve_posts,
@@ -109,3 +112,15 @@ class CommentView(WorkspaceView):
         post = get_post(self.membership, post_id)
         add_comment(self.membership, post, **self.read_body(NewReviewCommentSerializer))
         return Response(status=204)
+
+
+class ReviewQueueView(WorkspaceView):
+    @extend_schema(
+        operation_id="getReviewQueue",
+        tags=["posts"],
+        parameters=[ReviewQueueQuerySerializer],
+        responses=ReviewQueueSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        items = list_review_queue(self.membership, **self.read_query(ReviewQueueQuerySerializer))
+        return Response(ReviewQueueSerializer({"results": items}).data)

@@ -1,7 +1,8 @@
 from rest_framework import serializers
 
 from weekvoice.api.common.serializers import ColorField, Serializer
-from weekvoice.workspaces.models import Role
+from weekvoice.reviews.branding import build_logo_url
+from weekvoice.workspaces.models import Role, Workspace
 
 ASSIGNABLE_ROLES = [role for role in Role.values if role != Role.OWNER]
 
@@ -17,6 +18,14 @@ class WorkspaceSerializer(Serializer):
     name = serializers.CharField()
     two_step_approval = serializers.BooleanField()
     white_label_color = serializers.CharField()
+    white_label_logo_url = serializers.SerializerMethodField()
+
+    def get_white_label_logo_url(self, workspace: Workspace) -> str | None:
+        return build_logo_url(workspace)
+
+
+class LogoUploadSerializer(Serializer):
+    file = serializers.FileField()
 
 
 class MemberRoleSerializer(Serializer):

@@ -4,6 +4,7 @@ from weekvoice.api.workspaces import invitation_views, views
 
 urlpatterns = [
     path("workspace", views.WorkspaceSettingsView.as_view()),
+    path("workspace/logo", views.LogoView.as_view()),
     path("workspace/owner", views.OwnerView.as_view()),
     path("members", views.MemberListView.as_view()),
     path("members/<uuid:user_id>", views.MemberView.as_view()),

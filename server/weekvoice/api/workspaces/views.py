@@ -1,11 +1,13 @@
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
+from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from weekvoice.api.common.views import WorkspaceView
 from weekvoice.api.workspaces.serializers import (
+    LogoUploadSerializer,
     MemberListSerializer,
     MemberRoleSerializer,
     MemberSerializer,
@@ -14,6 +16,7 @@ from weekvoice.api.workspaces.serializers import (
     WorkspaceSettingsSerializer,
 )
 from weekvoice.privacy.member_removal import remove_member
+from weekvoice.reviews.branding import replace_logo, upload_logo
 from weekvoice.workspaces.members import change_role, transfer_ownership
 from weekvoice.workspaces.selectors import get_member, list_members
 from weekvoice.workspaces.services import update_workspace
@@ -33,6 +36,25 @@ class WorkspaceSettingsView(WorkspaceView):
     def patch(self, request: Request) -> Response:
         update_workspace(self.membership, self.read_body(WorkspaceSettingsSerializer))
         return self.get(request)
+
+
+class LogoView(WorkspaceView):
+    parser_classes = (MultiPartParser,)
+
+    @extend_schema(
+        operation_id="uploadLogo",
+        tags=["workspace"],
+        request=LogoUploadSerializer,
+        responses=WorkspaceSerializer,
+    )
+    def post(self, request: Request) -> Response:
+        upload_logo(self.membership, **self.read_body(LogoUploadSerializer))
+        return Response(WorkspaceSerializer(self.membership.workspace).data)
+
+    @extend_schema(operation_id="removeLogo", tags=["workspace"], responses={204: None})
+    def delete(self, request: Request) -> Response:
+        replace_logo(self.membership, None)
+        return Response(status=204)
 
 
 class MemberListView(WorkspaceView):

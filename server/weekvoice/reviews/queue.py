@@ -1,0 +1,55 @@
+"""The posts that the app's review flow steps through."""
+
+from dataclasses import dataclass
+from datetime import date, timedelta
+from uuid import UUID
+
+from django.contrib.postgres.expressions import ArraySubquery
+
+from weekvoice.posts.blockers import list_content_blockers
+from weekvoice.posts.models import Post
+from weekvoice.posts.selectors import list_posts_between
+from weekvoice.posts.transitions import OPEN_STATUSES, PostEvent, can_apply_event
+from weekvoice.reviews.actions import can_approve
+from weekvoice.reviews.selectors import build_approval_subquery, build_with_client_condition
+from weekvoice.uploads.blockers import Blocker
+from weekvoice.uploads.models import Media
+from weekvoice.uploads.selectors import get_media_by_id
+from weekvoice.workspaces.models import Membership
+
+
+@dataclass(frozen=True)
+class QueueItem:
+    post: Post
+    media: list[Media]
+    blockers: list[Blocker]
+    is_with_client: bool
+
+
+def list_review_queue(
+    membership: Membership, *, week_start: date, brand_id: UUID | None = None
+) -> list[QueueItem]:
+    """Returns the week's posts that `membership` can approve or submit, earliest first."""
+    week_posts = list_posts_between(
+        membership.workspace_id, week_start, week_start + timedelta(days=6)
+    )
+    if brand_id:
+        week_posts = week_posts.filter(brand_id=brand_id)
+    open_posts = (
+        week_posts.filter(status__in=OPEN_STATUSES)
+        .select_related("workspace", "brand", "channel")
+        .annotate(
+            approver_keys=ArraySubquery(build_approval_subquery().values("reviewer_key")),
+            is_with_client=build_with_client_condition(),
+        )
+    )
+    media_ids = [media_id for post in open_posts for media_id in post.media_ids]
+    media_by_id = get_media_by_id(membership.workspace_id, media_ids)
+    items = []
+    for post in open_posts:
+        can_submit = can_apply_event(post.status, PostEvent.SUBMIT)
+        if can_submit or can_approve(post, membership, post.approver_keys):
+            media = [media_by_id[media_id] for media_id in post.media_ids]
+            blockers = list_content_blockers(post.channel, post.text, media, post.network_options)
+            items.append(QueueItem(post, media, blockers, post.is_with_client))
+    return items
