@@ -1038,6 +1038,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /ideas/{ideaId}/accept:
+    post:
+      operationId: acceptIdea
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: ideaId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ideas
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IdeaDestinationRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IdeaDraftList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /ideas/{ideaId}/assignment:
     put:
       operationId: assignIdea
@@ -1112,6 +1147,41 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ideas/{ideaId}/split:
+    post:
+      operationId: splitIdea
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: ideaId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ideas
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IdeaDestinationRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IdeaDraftList'
+          description: ''
         default:
           description: Error
           content:
@@ -1655,6 +1725,126 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /posts:
+    get:
+      operationId: listPosts
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive, in each brand's time zone.
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive, in each brand's time zone.
+        required: true
+      tags:
+      - posts
+      - brands
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createPost
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPostRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}:
+    get:
+      operationId: getPost
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      - brands
+      - workspaces
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deletePost
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /posts/{postId}/approve:
     post:
       operationId: approvePost
@@ -1752,6 +1942,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/duplicate:
+    post:
+      operationId: duplicatePost
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DuplicateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /posts/{postId}/history:
     get:
       operationId: getPostHistory
@@ -1775,6 +2000,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/History'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/opening-line:
+    put:
+      operationId: chooseOpeningLine
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpeningLineChoiceRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
           description: ''
         default:
           description: Error
@@ -1811,6 +2071,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/replace-placeholder:
+    post:
+      operationId: replacePlaceholder
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlaceholderReplacementRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /posts/{postId}/request-changes:
     post:
       operationId: requestChanges
@@ -1839,6 +2134,111 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ReviewResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/revisions:
+    post:
+      operationId: savePostRevision
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostChangesRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/rewrite:
+    post:
+      operationId: rewritePost
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RewriteRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/slot:
+    put:
+      operationId: movePostToSlot
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostSlotRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
           description: ''
         default:
           description: Error
@@ -1906,6 +2306,76 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/time:
+    put:
+      operationId: setPostTime
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostTimeRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/undo:
+    post:
+      operationId: undoPostRevision
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BaseRevisionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
         default:
           description: Error
           content:
@@ -2582,6 +3052,15 @@ components:
           format: uri
       required:
       - authorizationUrl
+    BaseRevisionRequest:
+      type: object
+      properties:
+        baseRevision:
+          type: integer
+          minimum: 1
+          description: The revision that was edited.
+      required:
+      - baseRevision
     BestPost:
       type: object
       properties:
@@ -3183,6 +3662,18 @@ components:
       required:
       - deviceName
       - token
+    DuplicateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the copy.
+        channelId:
+          type: string
+          format: uuid
+      required:
+      - channelId
     ExportLink:
       type: object
       properties:
@@ -3479,6 +3970,42 @@ components:
           format: uuid
       required:
       - channelId
+    IdeaDestinationRequest:
+      type: object
+      properties:
+        slot:
+          type: string
+          format: date-time
+          description: Defaults to the next free slot.
+        channelId:
+          type: string
+          format: uuid
+          description: Defaults to the suggestion.
+    IdeaDraft:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        channelId:
+          type: string
+          format: uuid
+        scheduledAt:
+          type: string
+          format: date-time
+      required:
+      - channelId
+      - id
+      - scheduledAt
+    IdeaDraftList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/IdeaDraft'
+      required:
+      - results
     IdeaPage:
       type: object
       properties:
@@ -3915,6 +4442,52 @@ components:
             $ref: '#/components/schemas/NetworkLimits'
       required:
       - results
+    NetworkOptions:
+      type: object
+      description: 'A draft may be incomplete: a missing option is an approval blocker,
+        not a field error.'
+      properties:
+        title:
+          type: string
+          maxLength: 100
+        visibility:
+          enum:
+          - public
+          - unlisted
+          - private
+          type: string
+          x-spec-enum-id: c6a5bae6bbbd286e
+        madeForKids:
+          type: boolean
+        categoryId:
+          type: string
+          pattern: ^[0-9]{1,3}$
+        tags:
+          type: array
+          items:
+            type: string
+            maxLength: 500
+          maxItems: 500
+        privacyLevel:
+          enum:
+          - PUBLIC_TO_EVERYONE
+          - MUTUAL_FOLLOW_FRIENDS
+          - FOLLOWER_OF_CREATOR
+          - SELF_ONLY
+          type: string
+          x-spec-enum-id: 60b3732b4e5975e6
+        allowComment:
+          type: boolean
+        allowDuet:
+          type: boolean
+        allowStitch:
+          type: boolean
+        isCommercial:
+          type: boolean
+        promotesOwnBrand:
+          type: boolean
+        isBrandedContent:
+          type: boolean
     NetworkOptionsRequest:
       type: object
       description: 'A draft may be incomplete: a missing option is an approval blocker,
@@ -4134,6 +4707,34 @@ components:
       required:
       - email
       - role
+    NewPostRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Makes a repeated request harmless.
+        channelId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          default: ''
+          maxLength: 100000
+        mediaIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20
+        networkOptions:
+          $ref: '#/components/schemas/NetworkOptionsRequest'
+        scheduledAt:
+          type: string
+          format: date-time
+          description: Defaults to the next free slot.
+      required:
+      - channelId
     NewReviewCommentRequest:
       type: object
       properties:
@@ -4231,6 +4832,19 @@ components:
             $ref: '#/components/schemas/Notification'
       required:
       - results
+    OpeningLineChoiceRequest:
+      type: object
+      properties:
+        baseRevision:
+          type: integer
+          minimum: 1
+          description: The revision that was edited.
+        index:
+          type: integer
+          minimum: 0
+      required:
+      - baseRevision
+      - index
     OpeningWeek:
       type: object
       properties:
@@ -4402,6 +5016,24 @@ components:
       required:
       - channelId
       - localDate
+    PlaceholderReplacementRequest:
+      type: object
+      properties:
+        baseRevision:
+          type: integer
+          minimum: 1
+          description: The revision that was edited.
+        placeholder:
+          type: string
+          minLength: 1
+        replacement:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - baseRevision
+      - placeholder
+      - replacement
     PlanChangeRequest:
       type: object
       properties:
@@ -4415,6 +5047,225 @@ components:
       required:
       - paidUntil
       - userId
+    Post:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        brandId:
+          type: string
+          format: uuid
+        channelId:
+          type: string
+          format: uuid
+        network:
+          enum:
+          - linkedin_profile
+          - linkedin_page
+          - fb_page
+          - instagram
+          - tiktok
+          - youtube
+          - scheduler
+          type: string
+          x-spec-enum-id: ba04508e90259862
+        status:
+          enum:
+          - draft
+          - in_review
+          - changes_requested
+          - approved_1
+          - approved
+          - scheduled
+          - published
+          - failed
+          type: string
+          x-spec-enum-id: ad23d59a3cc5690a
+        revision:
+          type: integer
+        scheduledAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+          description: The date in the brand's time zone.
+        timeReason:
+          enum:
+          - default_time
+          - best_hour
+          - manual
+          - immediate
+          type: string
+          x-spec-enum-id: 6499e57836c0f2aa
+        materialKind:
+          enum:
+          - manual
+          - idea
+          - voice_note
+          - article
+          - deal
+          - meeting
+          - note
+          - news
+          - mail
+          - topic
+          type: string
+          x-spec-enum-id: 2185ef9661468cea
+        materialLabel:
+          type: string
+        failureReason:
+          type: string
+        text:
+          type: string
+        mediaIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        media:
+          type: array
+          items:
+            $ref: '#/components/schemas/Media'
+        networkOptions:
+          $ref: '#/components/schemas/NetworkOptions'
+        openingLines:
+          type: array
+          items:
+            type: string
+        topic:
+          type: string
+        timeSampleCount:
+          type: integer
+        sourceIdeaId:
+          type: string
+          format: uuid
+          nullable: true
+        sourceEventId:
+          type: string
+          format: uuid
+          nullable: true
+        createdById:
+          type: string
+          format: uuid
+          nullable: true
+        brandName:
+          type: string
+        language:
+          enum:
+          - en
+          - de
+          - hu
+          type: string
+          x-spec-enum-id: 4837ab2f939192fd
+        timezone:
+          type: string
+        maxTextLength:
+          type: integer
+        foldLength:
+          type: integer
+        isEditable:
+          type: boolean
+        canUndo:
+          type: boolean
+        allowedActions:
+          type: array
+          items:
+            enum:
+            - submit
+            - approve
+            - request_changes
+            - send_review_link
+            type: string
+            x-spec-enum-id: 123a65888e7d6a20
+        blockers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Blocker'
+        unsupportedFigures:
+          type: array
+          items:
+            type: string
+        hiddenCounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/PostHiddenCount'
+          nullable: true
+          description: Null when nothing was sent to the AI.
+        publishingStartedAt:
+          type: string
+          format: date-time
+          nullable: true
+        publishedAt:
+          type: string
+          format: date-time
+          nullable: true
+        externalPostId:
+          type: string
+        externalUrl:
+          type: string
+      required:
+      - allowedActions
+      - blockers
+      - brandId
+      - brandName
+      - canUndo
+      - channelId
+      - createdById
+      - externalPostId
+      - externalUrl
+      - failureReason
+      - foldLength
+      - hiddenCounts
+      - id
+      - isEditable
+      - language
+      - localDate
+      - materialKind
+      - materialLabel
+      - maxTextLength
+      - media
+      - mediaIds
+      - network
+      - networkOptions
+      - openingLines
+      - publishedAt
+      - publishingStartedAt
+      - revision
+      - scheduledAt
+      - sourceEventId
+      - sourceIdeaId
+      - status
+      - text
+      - timeReason
+      - timeSampleCount
+      - timezone
+      - topic
+      - unsupportedFigures
+    PostChangesRequest:
+      type: object
+      properties:
+        baseRevision:
+          type: integer
+          minimum: 1
+          description: The revision that was edited.
+        text:
+          type: string
+          maxLength: 100000
+        channelId:
+          type: string
+          format: uuid
+        mediaIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20
+        networkOptions:
+          $ref: '#/components/schemas/NetworkOptionsRequest'
+      required:
+      - baseRevision
     PostExportRequest:
       type: object
       properties:
@@ -4424,6 +5275,148 @@ components:
           description: LinkedIn's ZIP or its Shares.csv.
       required:
       - file
+    PostHiddenCount:
+      type: object
+      properties:
+        kind:
+          enum:
+          - client
+          - amount
+          - email
+          - phone
+          - iban
+          - address
+          - birth_date
+          type: string
+          x-spec-enum-id: afacd5c3b173110c
+        count:
+          type: integer
+      required:
+      - count
+      - kind
+    PostList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PostSummary'
+      required:
+      - results
+    PostSlotRequest:
+      type: object
+      properties:
+        localDate:
+          type: string
+          format: date
+          description: In the brand's time zone.
+      required:
+      - localDate
+    PostSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        brandId:
+          type: string
+          format: uuid
+        channelId:
+          type: string
+          format: uuid
+        network:
+          enum:
+          - linkedin_profile
+          - linkedin_page
+          - fb_page
+          - instagram
+          - tiktok
+          - youtube
+          - scheduler
+          type: string
+          x-spec-enum-id: ba04508e90259862
+        status:
+          enum:
+          - draft
+          - in_review
+          - changes_requested
+          - approved_1
+          - approved
+          - scheduled
+          - published
+          - failed
+          type: string
+          x-spec-enum-id: ad23d59a3cc5690a
+        revision:
+          type: integer
+        scheduledAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+          description: The date in the brand's time zone.
+        timeReason:
+          enum:
+          - default_time
+          - best_hour
+          - manual
+          - immediate
+          type: string
+          x-spec-enum-id: 6499e57836c0f2aa
+        materialKind:
+          enum:
+          - manual
+          - idea
+          - voice_note
+          - article
+          - deal
+          - meeting
+          - note
+          - news
+          - mail
+          - topic
+          type: string
+          x-spec-enum-id: 2185ef9661468cea
+        materialLabel:
+          type: string
+        failureReason:
+          type: string
+        excerpt:
+          type: string
+        thumbnailUrl:
+          type: string
+          nullable: true
+        missingMedia:
+          enum:
+          - image
+          - video
+          - null
+          type: string
+          x-spec-enum-id: 34bdef6543e74c4d
+          nullable: true
+        isWaitingForMe:
+          type: boolean
+        isWithClient:
+          type: boolean
+      required:
+      - brandId
+      - channelId
+      - excerpt
+      - failureReason
+      - id
+      - isWaitingForMe
+      - isWithClient
+      - localDate
+      - materialKind
+      - materialLabel
+      - missingMedia
+      - network
+      - revision
+      - scheduledAt
+      - status
+      - thumbnailUrl
+      - timeReason
     PostTextCardRequest:
       type: object
       properties:
@@ -4432,6 +5425,24 @@ components:
           minimum: 1
       required:
       - revision
+    PostTimeRequest:
+      type: object
+      properties:
+        localDate:
+          type: string
+          format: date
+          description: In the brand's time zone.
+        localTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          description: In the brand's time zone.
+        isConfirmed:
+          type: boolean
+          default: false
+          description: Overrides the warning of `time_needs_confirmation`.
+      required:
+      - localDate
+      - localTime
     PromptRecord:
       type: object
       properties:
@@ -4884,6 +5895,27 @@ components:
       required:
       - id
       - revision
+    RewriteRequest:
+      type: object
+      properties:
+        baseRevision:
+          type: integer
+          minimum: 1
+          description: The revision that was edited.
+        kind:
+          enum:
+          - shorter
+          - more_personal
+          - custom
+          type: string
+          x-spec-enum-id: 65b9a117baf08b11
+        instruction:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - baseRevision
+      - kind
     SensitiveTerm:
       type: object
       properties:
@@ -5294,6 +6326,7 @@ components:
           - not_an_image
           - not_authenticated
           - not_found
+          - nothing_to_rewrite
           - nothing_to_undo
           - owner_membership
           - ownership_transfer_required
@@ -5318,11 +6351,15 @@ components:
           - request_too_large
           - revision_conflict
           - revision_not_sent
+          - rewrite_not_shorter
           - role_required
+          - slot_taken
           - term_too_short
           - text_card_empty
           - text_card_placeholder
           - text_card_unsupported_script
+          - time_in_past
+          - time_needs_confirmation
           - too_many_brands
           - too_many_channels
           - too_many_comments

@@ -23,7 +23,7 @@ AUDIENCE_SCORE = 1
 
 FUNCTION_WORDS = {
     Language.ENGLISH: "the and with that this from have what about our your for not we of to why",
-    Language.GERMAN: "der die das und mit nicht ein eine einen wir ich ist fur auf von zu uber oder",
+    Language.GERMAN: "der die das und mit nicht ein eine einen wir ich ist fur auf von zu uber",
     Language.HUNGARIAN: "az es hogy nem egy van volt mert csak mint vagy meg ez ma mi miert hogyan",
 }
 WORD_LANGUAGES = {

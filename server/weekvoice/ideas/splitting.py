@@ -8,6 +8,9 @@ MIN_HEADING_COUNT = 3
 MIN_PART_COUNT = 2
 MAX_PART_COUNT = 6
 WORDS_PER_PART = 500
+# A short text with many headings gives no more than `SHORT_TEXT_PART_COUNT` thin parts.
+SHORT_TEXT_PART_COUNT = 4
+MIN_WORDS_PER_PART = 200
 
 MAX_TITLE_WORD_COUNT = 8
 MIN_SECTION_WORD_COUNT = 6
@@ -63,7 +66,8 @@ def compute_split_count(text: str) -> int:
     word_count = count_words(text)
     heading_count = len(find_heading_indexes(text))
     if heading_count >= MIN_HEADING_COUNT:
-        return min(heading_count, MAX_PART_COUNT)
+        supported_count = max(word_count // MIN_WORDS_PER_PART, SHORT_TEXT_PART_COUNT)
+        return min(heading_count, supported_count, MAX_PART_COUNT)
     if word_count > MAX_UNSPLIT_WORD_COUNT:
         return min(round(word_count / WORDS_PER_PART), MAX_PART_COUNT)
     return 0

@@ -20,8 +20,16 @@ class Article:
     text: str
 
 
+def choose_title(page_title: str, text: str) -> str:
+    """Prefers the article's own heading to a page title that shares no word with it."""
+    heading = re.match(r"#+ (.+)", text)
+    if heading and not set(page_title.split()) & set(heading[1].split()):
+        return heading[1]
+    return page_title
+
+
 def extract_article(html: bytes | str) -> Article:
-    # Importing trafilatura costs about 30 MiB, which only a process that reads articles should pay.
+    # Importing trafilatura costs over 10 MiB, which only a process that reads articles should pay.
     import trafilatura  # noqa: PLC0415
 
     tree = trafilatura.load_html(html)
@@ -36,7 +44,7 @@ def extract_article(html: bytes | str) -> Article:
             f"page has no article of at least MIN_ARTICLE_WORD_COUNT={MIN_ARTICLE_WORD_COUNT}",
             reason="no_article",
         )
-    return Article(title=title, text=re.sub(r"\n{3,}", "\n\n", text).strip())
+    return Article(title=choose_title(title, text), text=text)
 
 
 def fetch_article(url: str) -> Article:

@@ -30,3 +30,28 @@ class NothingToUndoError(ApplicationError):
 
 class ChannelUnavailableError(ApplicationError):
     code = "channel_unavailable"
+
+
+class TimeInPastError(ApplicationError):
+    code = "time_in_past"
+
+
+class TimeNeedsConfirmationError(ApplicationError):
+    """`details` holds the `kind` and `label` of the warning."""
+
+    code = "time_needs_confirmation"
+    status_code = 409
+
+
+class NothingToRewriteError(ApplicationError):
+    code = "nothing_to_rewrite"
+
+
+class RewriteNotShorterError(ApplicationError):
+    code = "rewrite_not_shorter"
+    status_code = 422
+
+
+class SlotTakenError(ApplicationError):
+    code = "slot_taken"
+    status_code = 409

@@ -21,6 +21,7 @@ export const addTagTypes = [
   'masking',
   'members',
   'notifications',
+  'workspaces',
   'reviews',
   'quickPostChecks',
   'reviewLinks',
@@ -378,6 +379,14 @@ const injectedRtkApi = api
         }),
         providesTags: ['ideas'],
       }),
+      acceptIdea: build.mutation<AcceptIdeaApiResponse, AcceptIdeaApiArg>({
+        query: queryArg => ({
+          url: `/ideas/${encodeURIComponent(String(queryArg.ideaId))}/accept`,
+          method: 'POST',
+          body: queryArg.ideaDestinationRequest,
+        }),
+        invalidatesTags: ['ideas', 'posts'],
+      }),
       assignIdea: build.mutation<AssignIdeaApiResponse, AssignIdeaApiArg>({
         query: queryArg => ({
           url: `/ideas/${encodeURIComponent(String(queryArg.ideaId))}/assignment`,
@@ -399,6 +408,14 @@ const injectedRtkApi = api
           method: 'DELETE',
         }),
         invalidatesTags: ['ideas'],
+      }),
+      splitIdea: build.mutation<SplitIdeaApiResponse, SplitIdeaApiArg>({
+        query: queryArg => ({
+          url: `/ideas/${encodeURIComponent(String(queryArg.ideaId))}/split`,
+          method: 'POST',
+          body: queryArg.ideaDestinationRequest,
+        }),
+        invalidatesTags: ['ideas', 'posts'],
       }),
       editIdeaText: build.mutation<EditIdeaTextApiResponse, EditIdeaTextApiArg>(
         {
@@ -577,6 +594,37 @@ const injectedRtkApi = api
         }),
         providesTags: ['notifications'],
       }),
+      listPosts: build.query<ListPostsApiResponse, ListPostsApiArg>({
+        query: queryArg => ({
+          url: `/posts`,
+          params: {
+            endDate: queryArg.endDate,
+            startDate: queryArg.startDate,
+          },
+        }),
+        providesTags: ['posts', 'brands'],
+      }),
+      createPost: build.mutation<CreatePostApiResponse, CreatePostApiArg>({
+        query: queryArg => ({
+          url: `/posts`,
+          method: 'POST',
+          body: queryArg.newPostRequest,
+        }),
+        invalidatesTags: ['posts'],
+      }),
+      getPost: build.query<GetPostApiResponse, GetPostApiArg>({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}`,
+        }),
+        providesTags: ['posts', 'brands', 'workspaces'],
+      }),
+      deletePost: build.mutation<DeletePostApiResponse, DeletePostApiArg>({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['posts'],
+      }),
       approvePost: build.mutation<ApprovePostApiResponse, ApprovePostApiArg>({
         query: queryArg => ({
           url: `/posts/${encodeURIComponent(String(queryArg.postId))}/approve`,
@@ -606,6 +654,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['weeks', 'posts', 'ideas'],
       }),
+      duplicatePost: build.mutation<
+        DuplicatePostApiResponse,
+        DuplicatePostApiArg
+      >({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/duplicate`,
+          method: 'POST',
+          body: queryArg.duplicateRequest,
+        }),
+        invalidatesTags: ['posts'],
+      }),
       getPostHistory: build.query<
         GetPostHistoryApiResponse,
         GetPostHistoryApiArg
@@ -614,6 +673,17 @@ const injectedRtkApi = api
           url: `/posts/${encodeURIComponent(String(queryArg.postId))}/history`,
         }),
         providesTags: ['reviews', 'posts'],
+      }),
+      chooseOpeningLine: build.mutation<
+        ChooseOpeningLineApiResponse,
+        ChooseOpeningLineApiArg
+      >({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/opening-line`,
+          method: 'PUT',
+          body: queryArg.openingLineChoiceRequest,
+        }),
+        invalidatesTags: ['posts'],
       }),
       listPromptRecords: build.query<
         ListPromptRecordsApiResponse,
@@ -624,6 +694,17 @@ const injectedRtkApi = api
         }),
         providesTags: ['posts'],
       }),
+      replacePlaceholder: build.mutation<
+        ReplacePlaceholderApiResponse,
+        ReplacePlaceholderApiArg
+      >({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/replace-placeholder`,
+          method: 'POST',
+          body: queryArg.placeholderReplacementRequest,
+        }),
+        invalidatesTags: ['posts'],
+      }),
       requestChanges: build.mutation<
         RequestChangesApiResponse,
         RequestChangesApiArg
@@ -632,6 +713,36 @@ const injectedRtkApi = api
           url: `/posts/${encodeURIComponent(String(queryArg.postId))}/request-changes`,
           method: 'POST',
           body: queryArg.changeRequestRequest,
+        }),
+        invalidatesTags: ['posts'],
+      }),
+      savePostRevision: build.mutation<
+        SavePostRevisionApiResponse,
+        SavePostRevisionApiArg
+      >({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/revisions`,
+          method: 'POST',
+          body: queryArg.postChangesRequest,
+        }),
+        invalidatesTags: ['posts'],
+      }),
+      rewritePost: build.mutation<RewritePostApiResponse, RewritePostApiArg>({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/rewrite`,
+          method: 'POST',
+          body: queryArg.rewriteRequest,
+        }),
+        invalidatesTags: ['posts'],
+      }),
+      movePostToSlot: build.mutation<
+        MovePostToSlotApiResponse,
+        MovePostToSlotApiArg
+      >({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/slot`,
+          method: 'PUT',
+          body: queryArg.postSlotRequest,
         }),
         invalidatesTags: ['posts'],
       }),
@@ -651,6 +762,25 @@ const injectedRtkApi = api
           url: `/posts/${encodeURIComponent(String(queryArg.postId))}/text-card`,
           method: 'POST',
           body: queryArg.postTextCardRequest,
+        }),
+        invalidatesTags: ['posts'],
+      }),
+      setPostTime: build.mutation<SetPostTimeApiResponse, SetPostTimeApiArg>({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/time`,
+          method: 'PUT',
+          body: queryArg.postTimeRequest,
+        }),
+        invalidatesTags: ['posts'],
+      }),
+      undoPostRevision: build.mutation<
+        UndoPostRevisionApiResponse,
+        UndoPostRevisionApiArg
+      >({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/undo`,
+          method: 'POST',
+          body: queryArg.baseRevisionRequest,
         }),
         invalidatesTags: ['posts'],
       }),
@@ -1030,6 +1160,11 @@ export type GetIdeaApiResponse = /** status 200  */ Idea;
 export type GetIdeaApiArg = {
   ideaId: string;
 };
+export type AcceptIdeaApiResponse = /** status 201  */ IdeaDraftList;
+export type AcceptIdeaApiArg = {
+  ideaId: string;
+  ideaDestinationRequest: IdeaDestinationRequest;
+};
 export type AssignIdeaApiResponse = unknown;
 export type AssignIdeaApiArg = {
   ideaId: string;
@@ -1042,6 +1177,11 @@ export type DismissIdeaApiArg = {
 export type RestoreIdeaApiResponse = unknown;
 export type RestoreIdeaApiArg = {
   ideaId: string;
+};
+export type SplitIdeaApiResponse = /** status 201  */ IdeaDraftList;
+export type SplitIdeaApiArg = {
+  ideaId: string;
+  ideaDestinationRequest: IdeaDestinationRequest;
 };
 export type EditIdeaTextApiResponse = unknown;
 export type EditIdeaTextApiArg = {
@@ -1118,6 +1258,25 @@ export type ListNotificationsApiResponse = /** status 200  */ NotificationList;
 export type ListNotificationsApiArg = {
   createdAfter?: string;
 };
+export type ListPostsApiResponse = /** status 200  */ PostList;
+export type ListPostsApiArg = {
+  /** Inclusive, in each brand's time zone. */
+  endDate: string;
+  /** Inclusive, in each brand's time zone. */
+  startDate: string;
+};
+export type CreatePostApiResponse = /** status 201  */ PostRead;
+export type CreatePostApiArg = {
+  newPostRequest: NewPostRequest;
+};
+export type GetPostApiResponse = /** status 200  */ PostRead;
+export type GetPostApiArg = {
+  postId: string;
+};
+export type DeletePostApiResponse = unknown;
+export type DeletePostApiArg = {
+  postId: string;
+};
 export type ApprovePostApiResponse = /** status 200  */ ReviewResult;
 export type ApprovePostApiArg = {
   postId: string;
@@ -1132,18 +1291,48 @@ export type DismissPostMaterialApiResponse = /** status 202  */ GenerationJob;
 export type DismissPostMaterialApiArg = {
   postId: string;
 };
+export type DuplicatePostApiResponse = /** status 201  */ PostRead;
+export type DuplicatePostApiArg = {
+  postId: string;
+  duplicateRequest: DuplicateRequest;
+};
 export type GetPostHistoryApiResponse = /** status 200  */ History;
 export type GetPostHistoryApiArg = {
   postId: string;
+};
+export type ChooseOpeningLineApiResponse = /** status 200  */ PostRead;
+export type ChooseOpeningLineApiArg = {
+  postId: string;
+  openingLineChoiceRequest: OpeningLineChoiceRequest;
 };
 export type ListPromptRecordsApiResponse = /** status 200  */ PromptRecordList;
 export type ListPromptRecordsApiArg = {
   postId: string;
 };
+export type ReplacePlaceholderApiResponse = /** status 200  */ PostRead;
+export type ReplacePlaceholderApiArg = {
+  postId: string;
+  placeholderReplacementRequest: PlaceholderReplacementRequest;
+};
 export type RequestChangesApiResponse = /** status 200  */ ReviewResult;
 export type RequestChangesApiArg = {
   postId: string;
   changeRequestRequest: ChangeRequestRequest;
+};
+export type SavePostRevisionApiResponse = /** status 200  */ PostRead;
+export type SavePostRevisionApiArg = {
+  postId: string;
+  postChangesRequest: PostChangesRequest;
+};
+export type RewritePostApiResponse = /** status 200  */ PostRead;
+export type RewritePostApiArg = {
+  postId: string;
+  rewriteRequest: RewriteRequest;
+};
+export type MovePostToSlotApiResponse = /** status 200  */ PostRead;
+export type MovePostToSlotApiArg = {
+  postId: string;
+  postSlotRequest: PostSlotRequest;
 };
 export type SubmitPostApiResponse = /** status 200  */ ReviewResult;
 export type SubmitPostApiArg = {
@@ -1154,6 +1343,16 @@ export type AttachTextCardApiResponse = unknown;
 export type AttachTextCardApiArg = {
   postId: string;
   postTextCardRequest: PostTextCardRequest;
+};
+export type SetPostTimeApiResponse = /** status 200  */ PostRead;
+export type SetPostTimeApiArg = {
+  postId: string;
+  postTimeRequest: PostTimeRequest;
+};
+export type UndoPostRevisionApiResponse = /** status 200  */ PostRead;
+export type UndoPostRevisionApiArg = {
+  postId: string;
+  baseRevisionRequest: BaseRevisionRequest;
 };
 export type SendQuickPostApiResponse = /** status 201  */ SentPostList;
 export type SendQuickPostApiArg = {
@@ -1292,6 +1491,7 @@ export type ErrorBody = {
     | 'not_an_image'
     | 'not_authenticated'
     | 'not_found'
+    | 'nothing_to_rewrite'
     | 'nothing_to_undo'
     | 'owner_membership'
     | 'ownership_transfer_required'
@@ -1316,11 +1516,15 @@ export type ErrorBody = {
     | 'request_too_large'
     | 'revision_conflict'
     | 'revision_not_sent'
+    | 'rewrite_not_shorter'
     | 'role_required'
+    | 'slot_taken'
     | 'term_too_short'
     | 'text_card_empty'
     | 'text_card_placeholder'
     | 'text_card_unsupported_script'
+    | 'time_in_past'
+    | 'time_needs_confirmation'
     | 'too_many_brands'
     | 'too_many_channels'
     | 'too_many_comments'
@@ -1769,6 +1973,20 @@ export type NewIdeaRequest = {
   origin?: 'typed' | 'voice' | 'share' | 'reminder' | 'assistant';
   brandId?: string | null;
 };
+export type IdeaDraft = {
+  id: string;
+  channelId: string;
+  scheduledAt: string;
+};
+export type IdeaDraftList = {
+  results: IdeaDraft[];
+};
+export type IdeaDestinationRequest = {
+  /** Defaults to the next free slot. */
+  slot?: string;
+  /** Defaults to the suggestion. */
+  channelId?: string;
+};
 export type IdeaAssignmentRequest = {
   /** Defaults to the next free slot. */
   slot?: string;
@@ -1916,6 +2134,241 @@ export type Notification = {
 export type NotificationList = {
   results: Notification[];
 };
+export type PostSummary = {
+  id: string;
+  brandId: string;
+  channelId: string;
+  network:
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler';
+  status:
+    | 'draft'
+    | 'in_review'
+    | 'changes_requested'
+    | 'approved_1'
+    | 'approved'
+    | 'scheduled'
+    | 'published'
+    | 'failed';
+  revision: number;
+  scheduledAt: string;
+  /** The date in the brand's time zone. */
+  localDate: string;
+  timeReason: 'default_time' | 'best_hour' | 'manual' | 'immediate';
+  materialKind:
+    | 'manual'
+    | 'idea'
+    | 'voice_note'
+    | 'article'
+    | 'deal'
+    | 'meeting'
+    | 'note'
+    | 'news'
+    | 'mail'
+    | 'topic';
+  materialLabel: string;
+  failureReason: string;
+  excerpt: string;
+  thumbnailUrl: string | null;
+  missingMedia: ('image' | 'video' | null) | null;
+  isWaitingForMe: boolean;
+  isWithClient: boolean;
+};
+export type PostList = {
+  results: PostSummary[];
+};
+export type NetworkOptions = {
+  title?: string;
+  visibility?: 'public' | 'unlisted' | 'private';
+  madeForKids?: boolean;
+  categoryId?: string;
+  tags?: string[];
+  privacyLevel?:
+    | 'PUBLIC_TO_EVERYONE'
+    | 'MUTUAL_FOLLOW_FRIENDS'
+    | 'FOLLOWER_OF_CREATOR'
+    | 'SELF_ONLY';
+  allowComment?: boolean;
+  allowDuet?: boolean;
+  allowStitch?: boolean;
+  isCommercial?: boolean;
+  promotesOwnBrand?: boolean;
+  isBrandedContent?: boolean;
+};
+export type PostHiddenCount = {
+  kind:
+    'client' | 'amount' | 'email' | 'phone' | 'iban' | 'address' | 'birth_date';
+  count: number;
+};
+export type Post = {
+  id: string;
+  brandId: string;
+  channelId: string;
+  network:
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler';
+  status:
+    | 'draft'
+    | 'in_review'
+    | 'changes_requested'
+    | 'approved_1'
+    | 'approved'
+    | 'scheduled'
+    | 'published'
+    | 'failed';
+  revision: number;
+  scheduledAt: string;
+  /** The date in the brand's time zone. */
+  localDate: string;
+  timeReason: 'default_time' | 'best_hour' | 'manual' | 'immediate';
+  materialKind:
+    | 'manual'
+    | 'idea'
+    | 'voice_note'
+    | 'article'
+    | 'deal'
+    | 'meeting'
+    | 'note'
+    | 'news'
+    | 'mail'
+    | 'topic';
+  materialLabel: string;
+  failureReason: string;
+  text: string;
+  mediaIds: string[];
+  media: Media[];
+  networkOptions: NetworkOptions;
+  openingLines: string[];
+  topic: string;
+  timeSampleCount: number;
+  sourceIdeaId: string | null;
+  sourceEventId: string | null;
+  createdById: string | null;
+  brandName: string;
+  language: 'en' | 'de' | 'hu';
+  timezone: string;
+  maxTextLength: number;
+  foldLength: number;
+  isEditable: boolean;
+  canUndo: boolean;
+  allowedActions: (
+    'submit' | 'approve' | 'request_changes' | 'send_review_link'
+  )[];
+  blockers: Blocker[];
+  unsupportedFigures: string[];
+  /** Null when nothing was sent to the AI. */
+  hiddenCounts: PostHiddenCount[] | null;
+  publishingStartedAt: string | null;
+  publishedAt: string | null;
+  externalPostId: string;
+  externalUrl: string;
+};
+export type PostRead = {
+  id: string;
+  brandId: string;
+  channelId: string;
+  network:
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler';
+  status:
+    | 'draft'
+    | 'in_review'
+    | 'changes_requested'
+    | 'approved_1'
+    | 'approved'
+    | 'scheduled'
+    | 'published'
+    | 'failed';
+  revision: number;
+  scheduledAt: string;
+  /** The date in the brand's time zone. */
+  localDate: string;
+  timeReason: 'default_time' | 'best_hour' | 'manual' | 'immediate';
+  materialKind:
+    | 'manual'
+    | 'idea'
+    | 'voice_note'
+    | 'article'
+    | 'deal'
+    | 'meeting'
+    | 'note'
+    | 'news'
+    | 'mail'
+    | 'topic';
+  materialLabel: string;
+  failureReason: string;
+  text: string;
+  mediaIds: string[];
+  media: MediaRead[];
+  networkOptions: NetworkOptions;
+  openingLines: string[];
+  topic: string;
+  timeSampleCount: number;
+  sourceIdeaId: string | null;
+  sourceEventId: string | null;
+  createdById: string | null;
+  brandName: string;
+  language: 'en' | 'de' | 'hu';
+  timezone: string;
+  maxTextLength: number;
+  foldLength: number;
+  isEditable: boolean;
+  canUndo: boolean;
+  allowedActions: (
+    'submit' | 'approve' | 'request_changes' | 'send_review_link'
+  )[];
+  blockers: Blocker[];
+  unsupportedFigures: string[];
+  /** Null when nothing was sent to the AI. */
+  hiddenCounts: PostHiddenCount[] | null;
+  publishingStartedAt: string | null;
+  publishedAt: string | null;
+  externalPostId: string;
+  externalUrl: string;
+};
+export type NetworkOptionsRequest = {
+  title?: string;
+  visibility?: 'public' | 'unlisted' | 'private';
+  madeForKids?: boolean;
+  categoryId?: string;
+  tags?: string[];
+  privacyLevel?:
+    | 'PUBLIC_TO_EVERYONE'
+    | 'MUTUAL_FOLLOW_FRIENDS'
+    | 'FOLLOWER_OF_CREATOR'
+    | 'SELF_ONLY';
+  allowComment?: boolean;
+  allowDuet?: boolean;
+  allowStitch?: boolean;
+  isCommercial?: boolean;
+  promotesOwnBrand?: boolean;
+  isBrandedContent?: boolean;
+};
+export type NewPostRequest = {
+  /** Makes a repeated request harmless. */
+  id?: string;
+  channelId: string;
+  text?: string;
+  mediaIds?: string[];
+  networkOptions?: NetworkOptionsRequest;
+  /** Defaults to the next free slot. */
+  scheduledAt?: string;
+};
 export type ReviewedRevisionRequest = {
   /** The revision that was on screen. */
   revision: number;
@@ -1923,6 +2376,11 @@ export type ReviewedRevisionRequest = {
 export type NewReviewCommentRequest = {
   text: string;
   isInternal?: boolean;
+};
+export type DuplicateRequest = {
+  /** The id of the copy. */
+  id?: string;
+  channelId: string;
 };
 export type HistoryEntry = {
   id: string;
@@ -1942,6 +2400,11 @@ export type HistoryEntry = {
 export type History = {
   results: HistoryEntry[];
 };
+export type OpeningLineChoiceRequest = {
+  /** The revision that was edited. */
+  baseRevision: number;
+  index: number;
+};
 export type HiddenCount = {
   kind:
     'client' | 'amount' | 'email' | 'phone' | 'iban' | 'address' | 'birth_date';
@@ -1959,13 +2422,49 @@ export type PromptRecord = {
 export type PromptRecordList = {
   results: PromptRecord[];
 };
+export type PlaceholderReplacementRequest = {
+  /** The revision that was edited. */
+  baseRevision: number;
+  placeholder: string;
+  replacement: string;
+};
 export type ChangeRequestRequest = {
   /** The revision that was on screen. */
   revision: number;
   comment: string;
 };
+export type PostChangesRequest = {
+  /** The revision that was edited. */
+  baseRevision: number;
+  text?: string;
+  channelId?: string;
+  mediaIds?: string[];
+  networkOptions?: NetworkOptionsRequest;
+};
+export type RewriteRequest = {
+  /** The revision that was edited. */
+  baseRevision: number;
+  kind: 'shorter' | 'more_personal' | 'custom';
+  instruction?: string;
+};
+export type PostSlotRequest = {
+  /** In the brand's time zone. */
+  localDate: string;
+};
 export type PostTextCardRequest = {
   revision: number;
+};
+export type PostTimeRequest = {
+  /** In the brand's time zone. */
+  localDate: string;
+  /** In the brand's time zone. */
+  localTime: string;
+  /** Overrides the warning of `time_needs_confirmation`. */
+  isConfirmed?: boolean;
+};
+export type BaseRevisionRequest = {
+  /** The revision that was edited. */
+  baseRevision: number;
 };
 export type SentPost = {
   id: string;
@@ -1984,24 +2483,6 @@ export type SentPost = {
 };
 export type SentPostList = {
   results: SentPost[];
-};
-export type NetworkOptionsRequest = {
-  title?: string;
-  visibility?: 'public' | 'unlisted' | 'private';
-  madeForKids?: boolean;
-  categoryId?: string;
-  tags?: string[];
-  privacyLevel?:
-    | 'PUBLIC_TO_EVERYONE'
-    | 'MUTUAL_FOLLOW_FRIENDS'
-    | 'FOLLOWER_OF_CREATOR'
-    | 'SELF_ONLY';
-  allowComment?: boolean;
-  allowDuet?: boolean;
-  allowStitch?: boolean;
-  isCommercial?: boolean;
-  promotesOwnBrand?: boolean;
-  isBrandedContent?: boolean;
 };
 export type QuickPostTargetRequest = {
   channelId: string;
@@ -2372,9 +2853,11 @@ export const {
   useCreateIdeaMutation,
   useGetIdeaQuery,
   useLazyGetIdeaQuery,
+  useAcceptIdeaMutation,
   useAssignIdeaMutation,
   useDismissIdeaMutation,
   useRestoreIdeaMutation,
+  useSplitIdeaMutation,
   useEditIdeaTextMutation,
   useListInvitationsQuery,
   useLazyListInvitationsQuery,
@@ -2402,16 +2885,30 @@ export const {
   useLazyListNetworkLimitsQuery,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
+  useListPostsQuery,
+  useLazyListPostsQuery,
+  useCreatePostMutation,
+  useGetPostQuery,
+  useLazyGetPostQuery,
+  useDeletePostMutation,
   useApprovePostMutation,
   useAddReviewCommentMutation,
   useDismissPostMaterialMutation,
+  useDuplicatePostMutation,
   useGetPostHistoryQuery,
   useLazyGetPostHistoryQuery,
+  useChooseOpeningLineMutation,
   useListPromptRecordsQuery,
   useLazyListPromptRecordsQuery,
+  useReplacePlaceholderMutation,
   useRequestChangesMutation,
+  useSavePostRevisionMutation,
+  useRewritePostMutation,
+  useMovePostToSlotMutation,
   useSubmitPostMutation,
   useAttachTextCardMutation,
+  useSetPostTimeMutation,
+  useUndoPostRevisionMutation,
   useSendQuickPostMutation,
   useCheckQuickPostMutation,
   useListReviewLinksQuery,

@@ -8,6 +8,8 @@ from weekvoice.api.common.views import WorkspaceView
 from weekvoice.api.ideas.pages import build_idea_page
 from weekvoice.api.ideas.serializers import (
     IdeaAssignmentSerializer,
+    IdeaDestinationSerializer,
+    IdeaDraftListSerializer,
     IdeaPageSerializer,
     IdeaQuerySerializer,
     IdeaSerializer,
@@ -15,6 +17,7 @@ from weekvoice.api.ideas.serializers import (
     NewIdeaSerializer,
 )
 from weekvoice.brands.selectors import get_brand, get_channel
+from weekvoice.drafting.ideas.acceptance import accept_idea
 from weekvoice.ideas.selectors import get_idea
 from weekvoice.ideas.services import assign_idea, create_idea, edit_idea_text, set_idea_dismissed
 
@@ -93,3 +96,40 @@ class IdeaDismissalView(WorkspaceView):
     def delete(self, request: Request, idea_id: UUID) -> Response:
         set_idea_dismissed(get_idea(self.membership, idea_id).id, is_dismissed=False)
         return Response(status=204)
+
+
+class IdeaDraftingView(WorkspaceView):
+    def create_drafts(self, idea_id: UUID, *, is_split: bool) -> Response:
+        idea = get_idea(self.membership, idea_id)
+        body = self.read_body(IdeaDestinationSerializer)
+        channel_id = body.get("channel_id")
+        posts = accept_idea(
+            self.membership,
+            idea,
+            is_split=is_split,
+            channel=get_channel(self.membership, channel_id) if channel_id else None,
+            slot=body.get("slot"),
+        )
+        return Response(IdeaDraftListSerializer({"results": posts}).data, status=201)
+
+
+class IdeaAcceptanceView(IdeaDraftingView):
+    @extend_schema(
+        operation_id="acceptIdea",
+        tags=["ideas", "posts"],
+        request=IdeaDestinationSerializer,
+        responses={201: IdeaDraftListSerializer},
+    )
+    def post(self, request: Request, idea_id: UUID) -> Response:
+        return self.create_drafts(idea_id, is_split=False)
+
+
+class IdeaSplitView(IdeaDraftingView):
+    @extend_schema(
+        operation_id="splitIdea",
+        tags=["ideas", "posts"],
+        request=IdeaDestinationSerializer,
+        responses={201: IdeaDraftListSerializer},
+    )
+    def post(self, request: Request, idea_id: UUID) -> Response:
+        return self.create_drafts(idea_id, is_split=True)
