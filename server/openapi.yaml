@@ -1469,6 +1469,27 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /media-limits:
+    get:
+      operationId: getMediaLimits
+      description: Lets the app refuse a video before it spends minutes on the upload.
+      tags:
+      - options
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MediaLimits'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /media/{mediaId}/alt-text:
     post:
       operationId: describeImage
@@ -4286,10 +4307,10 @@ components:
           x-spec-enum-id: 768896344004ae8c
         url:
           type: string
-          readOnly: true
+          format: uri
         thumbnailUrl:
           type: string
-          readOnly: true
+          format: uri
         width:
           type: integer
         height:
@@ -4310,6 +4331,13 @@ components:
       - thumbnailUrl
       - url
       - width
+    MediaLimits:
+      type: object
+      properties:
+        maxVideoMegabytes:
+          type: integer
+      required:
+      - maxVideoMegabytes
     MediaUploadRequest:
       type: object
       properties:

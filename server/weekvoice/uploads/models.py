@@ -5,6 +5,7 @@ from django.db import models
 
 from weekvoice.connections.models import Credential
 from weekvoice.core.models import BaseModel
+from weekvoice.uploads.links import build_media_url, build_thumbnail_url
 from weekvoice.workspaces.models import Membership, Workspace
 
 MAX_ALT_TEXT_LENGTH = 1000
@@ -47,6 +48,14 @@ class Media(BaseModel):
     height = models.PositiveIntegerField()
     duration_seconds = models.FloatField(null=True)
     alt_text = models.CharField(max_length=MAX_ALT_TEXT_LENGTH, blank=True)
+
+    @property
+    def url(self) -> str:
+        return build_media_url(self.id)
+
+    @property
+    def thumbnail_url(self) -> str:
+        return build_thumbnail_url(self.id)
 
 
 class DesignConnection(BaseModel):

@@ -1,4 +1,4 @@
-"""Usage: python -m weekvoice.uploads.remux SOURCE_PATH VIDEO_PATH FRAME_PATH
+"""Usage: python -P remux.py SOURCE_PATH VIDEO_PATH FRAME_PATH
 
 Copies the video and audio of an MP4 or MOV file into a new MP4 without re-encoding, which leaves
 behind its tags and data tracks, and with them the recording location. Saves the first frame,
@@ -9,6 +9,7 @@ import sys
 
 import av
 from av.container import InputContainer
+from av.stream import Stream
 
 # Apple's players require the tag `hvc1`; FFmpeg's default for HEVC is `hev1`.
 CODEC_TAGS = {"h264": "avc1", "hevc": "hvc1"}
@@ -27,12 +28,14 @@ def copy_streams(source_path: str, video_path: str) -> None:
         av.open(video_path, "w", format="mp4", options={"movflags": "faststart"}) as target,
     ):
         video = source.streams.video[0]
-        streams = [video, *source.streams.audio[:1]]
-        copies = {stream.index: target.add_stream_from_template(stream) for stream in streams}
-        copies[video.index].codec_context.codec_tag = CODEC_TAGS[video.codec_context.name]
-        for packet in source.demux(streams):
+        video_copy = target.add_stream_from_template(video)
+        video_copy.codec_tag = CODEC_TAGS[video.codec_context.name]
+        copies: dict[int, Stream] = {video.index: video_copy}
+        for audio in source.streams.audio[:1]:
+            copies[audio.index] = target.add_stream_from_template(audio)
+        for packet in source.demux(*copies):
             # The demuxer ends each stream with an empty packet.
-            if packet.size > 0:
+            if packet.stream is not None and packet.size > 0:
                 packet.stream = copies[packet.stream.index]
                 target.mux(packet)
 

@@ -14,6 +14,8 @@ from PIL import Image
 from weekvoice.uploads.errors import UnreadableVideoError
 from weekvoice.uploads.images import check_file_size
 
+# -P keeps this package's `selectors` module from shadowing the standard library's.
+REMUX_COMMAND = (sys.executable, "-P", str(Path(__file__).with_name("remux.py")))
 REMUX_TIMEOUT_SECONDS = 120
 # HEIF and AVIF use the same container as MP4 and differ in the brand of its `ftyp` box.
 IMAGE_BRANDS = {b"avif", b"avis", b"heic", b"heix", b"hevc", b"hevx", b"mif1", b"msf1"}
@@ -36,8 +38,7 @@ def run_remux(source_path: Path, video_path: Path, frame_path: Path) -> float:
     """A subprocess keeps FFmpeg's memory, and its crashes on damaged files, out of the API."""
     try:
         process = subprocess.run(
-            [sys.executable, "-m", "weekvoice.uploads.remux", source_path, video_path, frame_path],
-            cwd=settings.SERVER_DIRECTORY,
+            [*REMUX_COMMAND, source_path, video_path, frame_path],
             capture_output=True,
             check=True,
             timeout=REMUX_TIMEOUT_SECONDS,

@@ -512,6 +512,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['media'],
       }),
+      getMediaLimits: build.query<
+        GetMediaLimitsApiResponse,
+        GetMediaLimitsApiArg
+      >({
+        query: () => ({url: `/media-limits`}),
+        providesTags: ['options'],
+      }),
       describeImage: build.mutation<
         DescribeImageApiResponse,
         DescribeImageApiArg
@@ -1122,7 +1129,7 @@ export type StartDesignExportApiResponse = /** status 202  */ DesignExport;
 export type StartDesignExportApiArg = {
   designPageRequest: DesignPageRequest;
 };
-export type ImportDesignExportApiResponse = /** status 200  */ DesignImportRead;
+export type ImportDesignExportApiResponse = /** status 200  */ DesignImport;
 export type ImportDesignExportApiArg = {
   exportId: string;
 };
@@ -1219,11 +1226,13 @@ export type AcceptInvitationApiResponse = unknown;
 export type AcceptInvitationApiArg = {
   invitationId: string;
 };
-export type UploadMediaApiResponse = /** status 201  */ MediaRead;
+export type UploadMediaApiResponse = /** status 201  */ Media;
 export type UploadMediaApiArg = {
   mediaUploadRequest: MediaUploadRequest;
 };
-export type DescribeImageApiResponse = /** status 201  */ MediaRead;
+export type GetMediaLimitsApiResponse = /** status 200  */ MediaLimits;
+export type GetMediaLimitsApiArg = void;
+export type DescribeImageApiResponse = /** status 201  */ Media;
 export type DescribeImageApiArg = {
   mediaId: string;
   altTextRequest: AltTextRequest;
@@ -1232,12 +1241,12 @@ export type GetFramingOptionsApiResponse = /** status 200  */ FramingOptions;
 export type GetFramingOptionsApiArg = {
   mediaId: string;
 };
-export type FrameImageApiResponse = /** status 201  */ MediaRead;
+export type FrameImageApiResponse = /** status 201  */ Media;
 export type FrameImageApiArg = {
   mediaId: string;
   framingRequest: FramingRequest;
 };
-export type CreateTextCardApiResponse = /** status 201  */ MediaRead;
+export type CreateTextCardApiResponse = /** status 201  */ Media;
 export type CreateTextCardApiArg = {
   textCardRequest: TextCardRequest;
 };
@@ -1265,11 +1274,11 @@ export type ListPostsApiArg = {
   /** Inclusive, in each brand's time zone. */
   startDate: string;
 };
-export type CreatePostApiResponse = /** status 201  */ PostRead;
+export type CreatePostApiResponse = /** status 201  */ Post;
 export type CreatePostApiArg = {
   newPostRequest: NewPostRequest;
 };
-export type GetPostApiResponse = /** status 200  */ PostRead;
+export type GetPostApiResponse = /** status 200  */ Post;
 export type GetPostApiArg = {
   postId: string;
 };
@@ -1291,7 +1300,7 @@ export type DismissPostMaterialApiResponse = /** status 202  */ GenerationJob;
 export type DismissPostMaterialApiArg = {
   postId: string;
 };
-export type DuplicatePostApiResponse = /** status 201  */ PostRead;
+export type DuplicatePostApiResponse = /** status 201  */ Post;
 export type DuplicatePostApiArg = {
   postId: string;
   duplicateRequest: DuplicateRequest;
@@ -1300,7 +1309,7 @@ export type GetPostHistoryApiResponse = /** status 200  */ History;
 export type GetPostHistoryApiArg = {
   postId: string;
 };
-export type ChooseOpeningLineApiResponse = /** status 200  */ PostRead;
+export type ChooseOpeningLineApiResponse = /** status 200  */ Post;
 export type ChooseOpeningLineApiArg = {
   postId: string;
   openingLineChoiceRequest: OpeningLineChoiceRequest;
@@ -1309,7 +1318,7 @@ export type ListPromptRecordsApiResponse = /** status 200  */ PromptRecordList;
 export type ListPromptRecordsApiArg = {
   postId: string;
 };
-export type ReplacePlaceholderApiResponse = /** status 200  */ PostRead;
+export type ReplacePlaceholderApiResponse = /** status 200  */ Post;
 export type ReplacePlaceholderApiArg = {
   postId: string;
   placeholderReplacementRequest: PlaceholderReplacementRequest;
@@ -1319,17 +1328,17 @@ export type RequestChangesApiArg = {
   postId: string;
   changeRequestRequest: ChangeRequestRequest;
 };
-export type SavePostRevisionApiResponse = /** status 200  */ PostRead;
+export type SavePostRevisionApiResponse = /** status 200  */ Post;
 export type SavePostRevisionApiArg = {
   postId: string;
   postChangesRequest: PostChangesRequest;
 };
-export type RewritePostApiResponse = /** status 200  */ PostRead;
+export type RewritePostApiResponse = /** status 200  */ Post;
 export type RewritePostApiArg = {
   postId: string;
   rewriteRequest: RewriteRequest;
 };
-export type MovePostToSlotApiResponse = /** status 200  */ PostRead;
+export type MovePostToSlotApiResponse = /** status 200  */ Post;
 export type MovePostToSlotApiArg = {
   postId: string;
   postSlotRequest: PostSlotRequest;
@@ -1344,12 +1353,12 @@ export type AttachTextCardApiArg = {
   postId: string;
   postTextCardRequest: PostTextCardRequest;
 };
-export type SetPostTimeApiResponse = /** status 200  */ PostRead;
+export type SetPostTimeApiResponse = /** status 200  */ Post;
 export type SetPostTimeApiArg = {
   postId: string;
   postTimeRequest: PostTimeRequest;
 };
-export type UndoPostRevisionApiResponse = /** status 200  */ PostRead;
+export type UndoPostRevisionApiResponse = /** status 200  */ Post;
 export type UndoPostRevisionApiArg = {
   postId: string;
   baseRevisionRequest: BaseRevisionRequest;
@@ -1849,15 +1858,6 @@ export type Media = {
   id: string;
   kind: 'image' | 'video';
   origin: 'upload' | 'design_tool' | 'text_card';
-  width: number;
-  height: number;
-  durationSeconds: number | null;
-  altText: string;
-};
-export type MediaRead = {
-  id: string;
-  kind: 'image' | 'video';
-  origin: 'upload' | 'design_tool' | 'text_card';
   url: string;
   thumbnailUrl: string;
   width: number;
@@ -1868,10 +1868,6 @@ export type MediaRead = {
 export type DesignImport = {
   /** Null while the export is in progress. */
   media: Media | null;
-};
-export type DesignImportRead = {
-  /** Null while the export is in progress. */
-  media: MediaRead | null;
 };
 export type Design = {
   id: string;
@@ -2051,6 +2047,9 @@ export type MediaUploadRequest = {
   /** Repeating an id returns the first upload. */
   id?: string;
   file: Blob;
+};
+export type MediaLimits = {
+  maxVideoMegabytes: number;
 };
 export type AltTextRequest = {
   altText: string;
@@ -2247,74 +2246,6 @@ export type Post = {
   text: string;
   mediaIds: string[];
   media: Media[];
-  networkOptions: NetworkOptions;
-  openingLines: string[];
-  topic: string;
-  timeSampleCount: number;
-  sourceIdeaId: string | null;
-  sourceEventId: string | null;
-  createdById: string | null;
-  brandName: string;
-  language: 'en' | 'de' | 'hu';
-  timezone: string;
-  maxTextLength: number;
-  foldLength: number;
-  isEditable: boolean;
-  canUndo: boolean;
-  allowedActions: (
-    'submit' | 'approve' | 'request_changes' | 'send_review_link'
-  )[];
-  blockers: Blocker[];
-  unsupportedFigures: string[];
-  /** Null when nothing was sent to the AI. */
-  hiddenCounts: PostHiddenCount[] | null;
-  publishingStartedAt: string | null;
-  publishedAt: string | null;
-  externalPostId: string;
-  externalUrl: string;
-};
-export type PostRead = {
-  id: string;
-  brandId: string;
-  channelId: string;
-  network:
-    | 'linkedin_profile'
-    | 'linkedin_page'
-    | 'fb_page'
-    | 'instagram'
-    | 'tiktok'
-    | 'youtube'
-    | 'scheduler';
-  status:
-    | 'draft'
-    | 'in_review'
-    | 'changes_requested'
-    | 'approved_1'
-    | 'approved'
-    | 'scheduled'
-    | 'published'
-    | 'failed';
-  revision: number;
-  scheduledAt: string;
-  /** The date in the brand's time zone. */
-  localDate: string;
-  timeReason: 'default_time' | 'best_hour' | 'manual' | 'immediate';
-  materialKind:
-    | 'manual'
-    | 'idea'
-    | 'voice_note'
-    | 'article'
-    | 'deal'
-    | 'meeting'
-    | 'note'
-    | 'news'
-    | 'mail'
-    | 'topic';
-  materialLabel: string;
-  failureReason: string;
-  text: string;
-  mediaIds: string[];
-  media: MediaRead[];
   networkOptions: NetworkOptions;
   openingLines: string[];
   topic: string;
@@ -2628,7 +2559,7 @@ export type ReviewQueueItemRead = {
   scheduledAt: string;
   title: string;
   text: string;
-  media: MediaRead[];
+  media: Media[];
   blockers: Blocker[];
   isWithClient: boolean;
 };
@@ -2668,30 +2599,6 @@ export type ClientPost = {
   canRequestChanges: boolean;
   comments: ClientComment[];
 };
-export type ClientPostRead = {
-  id: string;
-  revision: number;
-  network:
-    | 'linkedin_profile'
-    | 'linkedin_page'
-    | 'fb_page'
-    | 'instagram'
-    | 'tiktok'
-    | 'youtube'
-    | 'scheduler';
-  title: string;
-  text: string;
-  media: MediaRead[];
-  scheduledAt: string;
-  state:
-    'waiting' | 'approved' | 'changes_requested' | 'revising' | 'published';
-  isOutdated: boolean;
-  isChangedSinceDecision: boolean;
-  isScheduled: boolean;
-  canApprove: boolean;
-  canRequestChanges: boolean;
-  comments: ClientComment[];
-};
 export type ClientReview = {
   workspaceName: string;
   whiteLabelColor: string;
@@ -2709,7 +2616,7 @@ export type ClientReviewRead = {
   language: string;
   timezone: string;
   expiresAt: string;
-  posts: ClientPostRead[];
+  posts: ClientPost[];
 };
 export type ClientApprovalRequest = {
   author?: string;
@@ -2872,6 +2779,8 @@ export const {
   useDeclineInvitationMutation,
   useAcceptInvitationMutation,
   useUploadMediaMutation,
+  useGetMediaLimitsQuery,
+  useLazyGetMediaLimitsQuery,
   useDescribeImageMutation,
   useGetFramingOptionsQuery,
   useLazyGetFramingOptionsQuery,

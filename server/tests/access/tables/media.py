@@ -2,7 +2,7 @@ import uuid
 
 from django.core.files.uploadedfile import SimpleUploadedFile
 
-from tests.access.rules import MEMBERS, Call, Rule
+from tests.access.rules import MEMBERS, Audience, Call, Rule
 from tests.factories import MediaFactory
 from tests.uploads.support import build_split_image, encode_image
 
@@ -28,6 +28,7 @@ def build_quick_post_call(scenario):
 
 
 RULES = [
+    Rule("GET /media-limits", Audience.SIGNED_IN),
     Rule("POST /media", MEMBERS, build_upload_call),
     Rule(
         "POST /media/text-cards",

@@ -12,6 +12,10 @@ class MediaUploadSerializer(Serializer):
     file = serializers.FileField(allow_empty_file=True)
 
 
+class MediaLimitsSerializer(Serializer):
+    max_video_megabytes = serializers.IntegerField()
+
+
 class AltTextSerializer(Serializer):
     alt_text = serializers.CharField(max_length=MAX_ALT_TEXT_LENGTH, allow_blank=True)
 

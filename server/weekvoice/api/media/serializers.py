@@ -3,8 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from weekvoice.api.common.serializers import Serializer
-from weekvoice.uploads.links import build_media_url, build_thumbnail_url
-from weekvoice.uploads.models import MAX_POST_MEDIA_COUNT, Media, MediaKind, MediaOrigin
+from weekvoice.uploads.models import MAX_POST_MEDIA_COUNT, MediaKind, MediaOrigin
 from weekvoice.uploads.network_options import (
     MAX_YOUTUBE_TAGS_LENGTH,
     MAX_YOUTUBE_TITLE_LENGTH,
@@ -17,18 +16,12 @@ class MediaSerializer(Serializer):
     id = serializers.UUIDField()
     kind = serializers.ChoiceField(MediaKind.choices)
     origin = serializers.ChoiceField(MediaOrigin.choices)
-    url = serializers.SerializerMethodField()
-    thumbnail_url = serializers.SerializerMethodField()
+    url = serializers.URLField()
+    thumbnail_url = serializers.URLField()
     width = serializers.IntegerField()
     height = serializers.IntegerField()
     duration_seconds = serializers.FloatField(allow_null=True)
     alt_text = serializers.CharField(allow_blank=True)
-
-    def get_url(self, media: Media) -> str:
-        return build_media_url(media.id)
-
-    def get_thumbnail_url(self, media: Media) -> str:
-        return build_thumbnail_url(media.id)
 
 
 class MediaIdsField(serializers.ListField):

@@ -3,6 +3,7 @@ from django.urls import path
 from weekvoice.api.media import file_views, views
 
 urlpatterns = [
+    path("media-limits", views.MediaLimitsView.as_view()),
     path("media", views.MediaUploadView.as_view()),
     path("media/text-cards", views.TextCardView.as_view()),
     path("media/<uuid:media_id>/alt-text", views.AltTextView.as_view()),

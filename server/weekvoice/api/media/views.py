@@ -2,6 +2,7 @@ from dataclasses import asdict
 from typing import Any
 from uuid import UUID
 
+from django.conf import settings
 from django.core.files.images import get_image_dimensions
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -9,11 +10,12 @@ from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from weekvoice.api.common.views import WorkspaceView
+from weekvoice.api.common.views import UserView, WorkspaceView
 from weekvoice.api.media.editing_serializers import (
     AltTextSerializer,
     FramingOptionsSerializer,
     FramingSerializer,
+    MediaLimitsSerializer,
     MediaUploadSerializer,
     PostTextCardSerializer,
     TextCardSerializer,
@@ -39,6 +41,13 @@ MEDIA_CREATION_RATE = "600/hour"
 
 def build_created_response(media: Media) -> Response:
     return Response(MediaSerializer(media).data, status.HTTP_201_CREATED)
+
+
+class MediaLimitsView(UserView):
+    @extend_schema(operation_id="getMediaLimits", tags=["options"], responses=MediaLimitsSerializer)
+    def get(self, request: Request) -> Response:
+        """Lets the app refuse a video before it spends minutes on the upload."""
+        return Response({"max_video_megabytes": settings.MAX_VIDEO_MEGABYTES})
 
 
 class MediaCreationView(WorkspaceView):
