@@ -83,16 +83,19 @@ def find_problems(
     text: str, opening_lines: Sequence[str], rules: DraftRules, other_texts: Sequence[str]
 ) -> list[Problem]:
     problems = []
+    # The user can choose any of the opening lines.
+    all_text = "\n".join([text, *opening_lines])
+    known_text = f"{rules.material_text}\n{rules.original_text}"
     if count_utf16_units(text) > rules.max_length:
         problems.append(Problem(ProblemKind.TOO_LONG, [rules.max_length]))
-    if banned_words := find_banned_words("\n".join([text, *opening_lines]), rules.banned_words):
+    if banned_words := find_banned_words(all_text, rules.banned_words):
         problems.append(Problem(ProblemKind.BANNED_WORDS, banned_words))
     if len(opening_lines) < OPENING_LINE_COUNT:
         problems.append(Problem(ProblemKind.OPENING_LINE_COUNT))
     if repeated_openings := find_repeated_openings(text, other_texts):
         problems.append(Problem(ProblemKind.REPEATED_POST, repeated_openings))
-    if set(find_placeholders(text)) - set(find_placeholders(rules.original_text)):
+    if set(find_placeholders(all_text)) - set(find_placeholders(rules.original_text)):
         problems.append(Problem(ProblemKind.PLACEHOLDERS))
-    if figures := find_unsupported_figures(text, f"{rules.material_text}\n{rules.original_text}"):
+    if figures := find_unsupported_figures(all_text, known_text):
         problems.append(Problem(ProblemKind.UNSUPPORTED_FIGURES, figures))
     return problems

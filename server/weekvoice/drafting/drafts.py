@@ -53,6 +53,13 @@ def list_week_texts(channel: Channel, post_date: date) -> list[str]:
     return list(posts.filter(brand=brand).values_list("text", flat=True))
 
 
+def describe_task(channel: Channel, post_date: date, material: Material) -> dict[str, object]:
+    return {
+        "angle": choose_angle(channel, post_date),
+        "material": {"kind": material.kind, "date": material.event_date, "text": material.excerpt},
+    }
+
+
 def write_draft(
     channel: Channel, post_date: date, material: Material, voice: VoiceContext | None = None
 ) -> Draft:
@@ -62,14 +69,7 @@ def write_draft(
     draft = write_checked_draft(
         DRAFT_PROMPT,
         context,
-        data={
-            "angle": choose_angle(channel, post_date),
-            "material": {
-                "kind": material.kind,
-                "date": material.event_date,
-                "text": material.excerpt,
-            },
-        },
+        data=describe_task(channel, post_date, material),
         rules=replace(
             context.rules,
             max_length=context.rules.max_length - count_utf16_units(citation),

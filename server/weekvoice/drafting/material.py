@@ -50,7 +50,7 @@ def get_idea_kind(idea: Idea) -> MaterialKind:
 def build_idea_material(idea: Idea, brand: Brand) -> Material:
     return Material(
         kind=get_idea_kind(idea),
-        text=idea.text,
+        text=idea.text.replace(idea.url, idea.title, 1).strip() if idea.url else idea.text,
         title=idea.title,
         url=idea.url,
         event_date=get_local_date(idea.created_at, brand.timezone),

@@ -70,6 +70,10 @@ def mask_value(value: object, session: MaskingSession) -> object:
     raise TypeError(f"data holds type={type(value).__name__}; use JSON values with snake_case keys")
 
 
+def build_user_message(data: Mapping[str, object], session: MaskingSession) -> str:
+    return orjson.dumps(mask_value(data, session), option=orjson.OPT_INDENT_2).decode()
+
+
 def convert_provider_error(error: ProviderError) -> LlmError:
     if error.reason == REFUSED:
         return LlmRefusedError(str(error))
@@ -97,7 +101,7 @@ def request_completion(
     release_connection()
     request = ChatRequest(
         system_message=prompt.render_instructions(options or {}),
-        user_message=orjson.dumps(mask_value(data, session), option=orjson.OPT_INDENT_2).decode(),
+        user_message=build_user_message(data, session),
         schema_name=prompt.name,
         output_model=prompt.output_model,
         max_output_tokens=settings.LLM_MAX_OUTPUT_TOKENS,
