@@ -1,3 +1,4 @@
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // nativewind/babel includes the worklets plugin that Reanimated needs.
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
 };

@@ -5,19 +5,15 @@ const {existsSync, readFileSync} = require('node:fs');
 const {createServer} = require('node:net');
 const path = require('node:path');
 const concurrently = require('concurrently');
+const {readPorts} = require('./ports');
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 const VENV_BIN_DIRECTORY = path.join(SERVER_DIRECTORY, '.venv/bin');
-const DEFAULT_PORTS = {
-  API_PORT: '8000',
-  STANDIN_PORT: '8090',
-  SMTP_PORT: '8025',
-  METRO_PORT: '8081',
-};
+const ports = readPorts();
 
 const env = {
-  ...DEFAULT_PORTS,
   ...process.env,
+  ...ports,
   PATH: `${VENV_BIN_DIRECTORY}${path.delimiter}${process.env.PATH}`,
   DJANGO_SETTINGS_MODULE: 'dev.settings',
   PYTHONUNBUFFERED: '1',
@@ -41,7 +37,7 @@ const checkPrerequisites = async hasMetro => {
       "The server's packages are missing: run `poetry -C server install`.",
     );
   }
-  const portNames = Object.keys(DEFAULT_PORTS).filter(
+  const portNames = Object.keys(ports).filter(
     name => hasMetro || name !== 'METRO_PORT',
   );
   for (const name of portNames) {
@@ -94,7 +90,7 @@ const startStack = async () => {
   if (hasMetro) {
     commands.push({
       name: 'metro',
-      command: `react-native start --port ${env.METRO_PORT}`,
+      command: `react-native start --config dev/metro.config.js --port ${env.METRO_PORT}`,
       env,
     });
     process.stdout.write(

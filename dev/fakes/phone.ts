@@ -1,0 +1,4 @@
+import type {PhoneDevice} from '../../src/types/device/phone';
+import type {DeviceControls} from './DeviceControls';
+
+export const createFakePhone = (_controls: DeviceControls): PhoneDevice => ({});

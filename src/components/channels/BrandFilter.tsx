@@ -1,0 +1,29 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useBrandFilter} from '../../lib/hooks/useBrandFilter';
+import {useBrands} from '../../lib/hooks/useBrands';
+import FilterChips from '../ui/FilterChips';
+
+/** The control for `useBrandFilter`. A workspace with one brand shows none. */
+const BrandFilter: React.FC = () => {
+  const {t} = useTranslation();
+  const {brands} = useBrands();
+  const {brandId, selectBrand} = useBrandFilter();
+
+  if (brands.length < 2) {
+    return null;
+  }
+  return (
+    <FilterChips
+      label={t('brandFilter.label')}
+      options={[
+        {value: undefined, label: t('brandFilter.all')},
+        ...brands.map(brand => ({value: brand.id, label: brand.name})),
+      ]}
+      value={brandId}
+      onChange={selectBrand}
+    />
+  );
+};
+
+export default BrandFilter;

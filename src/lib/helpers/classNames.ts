@@ -1,0 +1,3 @@
+export const joinClasses = (
+  ...classNames: (string | false | null | undefined)[]
+): string => classNames.filter(Boolean).join(' ');

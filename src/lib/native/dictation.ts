@@ -1,0 +1,3 @@
+import type {DictationDevice} from '../../types/device/dictation';
+
+export const createNativeDictation = (): DictationDevice => ({});

@@ -1,0 +1,3 @@
+import type {DocumentsDevice} from '../../types/device/documents';
+
+export const createNativeDocuments = (): DocumentsDevice => ({});

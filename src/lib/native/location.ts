@@ -1,0 +1,3 @@
+import type {LocationDevice} from '../../types/device/location';
+
+export const createNativeLocation = (): LocationDevice => ({});

@@ -1,0 +1,3 @@
+import type {MediaDevice} from '../../types/device/media';
+
+export const createNativeMedia = (): MediaDevice => ({});

@@ -1,0 +1,3 @@
+import type {PhoneDevice} from '../../types/device/phone';
+
+export const createNativePhone = (): PhoneDevice => ({});

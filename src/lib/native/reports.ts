@@ -1,0 +1,3 @@
+import type {ReportsDevice} from '../../types/device/reports';
+
+export const createNativeReports = (): ReportsDevice => ({});

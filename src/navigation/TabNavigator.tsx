@@ -1,0 +1,23 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import React from 'react';
+import TabBar from './TabBar';
+import {TABS} from './tabs';
+
+// AreaRoutes has already checked each component against its route's parameters.
+const Tab = createBottomTabNavigator();
+
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+const TabNavigator: React.FC = () =>
+  TABS.length > 0 && (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+      {TABS.map(({name, component}) => (
+        <Tab.Screen key={name} name={name} component={component as React.FC} />
+      ))}
+    </Tab.Navigator>
+  );
+
+export default TabNavigator;

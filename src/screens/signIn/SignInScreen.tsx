@@ -1,0 +1,62 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import ScreenFrame from '../../components/layout/ScreenFrame';
+import Logo from '../../components/ui/Logo';
+import SegmentedControl from '../../components/ui/SegmentedControl';
+import {LANGUAGE_OPTIONS} from '../../lib/helpers/languages';
+import {useLanguage} from '../../lib/hooks/useLanguage';
+import {useAppDispatch} from '../../lib/hooks/useStore';
+import {languageSelected} from '../../lib/store/preferencesSlice';
+import CodeForm from './CodeForm';
+import EmailForm from './EmailForm';
+import {useIsKeyboardVisible} from './useIsKeyboardVisible';
+
+const SignInScreen: React.FC = () => {
+  const {t} = useTranslation('account');
+  const dispatch = useAppDispatch();
+  const language = useLanguage();
+  // The introduction gives way to the keyboard, so that a small phone still shows the button.
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [email, setEmail] = useState('');
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  const handleCodeSent = (recipient: string) => {
+    setEmail(recipient);
+    setIsCodeSent(true);
+  };
+
+  return (
+    <ScreenFrame>
+      <View className="grow gap-6 px-2 pt-4">
+        {!isKeyboardVisible && (
+          <View className="items-start pt-10">
+            <Logo />
+          </View>
+        )}
+        <View className="grow">
+          {isCodeSent ? (
+            <CodeForm
+              email={email}
+              onChangeEmail={() => setIsCodeSent(false)}
+            />
+          ) : (
+            <EmailForm
+              defaultEmail={email}
+              hasIntroduction={!isKeyboardVisible}
+              onCodeSent={handleCodeSent}
+            />
+          )}
+        </View>
+        <SegmentedControl
+          label={t('settings.language')}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onChange={value => dispatch(languageSelected(value))}
+        />
+      </View>
+    </ScreenFrame>
+  );
+};
+
+export default SignInScreen;
