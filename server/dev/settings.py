@@ -1,6 +1,6 @@
 """Development settings: every outside service is the stand-in server on loopback."""
 
-from config.env import env
+from config.env import SERVER_DIRECTORY, env
 from config.settings import base
 from config.settings.backends import build_caches, build_channel_layers, build_databases
 from config.settings.base import *  # noqa: F403
@@ -9,6 +9,7 @@ from dev.standins.urls import redirect_provider_urls
 API_PORT: int = env.int("API_PORT", default=8000)
 STANDIN_PORT: int = env.int("STANDIN_PORT", default=8090)
 SMTP_PORT: int = env.int("SMTP_PORT", default=8025)
+IMAP_PORT: int = env.int("IMAP_PORT", default=SMTP_PORT + 10)
 METRO_PORT: int = env.int("METRO_PORT", default=8081)
 STANDIN_URL = f"http://127.0.0.1:{STANDIN_PORT}"
 
@@ -54,4 +55,13 @@ OAUTH_CLIENTS = {
     name: {"client_id": f"{name}-client-id", "client_secret": f"{name}-client-secret"}
     for name in base.OAUTH_CLIENTS
 }
-PRIVATE_ADDRESS_ALLOWLIST = [*base.PRIVATE_ADDRESS_ALLOWLIST, f"127.0.0.1:{STANDIN_PORT}"]
+PRIVATE_ADDRESS_ALLOWLIST = [
+    *base.PRIVATE_ADDRESS_ALLOWLIST,
+    f"127.0.0.1:{STANDIN_PORT}",
+    f"127.0.0.1:{IMAP_PORT}",
+]
+IMAP_CA_FILE = str(SERVER_DIRECTORY.parent / "build" / f"imap-{IMAP_PORT}.pem")
+
+# This page hands the deep link to the preview that opened it, or follows it on a phone.
+OAUTH_RETURN_URL = f"{STANDIN_URL}/oauth-return"
+SECURE_CROSS_ORIGIN_OPENER_POLICY = None

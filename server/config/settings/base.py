@@ -63,10 +63,16 @@ DATA_UPLOAD_MAX_MEMORY_SIZE = 3 * 1024 * 1024
 
 # Exact "host:port" values that user-supplied URLs may reach although they are not public.
 PRIVATE_ADDRESS_ALLOWLIST: list[str] = env.list("PRIVATE_ADDRESS_ALLOWLIST", default=[])
+# PEM file with additional certificate authorities for IMAP servers.
+IMAP_CA_FILE: str = env.str("IMAP_CA_FILE", default="")
+MASKING_CACHE_DIRECTORY: str = env.str(
+    "MASKING_CACHE_DIRECTORY", default=str(SERVER_DIRECTORY / "var" / "cache")
+)
 
 PROVIDER_URLS = registry.PROVIDER_URLS
 OAUTH_CLIENTS = registry.OAUTH_CLIENTS
 APP_URL_SCHEME = "weekvoice"
+OAUTH_RETURN_URL = f"{APP_URL_SCHEME}://oauth"
 PUSH_GATEWAY = "weekvoice.notifications.gateway.WebSocketPushGateway"
 SIGN_IN_IP_RATE = "60/hour"
 SIGN_IN_ADDRESS_RATE = "6/hour"

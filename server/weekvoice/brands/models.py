@@ -75,6 +75,8 @@ class Channel(BaseModel):
         max_length=15, choices=ChannelStatus, default=ChannelStatus.DISCONNECTED
     )
     external_id = models.CharField(max_length=255, blank=True)
+    # What the adapter needs beside `external_id`, such as the network behind a Buffer channel.
+    external_details = models.JSONField(default=dict)
     account_name = models.CharField(max_length=255, blank=True)
     token_ref = models.ForeignKey(Credential, models.SET_NULL, null=True, related_name="channels")
     last_sync_at = models.DateTimeField(null=True)
