@@ -2800,6 +2800,243 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /source-authorizations:
+    post:
+      operationId: startSourceAuthorization
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - sourceAuthorizations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SourceAuthorizationRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthorizationUrl'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /source-providers:
+    get:
+      operationId: listSourceProviders
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - sourceProviders
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SourceProviderList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sources:
+    get:
+      operationId: listSources
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - sources
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SourceList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: connectSource
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - sources
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSourceRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Source'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sources/{sourceId}:
+    delete:
+      operationId: disconnectSource
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: sourceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sources
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sources/{sourceId}/brands:
+    put:
+      operationId: assignSourceBrands
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: sourceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sources
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SourceBrandsRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sources/{sourceId}/credential:
+    put:
+      operationId: reconnectSource
+      description: Available only to the member who connected the source.
+      parameters:
+      - in: path
+        name: sourceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sources
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SourceCredentialRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sources/{sourceId}/details:
+    get:
+      operationId: getSourceDetails
+      description: Available only to the member who connected the source.
+      parameters:
+      - in: path
+        name: sourceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sources
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SourceDetails'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sources/{sourceId}/sync:
+    post:
+      operationId: syncSource
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: sourceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sources
+      security:
+      - bearerAuth: []
+      responses:
+        '202':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /submissions:
     post:
       operationId: submitPosts
@@ -4791,6 +5028,66 @@ components:
       required:
       - rule
       - text
+    NewSourceRequest:
+      type: object
+      properties:
+        provider:
+          enum:
+          - google_calendar
+          - microsoft_calendar
+          - caldav
+          - ics
+          - gmail
+          - microsoft_mail
+          - imap
+          - hubspot
+          - pipedrive
+          - notion
+          - feed
+          type: string
+          x-spec-enum-id: 84023b7fb474167e
+        brandIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        resultId:
+          type: string
+          minLength: 1
+          description: For OAuth.
+          maxLength: 100
+        url:
+          type: string
+          minLength: 1
+          description: For caldav, ics and feed.
+          format: uri
+          maxLength: 2000
+        host:
+          type: string
+          minLength: 1
+          description: For imap.
+          maxLength: 253
+          pattern: ^[\w.-]+$
+        port:
+          type: integer
+          maximum: 65535
+          minimum: 1
+          default: 993
+          description: For imap.
+        username:
+          type: string
+          minLength: 1
+          description: For caldav and imap.
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          description: For caldav and imap.
+          maxLength: 500
+      required:
+      - brandIds
+      - provider
     Notification:
       type: object
       properties:
@@ -6063,6 +6360,265 @@ components:
       required:
       - count
       - reason
+    Source:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        provider:
+          enum:
+          - google_calendar
+          - microsoft_calendar
+          - caldav
+          - ics
+          - gmail
+          - microsoft_mail
+          - imap
+          - hubspot
+          - pipedrive
+          - notion
+          - feed
+          type: string
+          x-spec-enum-id: 84023b7fb474167e
+        kind:
+          enum:
+          - mail
+          - calendar
+          - crm
+          - notes
+          - news
+          type: string
+          x-spec-enum-id: f40795f4658a3c4d
+        accountName:
+          type: string
+        brandIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        status:
+          enum:
+          - connected
+          - expired
+          - error
+          type: string
+          x-spec-enum-id: c6ccc7daefc680d2
+        failureReason:
+          enum:
+          - credential_expired
+          - link_revoked
+          - provider_unavailable
+          - provider_rejected
+          - rate_limited
+          - invalid_url
+          - host_not_found
+          - address_not_public
+          - tls_required
+          - invalid_certificate
+          - response_too_large
+          - not_a_calendar
+          - not_caldav
+          - no_calendars
+          - not_a_feed
+          - null
+          type: string
+          x-spec-enum-id: d3ff5c80864939d0
+          nullable: true
+          readOnly: true
+        lastSyncAt:
+          type: string
+          format: date-time
+          nullable: true
+        isSyncing:
+          type: boolean
+        isPartial:
+          type: boolean
+        eventCount:
+          type: integer
+        connectedBy:
+          type: string
+        isOwn:
+          type: boolean
+          readOnly: true
+        canManage:
+          type: boolean
+          readOnly: true
+      required:
+      - accountName
+      - brandIds
+      - canManage
+      - connectedBy
+      - eventCount
+      - failureReason
+      - id
+      - isOwn
+      - isPartial
+      - isSyncing
+      - kind
+      - lastSyncAt
+      - provider
+      - status
+    SourceAuthorizationRequest:
+      type: object
+      properties:
+        provider:
+          enum:
+          - google_calendar
+          - microsoft_calendar
+          - caldav
+          - ics
+          - gmail
+          - microsoft_mail
+          - imap
+          - hubspot
+          - pipedrive
+          - notion
+          - feed
+          type: string
+          x-spec-enum-id: 84023b7fb474167e
+      required:
+      - provider
+    SourceBrandsRequest:
+      type: object
+      properties:
+        brandIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+      required:
+      - brandIds
+    SourceCredentialRequest:
+      type: object
+      properties:
+        resultId:
+          type: string
+          minLength: 1
+          description: For OAuth.
+          maxLength: 100
+        url:
+          type: string
+          minLength: 1
+          description: For caldav, ics and feed.
+          format: uri
+          maxLength: 2000
+        host:
+          type: string
+          minLength: 1
+          description: For imap.
+          maxLength: 253
+          pattern: ^[\w.-]+$
+        port:
+          type: integer
+          maximum: 65535
+          minimum: 1
+          default: 993
+          description: For imap.
+        username:
+          type: string
+          minLength: 1
+          description: For caldav and imap.
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          description: For caldav and imap.
+          maxLength: 500
+    SourceDetails:
+      type: object
+      properties:
+        login:
+          allOf:
+          - $ref: '#/components/schemas/SourceLogin'
+          description: The form's values other than its secret.
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/SourceEvent'
+          description: The stored events nearest to now.
+      required:
+      - events
+      - login
+    SourceEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        date:
+          type: string
+          format: date-time
+      required:
+      - date
+      - id
+      - title
+    SourceList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Source'
+      required:
+      - results
+    SourceLogin:
+      type: object
+      properties:
+        url:
+          type: string
+        host:
+          type: string
+        port:
+          type: integer
+        username:
+          type: string
+    SourceProvider:
+      type: object
+      properties:
+        provider:
+          enum:
+          - google_calendar
+          - microsoft_calendar
+          - caldav
+          - ics
+          - gmail
+          - microsoft_mail
+          - imap
+          - hubspot
+          - pipedrive
+          - notion
+          - feed
+          type: string
+          x-spec-enum-id: 84023b7fb474167e
+        kind:
+          enum:
+          - mail
+          - calendar
+          - crm
+          - notes
+          - news
+          type: string
+          x-spec-enum-id: f40795f4658a3c4d
+        isConfigured:
+          type: boolean
+      required:
+      - isConfigured
+      - kind
+      - provider
+    SourceProviderList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SourceProvider'
+      required:
+      - results
     TextCardRequest:
       type: object
       properties:
@@ -6382,6 +6938,8 @@ components:
           - rewrite_not_shorter
           - role_required
           - slot_taken
+          - source_account_mismatch
+          - source_unreadable
           - term_too_short
           - text_card_empty
           - text_card_placeholder
@@ -6393,6 +6951,7 @@ components:
           - too_many_comments
           - too_many_members
           - too_many_pixels
+          - too_many_sources
           - too_many_terms
           - unknown_holiday_region
           - unknown_time_zone

@@ -26,6 +26,9 @@ export const addTagTypes = [
   'quickPostChecks',
   'reviewLinks',
   'clientReview',
+  'sourceAuthorizations',
+  'sourceProviders',
+  'sources',
   'workspace',
 ] as const;
 const injectedRtkApi = api
@@ -935,6 +938,87 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['masking'],
       }),
+      startSourceAuthorization: build.mutation<
+        StartSourceAuthorizationApiResponse,
+        StartSourceAuthorizationApiArg
+      >({
+        query: queryArg => ({
+          url: `/source-authorizations`,
+          method: 'POST',
+          body: queryArg.sourceAuthorizationRequest,
+        }),
+        invalidatesTags: ['sourceAuthorizations'],
+      }),
+      listSourceProviders: build.query<
+        ListSourceProvidersApiResponse,
+        ListSourceProvidersApiArg
+      >({
+        query: () => ({url: `/source-providers`}),
+        providesTags: ['sourceProviders'],
+      }),
+      listSources: build.query<ListSourcesApiResponse, ListSourcesApiArg>({
+        query: () => ({url: `/sources`}),
+        providesTags: ['sources'],
+      }),
+      connectSource: build.mutation<
+        ConnectSourceApiResponse,
+        ConnectSourceApiArg
+      >({
+        query: queryArg => ({
+          url: `/sources`,
+          method: 'POST',
+          body: queryArg.newSourceRequest,
+        }),
+        invalidatesTags: ['sources'],
+      }),
+      disconnectSource: build.mutation<
+        DisconnectSourceApiResponse,
+        DisconnectSourceApiArg
+      >({
+        query: queryArg => ({
+          url: `/sources/${encodeURIComponent(String(queryArg.sourceId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['sources'],
+      }),
+      assignSourceBrands: build.mutation<
+        AssignSourceBrandsApiResponse,
+        AssignSourceBrandsApiArg
+      >({
+        query: queryArg => ({
+          url: `/sources/${encodeURIComponent(String(queryArg.sourceId))}/brands`,
+          method: 'PUT',
+          body: queryArg.sourceBrandsRequest,
+        }),
+        invalidatesTags: ['sources'],
+      }),
+      reconnectSource: build.mutation<
+        ReconnectSourceApiResponse,
+        ReconnectSourceApiArg
+      >({
+        query: queryArg => ({
+          url: `/sources/${encodeURIComponent(String(queryArg.sourceId))}/credential`,
+          method: 'PUT',
+          body: queryArg.sourceCredentialRequest,
+        }),
+        invalidatesTags: ['sources'],
+      }),
+      getSourceDetails: build.query<
+        GetSourceDetailsApiResponse,
+        GetSourceDetailsApiArg
+      >({
+        query: queryArg => ({
+          url: `/sources/${encodeURIComponent(String(queryArg.sourceId))}/details`,
+        }),
+        providesTags: ['sources'],
+      }),
+      syncSource: build.mutation<SyncSourceApiResponse, SyncSourceApiArg>({
+        query: queryArg => ({
+          url: `/sources/${encodeURIComponent(String(queryArg.sourceId))}/sync`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['sources'],
+      }),
       submitPosts: build.mutation<SubmitPostsApiResponse, SubmitPostsApiArg>({
         query: queryArg => ({
           url: `/submissions`,
@@ -1423,6 +1507,42 @@ export type RemoveSensitiveTermApiResponse = unknown;
 export type RemoveSensitiveTermApiArg = {
   termId: string;
 };
+export type StartSourceAuthorizationApiResponse =
+  /** status 201  */ AuthorizationUrl;
+export type StartSourceAuthorizationApiArg = {
+  sourceAuthorizationRequest: SourceAuthorizationRequest;
+};
+export type ListSourceProvidersApiResponse =
+  /** status 200  */ SourceProviderList;
+export type ListSourceProvidersApiArg = void;
+export type ListSourcesApiResponse = /** status 200  */ SourceListRead;
+export type ListSourcesApiArg = void;
+export type ConnectSourceApiResponse = /** status 201  */ SourceRead;
+export type ConnectSourceApiArg = {
+  newSourceRequest: NewSourceRequest;
+};
+export type DisconnectSourceApiResponse = unknown;
+export type DisconnectSourceApiArg = {
+  sourceId: string;
+};
+export type AssignSourceBrandsApiResponse = unknown;
+export type AssignSourceBrandsApiArg = {
+  sourceId: string;
+  sourceBrandsRequest: SourceBrandsRequest;
+};
+export type ReconnectSourceApiResponse = unknown;
+export type ReconnectSourceApiArg = {
+  sourceId: string;
+  sourceCredentialRequest: SourceCredentialRequest;
+};
+export type GetSourceDetailsApiResponse = /** status 200  */ SourceDetails;
+export type GetSourceDetailsApiArg = {
+  sourceId: string;
+};
+export type SyncSourceApiResponse = unknown;
+export type SyncSourceApiArg = {
+  sourceId: string;
+};
 export type SubmitPostsApiResponse = /** status 200  */ ReviewBatch;
 export type SubmitPostsApiArg = {
   revisionReferenceListRequest: RevisionReferenceListRequest;
@@ -1528,6 +1648,8 @@ export type ErrorBody = {
     | 'rewrite_not_shorter'
     | 'role_required'
     | 'slot_taken'
+    | 'source_account_mismatch'
+    | 'source_unreadable'
     | 'term_too_short'
     | 'text_card_empty'
     | 'text_card_placeholder'
@@ -1539,6 +1661,7 @@ export type ErrorBody = {
     | 'too_many_comments'
     | 'too_many_members'
     | 'too_many_pixels'
+    | 'too_many_sources'
     | 'too_many_terms'
     | 'unknown_holiday_region'
     | 'unknown_time_zone'
@@ -2657,6 +2780,175 @@ export type NewSensitiveTermRequest = {
   text: string;
   rule: 'always_hide' | 'never_hide';
 };
+export type SourceAuthorizationRequest = {
+  provider:
+    | 'google_calendar'
+    | 'microsoft_calendar'
+    | 'caldav'
+    | 'ics'
+    | 'gmail'
+    | 'microsoft_mail'
+    | 'imap'
+    | 'hubspot'
+    | 'pipedrive'
+    | 'notion'
+    | 'feed';
+};
+export type SourceProvider = {
+  provider:
+    | 'google_calendar'
+    | 'microsoft_calendar'
+    | 'caldav'
+    | 'ics'
+    | 'gmail'
+    | 'microsoft_mail'
+    | 'imap'
+    | 'hubspot'
+    | 'pipedrive'
+    | 'notion'
+    | 'feed';
+  kind: 'mail' | 'calendar' | 'crm' | 'notes' | 'news';
+  isConfigured: boolean;
+};
+export type SourceProviderList = {
+  results: SourceProvider[];
+};
+export type Source = {
+  id: string;
+  provider:
+    | 'google_calendar'
+    | 'microsoft_calendar'
+    | 'caldav'
+    | 'ics'
+    | 'gmail'
+    | 'microsoft_mail'
+    | 'imap'
+    | 'hubspot'
+    | 'pipedrive'
+    | 'notion'
+    | 'feed';
+  kind: 'mail' | 'calendar' | 'crm' | 'notes' | 'news';
+  accountName: string;
+  status: 'connected' | 'expired' | 'error';
+  lastSyncAt: string | null;
+  isSyncing: boolean;
+  isPartial: boolean;
+  eventCount: number;
+  connectedBy: string;
+};
+export type SourceRead = {
+  id: string;
+  provider:
+    | 'google_calendar'
+    | 'microsoft_calendar'
+    | 'caldav'
+    | 'ics'
+    | 'gmail'
+    | 'microsoft_mail'
+    | 'imap'
+    | 'hubspot'
+    | 'pipedrive'
+    | 'notion'
+    | 'feed';
+  kind: 'mail' | 'calendar' | 'crm' | 'notes' | 'news';
+  accountName: string;
+  brandIds: string[];
+  status: 'connected' | 'expired' | 'error';
+  failureReason:
+    | (
+        | 'credential_expired'
+        | 'link_revoked'
+        | 'provider_unavailable'
+        | 'provider_rejected'
+        | 'rate_limited'
+        | 'invalid_url'
+        | 'host_not_found'
+        | 'address_not_public'
+        | 'tls_required'
+        | 'invalid_certificate'
+        | 'response_too_large'
+        | 'not_a_calendar'
+        | 'not_caldav'
+        | 'no_calendars'
+        | 'not_a_feed'
+        | null
+      )
+    | null;
+  lastSyncAt: string | null;
+  isSyncing: boolean;
+  isPartial: boolean;
+  eventCount: number;
+  connectedBy: string;
+  isOwn: boolean;
+  canManage: boolean;
+};
+export type SourceList = {
+  results: Source[];
+};
+export type SourceListRead = {
+  results: SourceRead[];
+};
+export type NewSourceRequest = {
+  provider:
+    | 'google_calendar'
+    | 'microsoft_calendar'
+    | 'caldav'
+    | 'ics'
+    | 'gmail'
+    | 'microsoft_mail'
+    | 'imap'
+    | 'hubspot'
+    | 'pipedrive'
+    | 'notion'
+    | 'feed';
+  brandIds: string[];
+  /** For OAuth. */
+  resultId?: string;
+  /** For caldav, ics and feed. */
+  url?: string;
+  /** For imap. */
+  host?: string;
+  /** For imap. */
+  port?: number;
+  /** For caldav and imap. */
+  username?: string;
+  /** For caldav and imap. */
+  password?: string;
+};
+export type SourceBrandsRequest = {
+  brandIds: string[];
+};
+export type SourceCredentialRequest = {
+  /** For OAuth. */
+  resultId?: string;
+  /** For caldav, ics and feed. */
+  url?: string;
+  /** For imap. */
+  host?: string;
+  /** For imap. */
+  port?: number;
+  /** For caldav and imap. */
+  username?: string;
+  /** For caldav and imap. */
+  password?: string;
+};
+export type SourceLogin = {
+  url?: string;
+  host?: string;
+  port?: number;
+  username?: string;
+};
+export type SourceEvent = {
+  id: string;
+  title: string;
+  date: string;
+};
+export type SourceDetails = {
+  /** The form's values other than its secret. */
+  login: SourceLogin;
+  /** The stored events nearest to now. */
+  events: SourceEvent[];
+};
 export type WeekSelectionRequest = {
   /** Without it, every brand. */
   brandId?: string;
@@ -2836,6 +3128,18 @@ export const {
   useLazyListSensitiveTermsQuery,
   useAddSensitiveTermMutation,
   useRemoveSensitiveTermMutation,
+  useStartSourceAuthorizationMutation,
+  useListSourceProvidersQuery,
+  useLazyListSourceProvidersQuery,
+  useListSourcesQuery,
+  useLazyListSourcesQuery,
+  useConnectSourceMutation,
+  useDisconnectSourceMutation,
+  useAssignSourceBrandsMutation,
+  useReconnectSourceMutation,
+  useGetSourceDetailsQuery,
+  useLazyGetSourceDetailsQuery,
+  useSyncSourceMutation,
   useSubmitPostsMutation,
   useGenerateWeekMutation,
   useGetOpeningWeekQuery,

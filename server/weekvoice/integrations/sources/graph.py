@@ -1,0 +1,66 @@
+"""What the calendar and mail adapters share of Microsoft Graph."""
+
+from collections.abc import Iterator
+from datetime import UTC, datetime
+from typing import Any, Generic
+
+from pydantic import Field
+
+from weekvoice.integrations.http import ModelT, build_url
+from weekvoice.integrations.sources.adapter import SourceAccount
+from weekvoice.integrations.sources.camel_case import CamelCaseModel
+from weekvoice.integrations.sources.fetching import fetch_json, iterate_items
+from weekvoice.integrations.sources.people import Person
+
+# The default ids change when an item moves to another calendar or mail folder.
+IMMUTABLE_ID_HEADER = {"Prefer": 'IdType="ImmutableId"'}
+
+
+class GraphPage(CamelCaseModel, Generic[ModelT]):
+    value: list[ModelT]
+    next_link: str | None = Field(None, alias="@odata.nextLink")
+
+
+class GraphUser(CamelCaseModel):
+    id: str
+    mail: str | None = None
+    user_principal_name: str
+
+
+class GraphAddress(CamelCaseModel):
+    name: str | None = None
+    address: str | None = None
+
+
+class GraphRecipient(CamelCaseModel):
+    email_address: GraphAddress = GraphAddress()
+    type: str | None = None
+
+    @property
+    def person(self) -> Person:
+        return Person(self.email_address.name or "", self.email_address.address or "")
+
+
+def format_graph_time(instant: datetime) -> str:
+    return f"{instant.astimezone(UTC):%Y-%m-%dT%H:%M:%SZ}"
+
+
+def fetch_graph_account(access_token: str) -> SourceAccount:
+    user = fetch_json(build_url("microsoft_graph", "/me"), access_token, GraphUser)
+    return SourceAccount(user.id, user.mail or user.user_principal_name)
+
+
+def iterate_graph_items(
+    path: str, access_token: str, model: type[GraphPage[ModelT]], parameters: dict[str, Any]
+) -> Iterator[ModelT]:
+    def fetch_page(next_link: str) -> tuple[list[ModelT], str | None]:
+        page = fetch_json(
+            next_link or build_url("microsoft_graph", path),
+            access_token,
+            model,
+            params=None if next_link else parameters,
+            headers=IMMUTABLE_ID_HEADER,
+        )
+        return page.value, page.next_link
+
+    return iterate_items(fetch_page)
