@@ -19,7 +19,7 @@ export type StackParamList = {
   PostEditor: {postId: string};
   SentText: {postId: string};
   QuickPost: undefined;
-  CanvaDesigns: {postId?: string} | undefined;
+  CanvaDesigns: {requesterId?: string} | undefined;
   ReviewFlow: {weekStart: string};
   Settings: undefined;
   Brands: undefined;

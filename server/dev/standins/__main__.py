@@ -1,3 +1,4 @@
+import django
 import uvicorn
 from aiosmtpd.controller import Controller
 from django.conf import settings
@@ -5,6 +6,8 @@ from django.conf import settings
 from dev.standins.application import StandInApplication
 from dev.standins.services.smtp import SmtpStandIn
 
+# Stand-ins import production modules, some of which define models.
+django.setup()
 application = StandInApplication(settings.STANDIN_URL)
 smtp_handler = application.registry.get(SmtpStandIn)
 Controller(smtp_handler, hostname="127.0.0.1", port=settings.SMTP_PORT, ready_timeout=30).start()

@@ -10,8 +10,10 @@ import type {ApiError, ErrorCode} from './apiError';
 import type {ErrorBody, TokenPair} from './generatedApi';
 
 export const API_PATH = '/api/v1';
-// Rewrites and suggestions wait for the AI within the request.
-const REQUEST_TIMEOUT_MS = 90_000;
+const REQUEST_TIMEOUT_MS = 45_000;
+// These endpoints answer only after the AI has, retries included.
+const AI_URL_PATTERN = /\/(rewrite|accept|split)$/;
+const AI_REQUEST_TIMEOUT_MS = 180_000;
 
 export type ApiRequest = Pick<
   AxiosRequestConfig,
@@ -127,6 +129,9 @@ export class ApiClient {
     tokens: TokenPair | null,
   ): Promise<Data> {
     const response = await this.http.request<Data>({
+      timeout: AI_URL_PATTERN.test(config.url ?? '')
+        ? AI_REQUEST_TIMEOUT_MS
+        : REQUEST_TIMEOUT_MS,
       ...config,
       data: body,
       headers: {

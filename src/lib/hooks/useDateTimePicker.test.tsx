@@ -1,4 +1,4 @@
-import {fireEvent, fireEventAsync, screen} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {useState} from 'react';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import Button from '../../components/ui/Button';
@@ -26,7 +26,7 @@ const TimeButton = ({onSave}: {onSave: (instant: string | null) => void}) => {
 };
 
 const pressButton = (name: string) =>
-  fireEventAsync.press(screen.getByRole('button', {name}));
+  userEvent.press(screen.getByRole('button', {name}));
 
 const pickTimeInNewYork = async (text: string) => {
   const onSave = jest.fn();
