@@ -10,7 +10,8 @@ from dev.standins.base import StandIn
 
 def render_page(content: str) -> Response:
     return HTMLResponse(
-        f"<!doctype html><html lang='en'><head><title>{escape(TITLE)}</title></head><body>"
+        f"<!doctype html><html lang='en'><head><title>{escape(TITLE)}</title>"
+        f"<meta property='og:title' content='{escape(TITLE)}'></head><body>"
         "<nav><a href='/'>Home</a> <a href='/about'>About</a></nav>"
         f"<article>{content}</article><footer>Imprint and privacy</footer></body></html>"
     )
