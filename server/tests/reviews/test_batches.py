@@ -32,6 +32,12 @@ def test_batch_lists_each_blocked_post_with_its_reason(client, channel):
     ]
 
 
+def test_batch_does_not_override_a_change_request(client, channel):
+    post = PostFactory(channel=channel, status="changes_requested")
+
+    assert approve_posts(client, [post])["refusals"][0]["code"] == "changes_pending"
+
+
 def test_late_posts_of_one_channel_get_separate_slots(client, channel):
     scheduled_at = timezone.now() - timedelta(days=1)
     posts = PostFactory.create_batch(2, channel=channel, scheduled_at=scheduled_at)

@@ -13,6 +13,11 @@ class PostBlockedError(ApplicationError):
     status_code = 409
 
 
+class ChangesPendingError(ApplicationError):
+    code = "changes_pending"
+    status_code = 409
+
+
 class CommentRequiredError(ApplicationError):
     code = "comment_required"
 

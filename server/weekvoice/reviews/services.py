@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from functools import partial
 
 from weekvoice.accounts.models import User
-from weekvoice.posts.models import Post
+from weekvoice.posts.models import Post, PostStatus
 from weekvoice.posts.selectors import list_visible_posts
 from weekvoice.posts.transitions import PostEvent, apply_event, can_apply_event
 from weekvoice.reviews.batches import Batch, RevisionReference, lock_revision, run_batch
@@ -14,6 +14,7 @@ from weekvoice.reviews.decisions import (
     record_change_request,
     record_submission,
 )
+from weekvoice.reviews.errors import ChangesPendingError
 from weekvoice.reviews.notifications import (
     notify_changes_requested,
     request_approval,
@@ -34,6 +35,13 @@ def approve_locked_post(post: Post, *, user: User) -> ReviewResult:
     if can_apply_event(post.status, PostEvent.SUBMIT):
         apply_event(post, PostEvent.SUBMIT)
     return record_approval(post, build_member_reviewer(user))
+
+
+def approve_batch_post(post: Post, *, user: User) -> ReviewResult:
+    """Overriding a change request takes a decision on that one post."""
+    if post.status == PostStatus.CHANGES_REQUESTED:
+        raise ChangesPendingError(f"post_id={post.id} has status=changes_requested")
+    return approve_locked_post(post, user=user)
 
 
 def submit_post(membership: Membership, post: Post, *, revision: int) -> ReviewResult:
@@ -75,6 +83,6 @@ def submit_posts(membership: Membership, references: Sequence[RevisionReference]
 def approve_posts(membership: Membership, references: Sequence[RevisionReference]) -> Batch:
     require_role(membership, APPROVER_ROLES)
     posts = list_visible_posts(membership.workspace_id)
-    batch = run_batch(posts, references, partial(approve_locked_post, user=membership.user))
+    batch = run_batch(posts, references, partial(approve_batch_post, user=membership.user))
     request_second_approval(batch.posts, build_member_reviewer(membership.user))
     return batch
