@@ -6144,11 +6144,14 @@ components:
             $ref: '#/components/schemas/Blocker'
         isWithClient:
           type: boolean
+        isLate:
+          type: boolean
       required:
       - blockers
       - brandId
       - brandName
       - id
+      - isLate
       - isWithClient
       - media
       - network
@@ -6875,6 +6878,7 @@ components:
           - already_member
           - authorization_expired
           - authorization_failed
+          - changes_pending
           - channel_unavailable
           - code_expired
           - code_incorrect

@@ -5,9 +5,10 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
+from django.utils import timezone
 
 from weekvoice.posts.blockers import list_content_blockers
-from weekvoice.posts.models import Post
+from weekvoice.posts.models import Post, TimeReason
 from weekvoice.posts.selectors import list_posts_between
 from weekvoice.posts.transitions import OPEN_STATUSES, PostEvent, can_apply_event
 from weekvoice.reviews.actions import can_approve
@@ -24,6 +25,12 @@ class QueueItem:
     media: list[Media]
     blockers: list[Blocker]
     is_with_client: bool
+
+    @property
+    def is_late(self) -> bool:
+        """Whether the final approval would move the post to another slot."""
+        is_past = self.post.scheduled_at <= timezone.now()
+        return is_past and self.post.time_reason != TimeReason.IMMEDIATE
 
 
 def list_review_queue(

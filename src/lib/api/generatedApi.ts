@@ -1585,6 +1585,7 @@ export type ErrorBody = {
     | 'already_member'
     | 'authorization_expired'
     | 'authorization_failed'
+    | 'changes_pending'
     | 'channel_unavailable'
     | 'code_expired'
     | 'code_incorrect'
@@ -2655,6 +2656,7 @@ export type ReviewQueueItem = {
   media: Media[];
   blockers: Blocker[];
   isWithClient: boolean;
+  isLate: boolean;
 };
 export type ReviewQueueItemRead = {
   id: string;
@@ -2685,6 +2687,7 @@ export type ReviewQueueItemRead = {
   media: Media[];
   blockers: Blocker[];
   isWithClient: boolean;
+  isLate: boolean;
 };
 export type ReviewQueue = {
   results: ReviewQueueItem[];

@@ -91,6 +91,7 @@ class ReviewQueueItemSerializer(Serializer):
     media = MediaSerializer(many=True)
     blockers = BlockerSerializer(many=True)
     is_with_client = serializers.BooleanField()
+    is_late = serializers.BooleanField()
 
     def get_title(self, item: QueueItem) -> str:
         return str(item.post.network_options.get("title", ""))
