@@ -1,7 +1,7 @@
 from django.db import transaction
 
-from weekvoice.connections.models import Credential
 from weekvoice.notifications.live import broadcast_change
+from weekvoice.sources.deletion import delete_sources
 from weekvoice.workspaces.members import delete_membership
 from weekvoice.workspaces.models import Membership
 
@@ -16,8 +16,6 @@ def remove_member(membership: Membership, member: Membership) -> None:
     delete_membership(membership, member)
     workspace.brands.filter(followed_user=user).update(followed_user=None)
     workspace.review_links.filter(created_by=user).update(revoked=True)
-    sources = workspace.sources.filter(user=user)
-    Credential.objects.filter(sources__in=sources, channels=None).delete()
-    sources.delete()
-    for resource in ("brands", "reviewLinks", "sources"):
+    delete_sources(workspace.sources.filter(user=user))
+    for resource in ("brands", "reviewLinks"):
         broadcast_change(workspace.id, resource)

@@ -53,14 +53,14 @@ def move_late_post(post: Post) -> bool:
 
 
 def store_decision(post: Post, reviewer: Reviewer, decision: Decision) -> None:
-    step = 2 if list_valid_approvals(post.id, post.revision).exists() else 1
+    step = 2 if list_valid_approvals(post).exists() else 1
     post.approvals.create(revision=post.revision, step=step, decision=decision, **vars(reviewer))
     broadcast_change(post.workspace_id, "reviews", [post.id])
 
 
 def complete_approval(post: Post, reviewer: Reviewer) -> ReviewResult:
     apply_event(post, PostEvent.APPROVE)
-    approvals = list_valid_approvals(post.id, post.revision)
+    approvals = list_valid_approvals(post)
     approvals.filter(reviewer_key=reviewer.reviewer_key).update(is_final=True)
     return ReviewResult(post, is_moved=move_late_post(post))
 
@@ -92,5 +92,5 @@ def record_change_request(post: Post, reviewer: Reviewer, *, comment: str) -> No
     """Unschedules `post` and voids its approvals, since it can be resubmitted without an edit."""
     apply_event(post, PostEvent.REQUEST_CHANGES)
     store_decision(post, reviewer, Decision.CHANGES)
-    list_valid_approvals(post.id, post.revision).update(is_void=True)
+    list_valid_approvals(post).update(is_void=True)
     record_comment(post, reviewer, text=comment, is_internal=reviewer.review_link is None)

@@ -1,5 +1,4 @@
 from collections.abc import Collection
-from uuid import UUID
 
 from django.db.models import Exists, OuterRef, Q, QuerySet
 from django.utils import timezone
@@ -10,16 +9,20 @@ from weekvoice.reviews.models import CLIENT_KEY, Approval, Decision, Submission
 from weekvoice.workspaces.access import APPROVER_ROLES
 from weekvoice.workspaces.models import Membership
 
+IS_VALID_APPROVAL = Q(decision=Decision.APPROVE, is_void=False)
 
-def list_valid_approvals(post_id: UUID | OuterRef, revision: int | OuterRef) -> QuerySet[Approval]:
-    return Approval.objects.filter(
-        post_id=post_id, revision=revision, decision=Decision.APPROVE, is_void=False
-    )
+
+def list_valid_approvals(post: Post) -> QuerySet[Approval]:
+    return post.approvals.filter(IS_VALID_APPROVAL, revision=post.revision)
 
 
 def build_approval_subquery(post_prefix: str = "") -> QuerySet[Approval]:
     """`post_prefix` is the lookup path from the outer query's model to its post."""
-    return list_valid_approvals(OuterRef(f"{post_prefix}id"), OuterRef(f"{post_prefix}revision"))
+    return Approval.objects.filter(
+        IS_VALID_APPROVAL,
+        post_id=OuterRef(f"{post_prefix}id"),
+        revision=OuterRef(f"{post_prefix}revision"),
+    )
 
 
 def build_approval_condition() -> Exists:
@@ -29,12 +32,12 @@ def build_approval_condition() -> Exists:
 
 def has_current_approval(post: Post) -> bool:
     """Whether the current revision has its final approval, whatever the settings are by now."""
-    return list_valid_approvals(post.id, post.revision).filter(is_final=True).exists()
+    return list_valid_approvals(post).filter(is_final=True).exists()
 
 
 def get_approver_keys(post: Post) -> set[str]:
     """Returns the `reviewer_key` of each approval of the current revision."""
-    return set(list_valid_approvals(post.id, post.revision).values_list("reviewer_key", flat=True))
+    return set(list_valid_approvals(post).values_list("reviewer_key", flat=True))
 
 
 def meets_requirements(post: Post, approver_keys: Collection[str]) -> bool:
