@@ -21,8 +21,8 @@ class Article:
 
 
 def choose_title(page_title: str, text: str) -> str:
-    """Prefers the article's own heading to a page title that shares no word with it."""
-    heading = re.match(r"#+ (.+)", text)
+    """Prefers the article's main heading to a page title that shares no word with it."""
+    heading = re.match(r"# (.+)", text)
     if heading and not set(page_title.split()) & set(heading[1].split()):
         return heading[1]
     return page_title

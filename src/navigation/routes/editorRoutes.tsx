@@ -1,3 +1,6 @@
+import IdeasScreen from '../../screens/ideas/IdeasScreen';
 import type {AreaRoutes} from '../areaRoutes';
 
-export const editorRoutes: AreaRoutes = {};
+export const editorRoutes: AreaRoutes = {
+  tabs: {Ideas: {component: IdeasScreen}},
+};
