@@ -1,0 +1,58 @@
+import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
+import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import ActionSheet from '../ui/ActionSheet';
+import Button from '../ui/Button';
+import IconButton from '../ui/IconButton';
+
+export interface RowAction {
+  label: string;
+  icon: IconDefinition;
+  isDisabled: boolean;
+  isLoading: boolean;
+  onPress: () => void;
+}
+
+interface ActionRowProps {
+  primaryAction?: RowAction;
+  /** The first is a button; the rest are in a menu. */
+  otherActions: readonly RowAction[];
+}
+
+const ActionRow: React.FC<ActionRowProps> = ({primaryAction, otherActions}) => {
+  const {t} = useTranslation('approval');
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const [secondaryAction, ...menuActions] = otherActions;
+
+  return (
+    <View className="flex-row items-center gap-2">
+      {menuActions.length > 0 && (
+        <IconButton
+          icon={faEllipsis}
+          variant="outlined"
+          label={t('actions.more')}
+          onPress={() => setIsMenuVisible(true)}
+        />
+      )}
+      {secondaryAction && (
+        <Button
+          {...secondaryAction}
+          icon={undefined}
+          variant="secondary"
+          className="shrink grow"
+        />
+      )}
+      {primaryAction && <Button {...primaryAction} className="grow" />}
+      <ActionSheet
+        isVisible={isMenuVisible}
+        title={t('actions.more')}
+        actions={menuActions}
+        onClose={() => setIsMenuVisible(false)}
+      />
+    </View>
+  );
+};
+
+export default ActionRow;
