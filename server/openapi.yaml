@@ -581,6 +581,113 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /channel-authorizations:
+    post:
+      operationId: startChannelAuthorization
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - authorizations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChannelAuthorizationRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthorizationUrl'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /channel-authorizations/accounts:
+    post:
+      operationId: listAuthorizedAccounts
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - authorizations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AuthorizationResultRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthorizedAccountList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /channel-connections:
+    get:
+      operationId: listChannelConnections
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - channels
+      - brands
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChannelConnectionList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: connectAccounts
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - channels
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountChoiceRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChannelList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /channels:
     get:
       operationId: listChannels
@@ -651,6 +758,89 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /channels/{channelId}/connection:
+    delete:
+      operationId: disconnectChannel
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - channels
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /channels/{channelId}/history-import:
+    post:
+      operationId: importChannelHistory
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voice
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceImportResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /channels/{channelId}/tiktok-creator:
+    get:
+      operationId: getTikTokCreator
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - channels
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TikTokCreator'
+          description: ''
         default:
           description: Error
           content:
@@ -914,6 +1104,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/GenerationJob'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /health:
+    get:
+      operationId: getHealth
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
           description: ''
         default:
           description: Error
@@ -2028,6 +2244,37 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/mark-published:
+    post:
+      operationId: markPostPublished
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ManualPublicationRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /posts/{postId}/opening-line:
     put:
       operationId: chooseOpeningLine
@@ -2085,6 +2332,37 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PromptRecordList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/publication:
+    get:
+      operationId: getPublication
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      - channels
+      - brands
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Publication'
           description: ''
         default:
           description: Error
@@ -2156,6 +2434,37 @@ paths:
               schema:
                 $ref: '#/components/schemas/ReviewResult'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/retry:
+    post:
+      operationId: retryPost
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostRetryRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -3285,6 +3594,24 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
+    AccountChoiceRequest:
+      type: object
+      properties:
+        resultId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        externalIds:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 255
+          maxItems: 25
+          minItems: 1
+      required:
+      - externalIds
+      - resultId
     AltTextRequest:
       type: object
       properties:
@@ -3310,6 +3637,29 @@ components:
           format: uri
       required:
       - authorizationUrl
+    AuthorizedAccount:
+      type: object
+      properties:
+        externalId:
+          type: string
+        name:
+          type: string
+        isConnected:
+          type: boolean
+          description: Whether the brand already publishes to it.
+      required:
+      - externalId
+      - isConnected
+      - name
+    AuthorizedAccountList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuthorizedAccount'
+      required:
+      - results
     BaseRevisionRequest:
       type: object
       properties:
@@ -3609,6 +3959,30 @@ components:
       - lastSyncAt
       - network
       - status
+    ChannelAuthorizationRequest:
+      type: object
+      properties:
+        brandId:
+          type: string
+          format: uuid
+        network:
+          enum:
+          - linkedin_profile
+          - linkedin_page
+          - fb_page
+          - instagram
+          - tiktok
+          - youtube
+          - scheduler
+          type: string
+          x-spec-enum-id: ba04508e90259862
+        channelId:
+          type: string
+          format: uuid
+          description: The channel to connect or reconnect. Omit it to add channels.
+      required:
+      - brandId
+      - network
     ChannelCheck:
       type: object
       properties:
@@ -3625,6 +3999,86 @@ components:
       - blockers
       - channelId
       - maxTextLength
+    ChannelConnection:
+      type: object
+      properties:
+        brandId:
+          type: string
+          format: uuid
+        network:
+          enum:
+          - linkedin_profile
+          - linkedin_page
+          - fb_page
+          - instagram
+          - tiktok
+          - youtube
+          - scheduler
+          type: string
+          x-spec-enum-id: ba04508e90259862
+        id:
+          type: string
+          format: uuid
+        brandName:
+          type: string
+        status:
+          enum:
+          - disconnected
+          - connected
+          - expired
+          - error
+          type: string
+          x-spec-enum-id: becf71ffaf46b1b3
+        accountName:
+          type: string
+        lastSyncAt:
+          type: string
+          format: date-time
+          nullable: true
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Set when the access ends within 7 days.
+        waitingPostCount:
+          type: integer
+        hasHistory:
+          type: boolean
+          description: Whether the network lists past posts.
+      required:
+      - accountName
+      - brandId
+      - brandName
+      - expiresAt
+      - hasHistory
+      - id
+      - lastSyncAt
+      - network
+      - status
+      - waitingPostCount
+    ChannelConnectionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChannelConnection'
+        connectableNetworks:
+          type: array
+          items:
+            enum:
+            - linkedin_profile
+            - linkedin_page
+            - fb_page
+            - instagram
+            - tiktok
+            - youtube
+            - scheduler
+            type: string
+            x-spec-enum-id: ba04508e90259862
+      required:
+      - connectableNetworks
+      - results
     ChannelList:
       type: object
       properties:
@@ -4076,6 +4530,20 @@ components:
       - skips
       - status
       - weekStart
+    Health:
+      type: object
+      properties:
+        database:
+          type: boolean
+        redis:
+          type: boolean
+        dispatcher:
+          type: boolean
+          description: Whether it ran in the last 5 minutes.
+      required:
+      - database
+      - dispatcher
+      - redis
     HiddenCount:
       type: object
       properties:
@@ -4426,6 +4894,14 @@ components:
           format: binary
       required:
       - file
+    ManualPublicationRequest:
+      type: object
+      properties:
+        revision:
+          type: integer
+          minimum: 1
+      required:
+      - revision
     MaskingPreview:
       type: object
       properties:
@@ -5628,6 +6104,18 @@ components:
             $ref: '#/components/schemas/PostSummary'
       required:
       - results
+    PostRetryRequest:
+      type: object
+      properties:
+        revision:
+          type: integer
+          minimum: 1
+        isConfirmedAbsent:
+          type: boolean
+          default: false
+          description: The user has checked that the post is not on the network.
+      required:
+      - revision
     PostSlotRequest:
       type: object
       properties:
@@ -5802,6 +6290,73 @@ components:
             $ref: '#/components/schemas/PromptRecord'
       required:
       - results
+    Publication:
+      type: object
+      properties:
+        phase:
+          enum:
+          - unapproved
+          - waiting
+          - paused
+          - needs_reconnect
+          - not_connected
+          - due_by_hand
+          - publishing
+          - retrying
+          - published
+          - failed
+          - outcome_unknown
+          type: string
+          x-spec-enum-id: b55861d9d2858757
+        reason:
+          enum:
+          - access_denied
+          - api_version_retired
+          - app_not_approved
+          - content_rejected
+          - credential_expired
+          - daily_limit_reached
+          - duplicate_post
+          - media_processing
+          - media_rejected
+          - media_unreachable
+          - options_rejected
+          - outcome_unknown
+          - provider_rejected
+          - provider_unavailable
+          - rate_limited
+          - text_too_long
+          - approval_missing
+          - brand_paused
+          - internal_error
+          - missed
+          - plan_expired
+          - null
+          type: string
+          x-spec-enum-id: d827e45abf3fadce
+          nullable: true
+        retryAt:
+          type: string
+          format: date-time
+          nullable: true
+        actions:
+          type: array
+          items:
+            enum:
+            - connect
+            - reconnect
+            - retry
+            - reschedule
+            - share
+            - mark_posted
+            type: string
+            x-spec-enum-id: cf093f1e4ed5c1d8
+          description: What the member may do, the recommended action first.
+      required:
+      - actions
+      - phase
+      - reason
+      - retryAt
     QuickPostCheck:
       type: object
       properties:
@@ -6634,6 +7189,36 @@ components:
       required:
       - brandId
       - text
+    TikTokCreator:
+      type: object
+      properties:
+        nickname:
+          type: string
+        privacyLevels:
+          type: array
+          items:
+            enum:
+            - PUBLIC_TO_EVERYONE
+            - MUTUAL_FOLLOW_FRIENDS
+            - FOLLOWER_OF_CREATOR
+            - SELF_ONLY
+            type: string
+            x-spec-enum-id: 60b3732b4e5975e6
+        isCommentDisabled:
+          type: boolean
+        isDuetDisabled:
+          type: boolean
+        isStitchDisabled:
+          type: boolean
+        maxVideoSeconds:
+          type: integer
+      required:
+      - isCommentDisabled
+      - isDuetDisabled
+      - isStitchDisabled
+      - maxVideoSeconds
+      - nickname
+      - privacyLevels
     TimeZone:
       type: object
       properties:
@@ -6874,11 +7459,14 @@ components:
         code:
           type: string
           enum:
+          - account_mismatch
           - already_approved
           - already_member
           - authorization_expired
           - authorization_failed
+          - brand_paused
           - changes_pending
+          - channel_not_connected
           - channel_unavailable
           - code_expired
           - code_incorrect
@@ -6889,6 +7477,7 @@ components:
           - design_license_required
           - design_not_exportable
           - design_tool_not_connected
+          - history_unavailable
           - idea_closed
           - idea_needs_channel
           - idea_needs_text
@@ -6907,6 +7496,7 @@ components:
           - media_storage_full
           - media_too_large
           - mixed_brands
+          - no_account_found
           - no_active_channel
           - no_free_slot
           - no_material
@@ -6916,6 +7506,7 @@ components:
           - not_found
           - nothing_to_rewrite
           - nothing_to_undo
+          - outcome_check_required
           - owner_membership
           - ownership_transfer_required
           - plan_expired

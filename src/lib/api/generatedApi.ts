@@ -8,14 +8,15 @@ export const addTagTypes = [
   'options',
   'brands',
   'voice',
+  'authorizations',
   'channels',
   'designConnection',
   'designs',
-  'authorizations',
   'media',
   'devices',
   'calendar',
   'weeks',
+  'health',
   'ideas',
   'invitations',
   'masking',
@@ -227,6 +228,46 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['voice'],
       }),
+      startChannelAuthorization: build.mutation<
+        StartChannelAuthorizationApiResponse,
+        StartChannelAuthorizationApiArg
+      >({
+        query: queryArg => ({
+          url: `/channel-authorizations`,
+          method: 'POST',
+          body: queryArg.channelAuthorizationRequest,
+        }),
+        invalidatesTags: ['authorizations'],
+      }),
+      listAuthorizedAccounts: build.mutation<
+        ListAuthorizedAccountsApiResponse,
+        ListAuthorizedAccountsApiArg
+      >({
+        query: queryArg => ({
+          url: `/channel-authorizations/accounts`,
+          method: 'POST',
+          body: queryArg.authorizationResultRequest,
+        }),
+        invalidatesTags: ['authorizations'],
+      }),
+      listChannelConnections: build.query<
+        ListChannelConnectionsApiResponse,
+        ListChannelConnectionsApiArg
+      >({
+        query: () => ({url: `/channel-connections`}),
+        providesTags: ['channels', 'brands', 'posts'],
+      }),
+      connectAccounts: build.mutation<
+        ConnectAccountsApiResponse,
+        ConnectAccountsApiArg
+      >({
+        query: queryArg => ({
+          url: `/channel-connections`,
+          method: 'POST',
+          body: queryArg.accountChoiceRequest,
+        }),
+        invalidatesTags: ['channels'],
+      }),
       listChannels: build.query<ListChannelsApiResponse, ListChannelsApiArg>({
         query: () => ({url: `/channels`}),
         providesTags: ['channels', 'brands'],
@@ -251,6 +292,35 @@ const injectedRtkApi = api
           method: 'DELETE',
         }),
         invalidatesTags: ['channels', 'posts'],
+      }),
+      disconnectChannel: build.mutation<
+        DisconnectChannelApiResponse,
+        DisconnectChannelApiArg
+      >({
+        query: queryArg => ({
+          url: `/channels/${encodeURIComponent(String(queryArg.channelId))}/connection`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['channels'],
+      }),
+      importChannelHistory: build.mutation<
+        ImportChannelHistoryApiResponse,
+        ImportChannelHistoryApiArg
+      >({
+        query: queryArg => ({
+          url: `/channels/${encodeURIComponent(String(queryArg.channelId))}/history-import`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['voice'],
+      }),
+      getTikTokCreator: build.query<
+        GetTikTokCreatorApiResponse,
+        GetTikTokCreatorApiArg
+      >({
+        query: queryArg => ({
+          url: `/channels/${encodeURIComponent(String(queryArg.channelId))}/tiktok-creator`,
+        }),
+        providesTags: ['channels'],
       }),
       getDesignConnection: build.query<
         GetDesignConnectionApiResponse,
@@ -349,6 +419,10 @@ const injectedRtkApi = api
           url: `/generation-jobs/${encodeURIComponent(String(queryArg.jobId))}`,
         }),
         providesTags: ['weeks'],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({url: `/health`}),
+        providesTags: ['health'],
       }),
       listHolidayRegions: build.query<
         ListHolidayRegionsApiResponse,
@@ -684,6 +758,17 @@ const injectedRtkApi = api
         }),
         providesTags: ['reviews', 'posts'],
       }),
+      markPostPublished: build.mutation<
+        MarkPostPublishedApiResponse,
+        MarkPostPublishedApiArg
+      >({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/mark-published`,
+          method: 'POST',
+          body: queryArg.manualPublicationRequest,
+        }),
+        invalidatesTags: ['posts'],
+      }),
       chooseOpeningLine: build.mutation<
         ChooseOpeningLineApiResponse,
         ChooseOpeningLineApiArg
@@ -704,6 +789,15 @@ const injectedRtkApi = api
         }),
         providesTags: ['posts'],
       }),
+      getPublication: build.query<
+        GetPublicationApiResponse,
+        GetPublicationApiArg
+      >({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/publication`,
+        }),
+        providesTags: ['posts', 'channels', 'brands'],
+      }),
       replacePlaceholder: build.mutation<
         ReplacePlaceholderApiResponse,
         ReplacePlaceholderApiArg
@@ -723,6 +817,14 @@ const injectedRtkApi = api
           url: `/posts/${encodeURIComponent(String(queryArg.postId))}/request-changes`,
           method: 'POST',
           body: queryArg.changeRequestRequest,
+        }),
+        invalidatesTags: ['posts'],
+      }),
+      retryPost: build.mutation<RetryPostApiResponse, RetryPostApiArg>({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/retry`,
+          method: 'POST',
+          body: queryArg.postRetryRequest,
         }),
         invalidatesTags: ['posts'],
       }),
@@ -1187,6 +1289,23 @@ export type DeleteVoiceSampleApiArg = {
   brandId: string;
   sampleId: string;
 };
+export type StartChannelAuthorizationApiResponse =
+  /** status 200  */ AuthorizationUrl;
+export type StartChannelAuthorizationApiArg = {
+  channelAuthorizationRequest: ChannelAuthorizationRequest;
+};
+export type ListAuthorizedAccountsApiResponse =
+  /** status 200  */ AuthorizedAccountList;
+export type ListAuthorizedAccountsApiArg = {
+  authorizationResultRequest: AuthorizationResultRequest;
+};
+export type ListChannelConnectionsApiResponse =
+  /** status 200  */ ChannelConnectionList;
+export type ListChannelConnectionsApiArg = void;
+export type ConnectAccountsApiResponse = /** status 201  */ ChannelList;
+export type ConnectAccountsApiArg = {
+  accountChoiceRequest: AccountChoiceRequest;
+};
 export type ListChannelsApiResponse = /** status 200  */ ChannelList;
 export type ListChannelsApiArg = void;
 export type CreateChannelApiResponse = /** status 201  */ Channel;
@@ -1195,6 +1314,19 @@ export type CreateChannelApiArg = {
 };
 export type RemoveChannelApiResponse = unknown;
 export type RemoveChannelApiArg = {
+  channelId: string;
+};
+export type DisconnectChannelApiResponse = unknown;
+export type DisconnectChannelApiArg = {
+  channelId: string;
+};
+export type ImportChannelHistoryApiResponse =
+  /** status 200  */ VoiceImportResult;
+export type ImportChannelHistoryApiArg = {
+  channelId: string;
+};
+export type GetTikTokCreatorApiResponse = /** status 200  */ TikTokCreator;
+export type GetTikTokCreatorApiArg = {
   channelId: string;
 };
 export type GetDesignConnectionApiResponse =
@@ -1235,6 +1367,8 @@ export type GetGenerationJobApiResponse = /** status 200  */ GenerationJob;
 export type GetGenerationJobApiArg = {
   jobId: string;
 };
+export type GetHealthApiResponse = /** status 200  */ Health;
+export type GetHealthApiArg = void;
 export type ListHolidayRegionsApiResponse = /** status 200  */ RegionList;
 export type ListHolidayRegionsApiArg = {
   country: string;
@@ -1393,6 +1527,11 @@ export type GetPostHistoryApiResponse = /** status 200  */ History;
 export type GetPostHistoryApiArg = {
   postId: string;
 };
+export type MarkPostPublishedApiResponse = unknown;
+export type MarkPostPublishedApiArg = {
+  postId: string;
+  manualPublicationRequest: ManualPublicationRequest;
+};
 export type ChooseOpeningLineApiResponse = /** status 200  */ Post;
 export type ChooseOpeningLineApiArg = {
   postId: string;
@@ -1400,6 +1539,10 @@ export type ChooseOpeningLineApiArg = {
 };
 export type ListPromptRecordsApiResponse = /** status 200  */ PromptRecordList;
 export type ListPromptRecordsApiArg = {
+  postId: string;
+};
+export type GetPublicationApiResponse = /** status 200  */ Publication;
+export type GetPublicationApiArg = {
   postId: string;
 };
 export type ReplacePlaceholderApiResponse = /** status 200  */ Post;
@@ -1411,6 +1554,11 @@ export type RequestChangesApiResponse = /** status 200  */ ReviewResult;
 export type RequestChangesApiArg = {
   postId: string;
   changeRequestRequest: ChangeRequestRequest;
+};
+export type RetryPostApiResponse = unknown;
+export type RetryPostApiArg = {
+  postId: string;
+  postRetryRequest: PostRetryRequest;
 };
 export type SavePostRevisionApiResponse = /** status 200  */ Post;
 export type SavePostRevisionApiArg = {
@@ -1581,11 +1729,14 @@ export type TransferOwnershipApiArg = {
 };
 export type ErrorBody = {
   code:
+    | 'account_mismatch'
     | 'already_approved'
     | 'already_member'
     | 'authorization_expired'
     | 'authorization_failed'
+    | 'brand_paused'
     | 'changes_pending'
+    | 'channel_not_connected'
     | 'channel_unavailable'
     | 'code_expired'
     | 'code_incorrect'
@@ -1596,6 +1747,7 @@ export type ErrorBody = {
     | 'design_license_required'
     | 'design_not_exportable'
     | 'design_tool_not_connected'
+    | 'history_unavailable'
     | 'idea_closed'
     | 'idea_needs_channel'
     | 'idea_needs_text'
@@ -1614,6 +1766,7 @@ export type ErrorBody = {
     | 'media_storage_full'
     | 'media_too_large'
     | 'mixed_brands'
+    | 'no_account_found'
     | 'no_active_channel'
     | 'no_free_slot'
     | 'no_material'
@@ -1623,6 +1776,7 @@ export type ErrorBody = {
     | 'not_found'
     | 'nothing_to_rewrite'
     | 'nothing_to_undo'
+    | 'outcome_check_required'
     | 'owner_membership'
     | 'ownership_transfer_required'
     | 'plan_expired'
@@ -1933,6 +2087,67 @@ export type PastedPostsRequest = {
   /** Posts separated by a line of `---` or by two blank lines. */
   text: string;
 };
+export type AuthorizationUrl = {
+  authorizationUrl: string;
+};
+export type ChannelAuthorizationRequest = {
+  brandId: string;
+  network:
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler';
+  /** The channel to connect or reconnect. Omit it to add channels. */
+  channelId?: string;
+};
+export type AuthorizedAccount = {
+  externalId: string;
+  name: string;
+  /** Whether the brand already publishes to it. */
+  isConnected: boolean;
+};
+export type AuthorizedAccountList = {
+  results: AuthorizedAccount[];
+};
+export type AuthorizationResultRequest = {
+  resultId: string;
+};
+export type ChannelConnection = {
+  brandId: string;
+  network:
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler';
+  id: string;
+  brandName: string;
+  status: 'disconnected' | 'connected' | 'expired' | 'error';
+  accountName: string;
+  lastSyncAt: string | null;
+  /** Set when the access ends within 7 days. */
+  expiresAt: string | null;
+  waitingPostCount: number;
+  /** Whether the network lists past posts. */
+  hasHistory: boolean;
+};
+export type ChannelConnectionList = {
+  results: ChannelConnection[];
+  connectableNetworks: (
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler'
+  )[];
+};
 export type Channel = {
   brandId: string;
   network:
@@ -1951,6 +2166,10 @@ export type Channel = {
 export type ChannelList = {
   results: Channel[];
 };
+export type AccountChoiceRequest = {
+  resultId: string;
+  externalIds: string[];
+};
 export type NewChannelRequest = {
   brandId: string;
   network:
@@ -1962,14 +2181,21 @@ export type NewChannelRequest = {
     | 'youtube'
     | 'scheduler';
 };
+export type TikTokCreator = {
+  nickname: string;
+  privacyLevels: (
+    | 'PUBLIC_TO_EVERYONE'
+    | 'MUTUAL_FOLLOW_FRIENDS'
+    | 'FOLLOWER_OF_CREATOR'
+    | 'SELF_ONLY'
+  )[];
+  isCommentDisabled: boolean;
+  isDuetDisabled: boolean;
+  isStitchDisabled: boolean;
+  maxVideoSeconds: number;
+};
 export type DesignConnection = {
   status: 'unavailable' | 'disconnected' | 'connected' | 'expired';
-};
-export type AuthorizationResultRequest = {
-  resultId: string;
-};
-export type AuthorizationUrl = {
-  authorizationUrl: string;
 };
 export type DesignExport = {
   id: string;
@@ -2041,6 +2267,12 @@ export type GenerationJob = {
   pendingSlots: PendingSlot[];
   skips: SkipCount[];
   failures: FailureCount[];
+};
+export type Health = {
+  database: boolean;
+  redis: boolean;
+  /** Whether it ran in the last 5 minutes. */
+  dispatcher: boolean;
 };
 export type RegionList = {
   results: Region[];
@@ -2455,6 +2687,9 @@ export type HistoryEntry = {
 export type History = {
   results: HistoryEntry[];
 };
+export type ManualPublicationRequest = {
+  revision: number;
+};
 export type OpeningLineChoiceRequest = {
   /** The revision that was edited. */
   baseRevision: number;
@@ -2477,6 +2712,51 @@ export type PromptRecord = {
 export type PromptRecordList = {
   results: PromptRecord[];
 };
+export type Publication = {
+  phase:
+    | 'unapproved'
+    | 'waiting'
+    | 'paused'
+    | 'needs_reconnect'
+    | 'not_connected'
+    | 'due_by_hand'
+    | 'publishing'
+    | 'retrying'
+    | 'published'
+    | 'failed'
+    | 'outcome_unknown';
+  reason:
+    | (
+        | 'access_denied'
+        | 'api_version_retired'
+        | 'app_not_approved'
+        | 'content_rejected'
+        | 'credential_expired'
+        | 'daily_limit_reached'
+        | 'duplicate_post'
+        | 'media_processing'
+        | 'media_rejected'
+        | 'media_unreachable'
+        | 'options_rejected'
+        | 'outcome_unknown'
+        | 'provider_rejected'
+        | 'provider_unavailable'
+        | 'rate_limited'
+        | 'text_too_long'
+        | 'approval_missing'
+        | 'brand_paused'
+        | 'internal_error'
+        | 'missed'
+        | 'plan_expired'
+        | null
+      )
+    | null;
+  retryAt: string | null;
+  /** What the member may do, the recommended action first. */
+  actions: (
+    'connect' | 'reconnect' | 'retry' | 'reschedule' | 'share' | 'mark_posted'
+  )[];
+};
 export type PlaceholderReplacementRequest = {
   /** The revision that was edited. */
   baseRevision: number;
@@ -2487,6 +2767,11 @@ export type ChangeRequestRequest = {
   /** The revision that was on screen. */
   revision: number;
   comment: string;
+};
+export type PostRetryRequest = {
+  revision: number;
+  /** The user has checked that the post is not on the network. */
+  isConfirmedAbsent?: boolean;
 };
 export type PostChangesRequest = {
   /** The revision that was edited. */
@@ -3030,10 +3315,19 @@ export const {
   useImportPastedPostsMutation,
   useDeleteAllVoiceSamplesMutation,
   useDeleteVoiceSampleMutation,
+  useStartChannelAuthorizationMutation,
+  useListAuthorizedAccountsMutation,
+  useListChannelConnectionsQuery,
+  useLazyListChannelConnectionsQuery,
+  useConnectAccountsMutation,
   useListChannelsQuery,
   useLazyListChannelsQuery,
   useCreateChannelMutation,
   useRemoveChannelMutation,
+  useDisconnectChannelMutation,
+  useImportChannelHistoryMutation,
+  useGetTikTokCreatorQuery,
+  useLazyGetTikTokCreatorQuery,
   useGetDesignConnectionQuery,
   useLazyGetDesignConnectionQuery,
   useConnectDesignToolMutation,
@@ -3048,6 +3342,8 @@ export const {
   useLazyListFreeSlotsQuery,
   useGetGenerationJobQuery,
   useLazyGetGenerationJobQuery,
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
   useListHolidayRegionsQuery,
   useLazyListHolidayRegionsQuery,
   useListIdeasQuery,
@@ -3101,11 +3397,15 @@ export const {
   useDuplicatePostMutation,
   useGetPostHistoryQuery,
   useLazyGetPostHistoryQuery,
+  useMarkPostPublishedMutation,
   useChooseOpeningLineMutation,
   useListPromptRecordsQuery,
   useLazyListPromptRecordsQuery,
+  useGetPublicationQuery,
+  useLazyGetPublicationQuery,
   useReplacePlaceholderMutation,
   useRequestChangesMutation,
+  useRetryPostMutation,
   useSavePostRevisionMutation,
   useRewritePostMutation,
   useMovePostToSlotMutation,

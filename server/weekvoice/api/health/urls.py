@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from weekvoice.api.health import views
+
+urlpatterns = [path("health", views.HealthView.as_view())]

@@ -88,6 +88,19 @@ def build_video_resource(post: OutgoingPost) -> dict[str, Any]:
     }
 
 
+def list_channels(access_token: str) -> list[Channel]:
+    client = YouTubeClient(access_token)
+    part = "snippet,contentDetails"
+    return client.fetch_list("/channels", ItemList[Channel], part=part, mine=True).items
+
+
+def fetch_channel(access: ChannelAccess) -> Channel:
+    for channel in list_channels(access.access_token):
+        if channel.id == access.external_id:
+            return channel
+    raise AccessDeniedError(f"the token does not own channel_id={access.external_id}")
+
+
 def get_upload_session(access: ChannelAccess, post: OutgoingPost) -> UploadSession:
     upload_url = post.progress.values["upload_url"]
     return UploadSession(access.access_token, upload_url, require_video(post))
@@ -97,23 +110,11 @@ class YouTubeAdapter(NetworkAdapter):
     provider = YouTubeProvider()
 
     def list_accounts(self, access_token: str) -> list[NetworkAccount]:
-        channels = YouTubeClient(access_token).iterate_items(
-            "/channels", ItemList[Channel], part="snippet,contentDetails", mine=True
-        )
-        return [
-            NetworkAccount(
-                "youtube",
-                channel.id,
-                channel.snippet.title,
-                {"uploads_playlist_id": channel.content_details.related_playlists.uploads},
-            )
-            for channel in channels
-        ]
+        channels = list_channels(access_token)
+        return [NetworkAccount("youtube", item.id, item.snippet.title) for item in channels]
 
     def check_access(self, access: ChannelAccess) -> None:
-        accounts = self.list_accounts(access.access_token)
-        if access.external_id not in {account.external_id for account in accounts}:
-            raise AccessDeniedError(f"the token does not own channel_id={access.external_id}")
+        fetch_channel(access)
 
     def prepare_post(self, access: ChannelAccess, post: OutgoingPost) -> None:
         if "upload_url" not in post.progress.values:
@@ -151,7 +152,7 @@ class YouTubeAdapter(NetworkAdapter):
             "/playlistItems",
             ItemList[PlaylistItem],
             part="snippet,contentDetails",
-            playlistId=access.details["uploads_playlist_id"],
+            playlistId=fetch_channel(access).content_details.related_playlists.uploads,
         )
         for item in items:
             video_id, snippet = item.content_details.video_id, item.snippet
