@@ -6382,7 +6382,7 @@ components:
           minItems: 1
         text:
           type: string
-          maxLength: 70000
+          maxLength: 100000
         mediaIds:
           type: array
           items:
@@ -6407,7 +6407,7 @@ components:
           minItems: 1
         text:
           type: string
-          maxLength: 70000
+          maxLength: 100000
         mediaIds:
           type: array
           items:
@@ -7185,7 +7185,7 @@ components:
           format: uuid
         text:
           type: string
-          maxLength: 70000
+          maxLength: 100000
       required:
       - brandId
       - text
@@ -7524,7 +7524,6 @@ components:
           - provider_unavailable
           - quick_post_already_sent
           - quick_post_blocked
-          - quick_post_time_passed
           - rate_limited
           - reconnect_required
           - request_too_large

@@ -1794,7 +1794,6 @@ export type ErrorBody = {
     | 'provider_unavailable'
     | 'quick_post_already_sent'
     | 'quick_post_blocked'
-    | 'quick_post_time_passed'
     | 'rate_limited'
     | 'reconnect_required'
     | 'request_too_large'

@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from weekvoice.api.common.serializers import Serializer
+from weekvoice.api.posts.request_serializers import PostTextField
 from weekvoice.uploads.framing import FramingMode, ImageRatio
 from weekvoice.uploads.models import MAX_ALT_TEXT_LENGTH
 
@@ -42,7 +43,7 @@ class FramingOptionsSerializer(Serializer):
 
 class TextCardSerializer(Serializer):
     brand_id = serializers.UUIDField()
-    text = serializers.CharField(max_length=70_000, allow_blank=True)
+    text = PostTextField()
 
 
 class PostTextCardSerializer(Serializer):

@@ -5,6 +5,7 @@ from rest_framework import serializers
 from weekvoice.api.common.serializers import BoundedDateTimeField, Serializer
 from weekvoice.api.media.serializers import MediaIdsField, NetworkOptionsSerializer
 from weekvoice.api.posts.blocker_serializers import BlockerSerializer
+from weekvoice.api.posts.request_serializers import PostTextField
 from weekvoice.posts.models import PostStatus, TimeReason
 from weekvoice.reviews.quick_posts.services import Timing
 from weekvoice.scheduling.time_warnings import TIME_WARNING_KINDS
@@ -21,7 +22,7 @@ class QuickPostContentSerializer(Serializer):
     targets = serializers.ListField(
         child=QuickPostTargetSerializer(), min_length=1, max_length=MAX_TARGET_COUNT
     )
-    text = serializers.CharField(max_length=70_000, allow_blank=True)
+    text = PostTextField()
     media_ids = MediaIdsField()
     scheduled_at = BoundedDateTimeField(required=False)
 

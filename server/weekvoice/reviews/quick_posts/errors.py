@@ -11,7 +11,3 @@ class QuickPostBlockedError(ApplicationError):
 class QuickPostAlreadySentError(ApplicationError):
     code = "quick_post_already_sent"
     status_code = 409
-
-
-class QuickPostTimePassedError(ApplicationError):
-    code = "quick_post_time_passed"

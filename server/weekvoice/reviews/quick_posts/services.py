@@ -9,12 +9,13 @@ from django.db import models, transaction
 from django.utils import timezone
 
 from weekvoice.brands.selectors import list_channels
+from weekvoice.posts.errors import TimeInPastError
 from weekvoice.posts.models import Post, TimeReason
 from weekvoice.posts.revisions import PostContent, get_content, tag_content_links
 from weekvoice.posts.services import PostTime, create_post
 from weekvoice.reviews.notifications import request_approval, request_second_approval
 from weekvoice.reviews.quick_posts.checks import require_valid_contents
-from weekvoice.reviews.quick_posts.errors import QuickPostAlreadySentError, QuickPostTimePassedError
+from weekvoice.reviews.quick_posts.errors import QuickPostAlreadySentError
 from weekvoice.reviews.reviewers import build_member_reviewer
 from weekvoice.reviews.services import approve_locked_post, submit_locked_post
 from weekvoice.scheduling.slots import reserve_next_slots
@@ -65,7 +66,7 @@ def choose_post_time(quick_post: QuickPost, content: PostContent) -> PostTime:
         (slot,) = reserve_next_slots(content.channel)
         return PostTime(**slot.get_time_fields())
     if quick_post.scheduled_at <= timezone.now():
-        raise QuickPostTimePassedError(f"scheduled_at={quick_post.scheduled_at} is in the past")
+        raise TimeInPastError(f"scheduled_at={quick_post.scheduled_at} is in the past")
     return PostTime(quick_post.scheduled_at)
 
 

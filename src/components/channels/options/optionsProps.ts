@@ -1,0 +1,14 @@
+import type {
+  Channel,
+  Media,
+  NetworkOptionsRequest,
+} from '../../../lib/api/generatedApi';
+
+/** The props that every network's options component takes. */
+export interface NetworkOptionsProps {
+  channel: Channel;
+  media: Media[];
+  value: NetworkOptionsRequest;
+  onChange: (value: NetworkOptionsRequest) => void;
+  isDisabled?: boolean;
+}
