@@ -1,0 +1,133 @@
+import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
+import {faLink} from '@fortawesome/free-solid-svg-icons/faLink';
+import {faVideo} from '@fortawesome/free-solid-svg-icons/faVideo';
+import React, {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Image, Pressable, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
+import type {PostSummary} from '../../lib/api/generatedApi';
+import {joinClasses} from '../../lib/helpers/classNames';
+import {useBrands} from '../../lib/hooks/useBrands';
+import {useChannelLabels} from '../../lib/hooks/useChannelLabels';
+import {useFormatters} from '../../lib/hooks/useFormatters';
+import NetworkIcon from '../channels/NetworkIcon';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
+import Footnote from '../ui/Footnote';
+import Icon from '../ui/Icon';
+import PostSource from './PostSource';
+import StatusChip from './StatusChip';
+
+const MEDIA_ICONS = {image: faImage, video: faVideo};
+
+interface PostCardProps {
+  post: PostSummary;
+  /** Makes the card a checkbox. Leave it undefined outside multi-select. */
+  isSelected?: boolean;
+  onPress: (postId: string) => void;
+  onLongPress?: (postId: string) => void;
+}
+
+const PostCard: React.FC<PostCardProps> = ({
+  post,
+  isSelected,
+  onPress,
+  onLongPress,
+}) => {
+  const {t} = useTranslation('week');
+  const {formatTime} = useFormatters();
+  const {getNetworkLabel} = useChannelLabels();
+  const brand = useBrands().findBrand(post.brandId);
+  if (brand === undefined) {
+    return null;
+  }
+
+  const isSelectable = isSelected !== undefined;
+  const time = formatTime(post.scheduledAt, brand.timezone);
+  const excerpt = post.excerpt.replace(/\s+/g, ' ').trim();
+  const missingMediaText =
+    post.missingMedia && t(`card.missingMedia.${post.missingMedia}`);
+  const details = [
+    time,
+    // A page and a profile have the same logo.
+    post.network === 'linkedin_page' && t('card.page'),
+    post.timeReason === 'best_hour' && t('card.bestTime'),
+  ];
+  const labelParts = [
+    brand.name,
+    getNetworkLabel(post.network),
+    time,
+    t(`statuses.${post.status}`),
+    missingMediaText,
+    excerpt,
+  ];
+
+  return (
+    <Pressable
+      role={isSelectable ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => onPress(post.id)}
+      onLongPress={onLongPress && (() => onLongPress(post.id))}
+      className="active:opacity-70">
+      <Card isSelected={isSelected} className="gap-2">
+        <View className="flex-row items-center gap-2.5">
+          {isSelectable && (
+            <View
+              className={joinClasses(
+                'h-[22px] w-[22px] items-center justify-center rounded-full border-2',
+                isSelected ? 'border-primary bg-primary' : 'border-text-muted',
+              )}>
+              {isSelected && (
+                <Icon icon={faCheck} size={11} color="onPrimary" />
+              )}
+            </View>
+          )}
+          <NetworkIcon network={post.network} />
+          <View className="flex-1">
+            <AppText variant="bodyStrong" numberOfLines={1}>
+              {brand.name}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              {details.filter(Boolean).join(' · ')}
+            </AppText>
+          </View>
+          <StatusChip status={post.status} className="max-w-[48%]" />
+        </View>
+        <View className="flex-row gap-3">
+          <AppText
+            numberOfLines={post.thumbnailUrl ? 3 : 2}
+            color={excerpt ? 'text' : 'textMuted'}
+            className="flex-1">
+            {excerpt || t('card.noText')}
+          </AppText>
+          {post.thumbnailUrl ? (
+            <Image
+              source={{uri: post.thumbnailUrl}}
+              className="h-[52px] w-[52px] rounded-xl bg-surface-muted"
+            />
+          ) : null}
+        </View>
+        <PostSource post={post} />
+        {post.isWithClient && (
+          <Footnote icon={faLink}>{t('filters.withClient')}</Footnote>
+        )}
+        {post.missingMedia && (
+          <Footnote icon={MEDIA_ICONS[post.missingMedia]} color="warning">
+            {missingMediaText}
+          </Footnote>
+        )}
+      </Card>
+    </Pressable>
+  );
+};
+
+/** A refetch can return an unchanged post as a new object, so its fields are compared. */
+const arePropsEqual = (
+  {post: previousPost, ...previousProps}: PostCardProps,
+  {post, ...props}: PostCardProps,
+): boolean =>
+  shallowEqual(previousPost, post) && shallowEqual(previousProps, props);
+
+export default memo(PostCard, arePropsEqual);
