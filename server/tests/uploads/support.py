@@ -5,10 +5,7 @@ from asgiref.sync import async_to_sync
 from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import Image
 
-from dev.standins.grants import build_standin_tokens
-from weekvoice.connections.credentials import create_credential
-from weekvoice.integrations.canva import CanvaProvider
-from weekvoice.uploads.models import DesignConnection, Media
+from weekvoice.uploads.models import Media
 
 RED = (255, 0, 0)
 BLUE = (0, 0, 255)
@@ -67,10 +64,3 @@ def open_stored_image(body, field_name="file"):
 @async_to_sync
 async def read_stream(response):
     return b"".join([chunk async for chunk in response.streaming_content])
-
-
-def create_design_connection(membership):
-    provider = CanvaProvider()
-    tokens = build_standin_tokens(provider, membership.user_id)
-    credential = create_credential(membership.workspace_id, provider, tokens)
-    return DesignConnection.objects.create(membership=membership, credential=credential)

@@ -1,10 +1,11 @@
 import pytest
 
+from dev.seed.designs import create_design_connection
 from dev.standins.services.canva import CanvaStandIn
 from tests.connections.support import give_consent
 from tests.factories import MembershipFactory, WorkspaceFactory
 from tests.support import create_client
-from tests.uploads.support import create_design_connection, open_stored_image
+from tests.uploads.support import open_stored_image
 from weekvoice.connections.models import Credential
 from weekvoice.uploads.models import Media
 

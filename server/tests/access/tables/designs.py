@@ -1,7 +1,7 @@
+from dev.seed.designs import create_design_connection
 from dev.standins.services.canva import DESIGNS
 from tests.access.rules import MEMBERS, Call, Rule
 from tests.connections.support import give_consent
-from tests.uploads.support import create_design_connection
 from weekvoice.uploads.design_connections import start_canva_authorization
 from weekvoice.uploads.designs import start_design_export
 
