@@ -1,24 +1,36 @@
-import re
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator, Sequence
+from functools import lru_cache
+from itertools import chain
 
+from weekvoice.masking.detectors.addresses import find_address_spans
+from weekvoice.masking.detectors.amounts import find_amount_spans
+from weekvoice.masking.detectors.companies import find_company_tokens
+from weekvoice.masking.detectors.contacts import find_contact_spans
+from weekvoice.masking.detectors.name_groups import extend_names, find_repeated_names, join_names
+from weekvoice.masking.detectors.names import is_name
+from weekvoice.masking.detectors.places import find_compound_place_tokens
+from weekvoice.masking.detectors.terms import KnownNameIndex, PhraseIndex, split_term
+from weekvoice.masking.folding import fold_text
 from weekvoice.masking.placeholders import PLACEHOLDER_PATTERN, PlaceholderKind
-from weekvoice.masking.spans import Span, find_pattern_spans, merge_spans
+from weekvoice.masking.spans import Span, blank_spans, merge_spans
+from weekvoice.masking.tokens import Token, tokenize_text
 
-NUMBER = r"\d(?:[\d.,']{0,20}\d)?"
-PATTERNS = {
-    PlaceholderKind.EMAIL: re.compile(r"\b[\w.+-]{1,64}@[\w.-]{1,255}\w"),
-    PlaceholderKind.IBAN: re.compile(r"\b[A-Z]{2}\d\d(?: ?[A-Z\d]){11,30}\b"),
-    PlaceholderKind.PHONE: re.compile(r"(?<![\w.,-])(?:\+|0)\d(?:[ /-]?\d){7,13}"),
-    PlaceholderKind.AMOUNT: re.compile(rf"[€$£] ?{NUMBER}|{NUMBER} ?(?:[€$£]|EUR\b|Euro\b|Ft\b)"),
-    PlaceholderKind.CLIENT: re.compile(
-        r"\b(?:[A-Z]\w{1,30} ){1,2}(?:GmbH|AG|Ltd|Inc|Kft|Zrt)\b"
-        r"|(?:(?<=with )|(?<=mit ))[A-Z]\w{1,30} [A-Z]\w{1,30}"
-    ),
-}
+# The prompts of one job repeat the same topics, samples and edits.
+MAX_CACHED_TEXT_COUNT = 256
+MAX_CACHED_TEXT_LENGTH = 4000
+
+
+def find_placeholder_spans(text: str) -> Iterator[Span]:
+    for match in PLACEHOLDER_PATTERN.finditer(text):
+        yield Span(*match.span(), PlaceholderKind[match["kind"]])
 
 
 class Masker:
-    """Finds the sensitive values of a text. It is immutable, so threads can share one."""
+    """Finds the sensitive values of a text. Threads can share one.
+
+    `known_names` also match by their parts, `hidden_terms` match whole and win over everything,
+    and `allowed_terms` stay unless they are part of a longer value.
+    """
 
     def __init__(
         self,
@@ -27,23 +39,43 @@ class Masker:
         hidden_terms: Iterable[str] = (),
         allowed_terms: Iterable[str] = (),
     ) -> None:
-        self.term_patterns = [
-            re.compile(rf"\b{re.escape(term)}", re.IGNORECASE)
-            for term in (*known_names, *hidden_terms)
-        ]
-        self.allowed_terms = {term.casefold() for term in allowed_terms}
+        hidden_phrases = set(map(split_term, hidden_terms))
+        self._allowed_phrases = set(map(split_term, allowed_terms)) - hidden_phrases
+        self._known_names = KnownNameIndex(known_names)
+        self._hidden_terms = PhraseIndex(hidden_phrases)
+        self._allowed_terms = PhraseIndex(self._allowed_phrases)
+        self._detect_cached_spans = lru_cache(MAX_CACHED_TEXT_COUNT)(self._detect_spans)
 
-    def find_spans(self, text: str, language: str) -> list[Span]:
-        """Returns ordered, disjoint spans. Placeholders that `text` already holds are included."""
-        spans = [
-            Span(*match.span(), PlaceholderKind[match["kind"]])
-            for match in PLACEHOLDER_PATTERN.finditer(text)
-        ]
-        for kind, pattern in PATTERNS.items():
-            spans += find_pattern_spans([pattern], text, kind)
-        spans += find_pattern_spans(self.term_patterns, text, PlaceholderKind.CLIENT)
-        return merge_spans(
-            span
-            for span in spans
-            if text[span.start : span.end].casefold() not in self.allowed_terms
-        )
+    def find_spans(self, text: str, language: str) -> Sequence[Span]:
+        """Returns ordered, disjoint spans, including the placeholders that `text` already holds.
+
+        `text` must be normalized. `language` applies where the text's own is unclear.
+        """
+        if len(text) <= MAX_CACHED_TEXT_LENGTH:
+            return self._detect_cached_spans(text, language)
+        return self._detect_spans(text, language)
+
+    def _detect_spans(self, text: str, language: str) -> Sequence[Span]:
+        folded_text = fold_text(text)
+        spans = list(find_placeholder_spans(text))
+        spans += self._remove_allowed_spans(text, find_contact_spans(folded_text))
+        spans += self._remove_allowed_spans(text, find_address_spans(text, folded_text))
+        amount_spans = find_amount_spans(text, blank_spans(folded_text, spans))
+        name_spans = self._find_name_spans(tokenize_text(blank_spans(text, spans), language))
+        return merge_spans([*spans, *self._remove_allowed_spans(text, amount_spans), *name_spans])
+
+    def _remove_allowed_spans(self, text: str, spans: Iterable[Span]) -> Iterator[Span]:
+        for span in spans:
+            if split_term(text[span.start : span.end]) not in self._allowed_phrases:
+                yield span
+
+    def _find_name_spans(self, tokens: Sequence[Token]) -> list[Span]:
+        for token in chain.from_iterable(self._allowed_terms.find_matches(tokens)):
+            token.is_protected = True
+        names = set(self._known_names.find_tokens(tokens))
+        for token in find_compound_place_tokens(tokens):
+            token.is_protected = True
+        names = extend_names(names.union(filter(is_name, tokens)))
+        names |= set(find_repeated_names(tokens, names))
+        names.update(find_company_tokens(tokens), *self._hidden_terms.find_matches(tokens))
+        return join_names(tokens, names)

@@ -23,6 +23,14 @@ def find_pattern_spans(
             yield from (Span(*match.span(group), kind) for group in groups if match[group])
 
 
+def blank_spans(text: str, spans: Iterable[Span]) -> str:
+    """Overwrites each span with U+FFFC, so that later detectors skip it and indices stay valid."""
+    characters = list(text)
+    for start, end, _kind in spans:
+        characters[start:end] = "\ufffc" * (end - start)
+    return "".join(characters)
+
+
 def merge_spans(spans: Iterable[Span]) -> list[Span]:
     """Unites overlapping spans. The union has the kind of the first, longest span."""
     merged_spans: list[Span] = []

@@ -1,0 +1,1 @@
+"""Pure functions that find one kind of sensitive value each."""

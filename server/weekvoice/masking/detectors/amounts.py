@@ -1,0 +1,192 @@
+"""Finds each number in a text, then decides from its surroundings whether it is money."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+from functools import lru_cache
+
+from weekvoice.masking.detectors.number_words import NUMBER_WORD
+from weekvoice.masking.lexicon.inflection import HUNGARIAN_CASE_ENDINGS, list_stems
+from weekvoice.masking.lexicon.vocabulary import LANGUAGES, Words, load_vocabulary
+from weekvoice.masking.placeholders import PlaceholderKind
+from weekvoice.masking.spans import Span
+
+CONTEXT_LENGTH = 70
+MAX_CUE_DISTANCE = 7
+MIN_COMPOUND_CUE_LENGTH = 5
+MONEY_NOUN_END_LENGTH = 10
+MIN_CUED_DIGIT_COUNT = 2
+MIN_UNCUED_DIGIT_COUNT = 4
+
+VOCABULARY = load_vocabulary(*LANGUAGES)
+ENDING = rf"(?:{'|'.join(HUNGARIAN_CASE_ENDINGS)}|[rtdzk][ae]l|[aeo]?s)"
+DIGITS = (
+    r"(?:(?:\d{1,3}(?:[ .,']\d{3}(?!\d)){1,5}|\d{1,3}(?:,\d\d){1,3},\d{3}|\d{1,15})"
+    r"(?:[.,]\d{1,4})?(?:[.,]-{1,2}| ?[½¼¾]| [13]/[24])?|[½¼¾])"
+)
+SCALE_WORD = (
+    r"(?:thousand|[mb]illion(?:en|s)?|tausend|milliard(?:en?)?|ezer|ezr(?=e)|millio|milla|misi)"
+)
+SCALE = rf"(?: ?(?:{SCALE_WORD}{ENDING}?|(?:mio|mrd|tsd|mill?)\b\.?|k|mn?|bn)|[be]| e(?= ?ft))"
+FRACTION = (
+    r"(?:(?:a )?(?:half|quarter)(?: of)? an?|three quarters of a|(?:einer? )?(?:halben?|viertel))"
+)
+SPELLED_NUMBER = (
+    rf"(?:(?:{FRACTION}|a|a few|a couple(?: of)?|einer?) ?(?=hundred|{SCALE_WORD}))?{NUMBER_WORD}"
+    rf"(?:(?:[ -]| (?:and|and a half|point|komma|egesz|es|to|bis) ){NUMBER_WORD}){{0,12}}"
+    rf"(?: and a half|ezre[stk]|{ENDING})?|ezret"
+)
+CURRENCY = (
+    rf"(?:(?:\b(?:us|[acs]|nz|hk))?[€$£¥₹₣₿]|(?<![a-z])"
+    rf"(?:{'|'.join(sorted(VOCABULARY.currencies, key=len, reverse=True))})"
+    rf"(?:(?:(?<=forint)|(?<=euro)|(?<=dollar)|(?<=frank)|(?<=rugo)){ENDING})?(?![a-z]))"
+)
+LEADING_CURRENCY = (
+    r"(?:(?:us|[acs]|nz|hk)?[€$£¥₹₣₿]"
+    r"|(?:t?eur|euro|usd|gbp|chf|huf|cad|aud|pln|czk|sfr|fr(?=\. ?\d{1,3}'))\.?)"
+)
+NUMBER_PATTERN = re.compile(
+    rf"(?:(?<!\w)|(?=[€$£]))(?P<leading_currency>{LEADING_CURRENCY} {{0,2}}-?)?"
+    rf"(?:(?P<digits>{DIGITS})(?:{SCALE}?(?: ?- ?| to | bis )[€$£]?{DIGITS})?(?P<scale>{SCALE})?"
+    rf"|(?P<words>{SPELLED_NUMBER}))"
+    rf"(?:(?: {{0,2}}|-)(?P<currency>(?:us-|us |schweizer )?{CURRENCY})(?!\d{{3}}|\d[.,])|(?!\w))"
+)
+SPELLED_SCALE_PATTERN = re.compile(rf"{SCALE_WORD}|hundred|hundert|szaz")
+SMALL_NUMBER_WORD_LENGTH = 5
+YEAR_PATTERN = re.compile(r"(?:1\d|20)\d\d(?: ?(?:-|to|bis) ?\d{2,4})?")
+RECENT_YEAR_PATTERN = re.compile(r"20(?!00)[0-3]\d")
+# A percentage, ordinal, time, date, ratio or suffixed number continues with one of these.
+NON_AMOUNT_SUFFIX_PATTERN = re.compile(
+    r" ?[%°]|[:./-]\d|-(?!ert|r[oae]l?\b|[eo]?t\b)[a-z]|\+? ?x\b"
+)
+NON_AMOUNT_PREFIX_PATTERN = re.compile(r"(?:\d[:./-]|[#§] ?|[a-z][-/=]|\b(?:team|group|age) of )$")
+PERIOD_PATTERN = re.compile(
+    r" (?:an? (?:hour|day|month|year)|im (?:monat|jahr)|die stunde)\b|/[a-z]"
+)
+SENTENCE_END_PATTERN = re.compile(r"[!?\n]|(?<=[a-z]{4})\. ")
+CLAUSE_PATTERN = re.compile(r"\+?[ a-zß'-]*")
+WORD_PATTERN = re.compile(r"[a-zß']+")
+
+
+@dataclass(frozen=True)
+class NumberContext:
+    """The folded words around a number within its sentence, nearest first."""
+
+    preceding_words: list[str]
+    following_words: list[str]
+    # The words up to the next punctuation mark or function word, in their original case.
+    noun_phrase: list[str]
+
+
+def read_context(match: re.Match[str], text: str) -> NumberContext:
+    before = match.string[max(0, match.start() - CONTEXT_LENGTH) : match.start()]
+    after = match.string[match.end() : match.end() + CONTEXT_LENGTH]
+    clause = CLAUSE_PATTERN.match(after)
+    noun_phrase = []
+    for word in list(WORD_PATTERN.finditer(clause[0] if clause else ""))[:2]:
+        if word[0] in VOCABULARY.function_words and word[0] not in VOCABULARY.count_nouns:
+            break
+        noun_phrase.append(text[match.end() + word.start() : match.end() + word.end()])
+    return NumberContext(
+        preceding_words=WORD_PATTERN.findall(SENTENCE_END_PATTERN.split(before)[-1])[::-1],
+        following_words=WORD_PATTERN.findall(SENTENCE_END_PATTERN.split(after)[0]),
+        noun_phrase=noun_phrase,
+    )
+
+
+@lru_cache(maxsize=4096)
+def is_money_cue(word: str) -> bool:
+    return word in VOCABULARY.money_cues or any(
+        cue in word for cue in VOCABULARY.money_cues if len(cue) >= MIN_COMPOUND_CUE_LENGTH
+    )
+
+
+def is_money_noun(word: str) -> bool:
+    """The cue has to be near the end: Anzahlung, but not Verkaufsgespräche."""
+    return word in VOCABULARY.money_cues or is_money_cue(word[-MONEY_NOUN_END_LENGTH:])
+
+
+def contains_any(words: list[str], listed_words: Words) -> bool:
+    return any(not listed_words.isdisjoint(list_stems(word, "hu")) for word in words)
+
+
+def counts_something(context: NumberContext) -> bool:
+    """Matches "85 new followers", "120 Zuhörer" and "12 000 embert"."""
+    words = context.following_words[: len(context.noun_phrase)]
+    if not words or words[0] in VOCABULARY.money_qualifiers:
+        return False
+    if contains_any(words, VOCABULARY.count_nouns) or words[0] in VOCABULARY.calendar_words:
+        return True
+    has_noun = any(word.istitle() or word.endswith("s") for word in context.noun_phrase)
+    return has_noun and not any(map(is_money_noun, words))
+
+
+def has_money_cue(context: NumberContext) -> bool:
+    words = context.preceding_words[:MAX_CUE_DISTANCE] + context.following_words[:MAX_CUE_DISTANCE]
+    return any(map(is_money_cue, words))
+
+
+def is_label_or_date(match: re.Match[str], context: NumberContext) -> bool:
+    before = match.string[max(0, match.start() - CONTEXT_LENGTH) : match.start()]
+    previous_word = "".join(context.preceding_words[:1])
+    is_labeled = before.rstrip(" .").endswith(previous_word) and (
+        previous_word in VOCABULARY.number_labels
+        or (
+            previous_word in VOCABULARY.calendar_words and len(match[0]) <= 2 and match[0].isdigit()
+        )
+    )
+    is_ordinal = len(match[0]) <= 5 and re.match(r"\. ?\w", match.string[match.end() :][:3])
+    is_day = is_ordinal and contains_any(context.following_words[:1], VOCABULARY.calendar_words)
+    return bool(
+        is_labeled
+        or is_day
+        or NON_AMOUNT_PREFIX_PATTERN.search(before)
+        or NON_AMOUNT_SUFFIX_PATTERN.match(match.string, match.end())
+    )
+
+
+def is_year(match: re.Match[str], context: NumberContext) -> bool:
+    """Next to a money cue, 1200 or 2000 is a year only after a preposition of time."""
+    if not YEAR_PATTERN.fullmatch(match[0]):
+        return False
+    follows_preposition = "".join(context.preceding_words[:1]) in ("in", "since", "seit", "jahr")
+    is_recent = bool(RECENT_YEAR_PATTERN.match(match[0]))
+    return follows_preposition or is_recent or not has_money_cue(context)
+
+
+def is_amount(match: re.Match[str], text: str) -> bool:
+    if match["leading_currency"] or match["currency"]:
+        return True
+    words = match["words"]
+    if words and len(words) <= SMALL_NUMBER_WORD_LENGTH and not words.endswith("ty"):
+        return False
+    context = read_context(match, text)
+    if is_label_or_date(match, context) or is_year(match, context) or counts_something(context):
+        return False
+    is_cued = has_money_cue(context)
+    is_audience = contains_any(context.preceding_words[:4], VOCABULARY.audience_words)
+    if match["scale"]:
+        return is_cued or not is_audience
+    is_qualified = "".join(context.following_words[:1]) in VOCABULARY.money_qualifiers or bool(
+        PERIOD_PATTERN.match(match.string, match.end())
+    )
+    is_bare = is_qualified or not context.noun_phrase or is_money_noun(context.following_words[0])
+    if words:
+        if SPELLED_SCALE_PATTERN.search(words):
+            return is_cued or (is_bare and not is_audience and len(words) > 10)
+        return is_cued and is_bare and bool(re.search("ty|zig|ßig|ven|van|harminc|husz", words))
+    digit_count = sum(map(str.isdigit, match["digits"]))
+    if re.fullmatch(r"[0-3]?\d\.[0-5]\d", match["digits"]) and not is_cued:
+        return False
+    if digit_count >= MIN_UNCUED_DIGIT_COUNT:
+        return is_cued or (is_bare and not is_audience)
+    if digit_count > MIN_CUED_DIGIT_COUNT:
+        return is_cued or (is_qualified and not is_audience)
+    is_new_price = context.preceding_words[:1] == ["auf"]
+    return digit_count == MIN_CUED_DIGIT_COUNT and is_cued and (is_bare or is_new_price)
+
+
+def find_amount_spans(text: str, folded_text: str) -> Iterator[Span]:
+    for match in NUMBER_PATTERN.finditer(folded_text):
+        if is_amount(match, text):
+            yield Span(*match.span(), PlaceholderKind.AMOUNT)

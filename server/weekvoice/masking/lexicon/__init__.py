@@ -1,0 +1,1 @@
+"""What is known about a single word, regardless of its context."""
