@@ -6,6 +6,7 @@ from weekvoice.masking.lexicon.words import (
     COMMON_FREQUENCY,
     RARE_FREQUENCY,
     UNCOMMON_FREQUENCY,
+    VERY_COMMON_FREQUENCY,
     Category,
 )
 from weekvoice.masking.tokens import Casing, Token, list_following_tokens, list_preceding_tokens
