@@ -3381,6 +3381,7 @@ paths:
         on an expired plan.
       tags:
       - weeks
+      - posts
       requestBody:
         content:
           application/json:
@@ -4399,7 +4400,7 @@ components:
       properties:
         reason:
           type: string
-          description: An error code, or `generation_interrupted`.
+          description: An error code.
         count:
           type: integer
       required:
@@ -5649,18 +5650,10 @@ components:
     OpeningWeek:
       type: object
       properties:
-        today:
-          type: string
-          format: date
         weekStart:
           type: string
           format: date
-        remainingSlotCount:
-          type: integer
-          description: Free slots of the current week.
       required:
-      - remainingSlotCount
-      - today
       - weekStart
     OwnershipTransferRequest:
       type: object
@@ -7477,6 +7470,7 @@ components:
           - design_license_required
           - design_not_exportable
           - design_tool_not_connected
+          - generation_interrupted
           - history_unavailable
           - idea_closed
           - idea_needs_channel

@@ -1,6 +1,6 @@
 """Which source events a brand can write about, best first."""
 
-from collections import Counter, defaultdict
+from collections import defaultdict
 from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
@@ -9,9 +9,9 @@ from django.db.models import F, Q
 from django.utils import timezone
 
 from weekvoice.brands.models import Brand
-from weekvoice.ideas.matching import build_stems, list_words
 from weekvoice.masking.placeholders import PLACEHOLDER_PATTERN
 from weekvoice.sources.models import SourceEvent, SourceEventKind
+from weekvoice.sources.news import rank_news
 
 # In order of preference.
 MAX_EVENT_AGES: dict[str, timedelta] = {
@@ -31,20 +31,11 @@ def has_subject(event: SourceEvent) -> bool:
 
 
 def rank_events(events: list[SourceEvent], topics: list[str]) -> list[SourceEvent]:
-    """Orders by kind, then by topic match, then one-off before recurring, then nearest to now."""
+    """Orders by kind, then past before upcoming, then as news: by topic match and recency."""
     now = timezone.now()
     kinds = list(MAX_EVENT_AGES)
-    topic_stems = build_stems(list_words(" ".join(topics)))
-    title_counts = Counter(event.title for event in events)
-    return sorted(
-        filter(has_subject, events),
-        key=lambda event: (
-            kinds.index(event.kind),
-            -len(topic_stems & build_stems(list_words(event.title))),
-            title_counts[event.title],
-            abs(event.date - now),
-        ),
-    )
+    ranked_events = rank_news(filter(has_subject, events), topics)
+    return sorted(ranked_events, key=lambda event: (kinds.index(event.kind), event.date > now))
 
 
 def list_ranked_events(brands: Collection[Brand]) -> dict[UUID, list[SourceEvent]]:

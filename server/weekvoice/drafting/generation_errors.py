@@ -9,3 +9,10 @@ class NoActiveChannelError(ApplicationError):
 class NoMaterialError(ApplicationError):
     code = "no_material"
     status_code = 409
+
+
+class GenerationInterruptedError(ApplicationError):
+    """Its code is the failure reason of a job slot whose worker died or raised unexpectedly."""
+
+    code = "generation_interrupted"
+    status_code = 503

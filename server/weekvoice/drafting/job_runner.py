@@ -17,6 +17,7 @@ from django.utils import timezone
 from weekvoice.brands.models import Brand
 from weekvoice.core.errors import ApplicationError
 from weekvoice.drafting.drafts import save_draft, write_draft
+from weekvoice.drafting.generation_errors import GenerationInterruptedError
 from weekvoice.drafting.job_notifications import notify_job_result
 from weekvoice.drafting.material import Material, build_event_material, build_idea_material
 from weekvoice.drafting.models import UNFINISHED_STATUSES, JobSlot, JobSlotStatus
@@ -29,7 +30,7 @@ from weekvoice.scheduling.slots import FILLED, reserve_slot
 from weekvoice.voice.context import VoiceContext, load_voice_context
 from weekvoice.workspaces.models import Workspace
 
-INTERRUPTED = "generation_interrupted"
+INTERRUPTED = GenerationInterruptedError.code
 MAX_CACHED_VOICE_COUNT = 32
 
 # Without it, the threads that start a job together would each analyze the same voice.

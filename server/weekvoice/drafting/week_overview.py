@@ -17,15 +17,6 @@ from weekvoice.scheduling.slots import Slot
 from weekvoice.workspaces.models import Membership
 
 
-@dataclass(frozen=True)
-class OpeningWeek:
-    """`remaining_slot_count` counts the free slots of the week that `today` is in."""
-
-    today: date
-    week_start: date
-    remaining_slot_count: int
-
-
 @dataclass(frozen=True, order=True)
 class UnavailableDate:
     local_date: date
@@ -47,7 +38,7 @@ def list_selected_brands(workspace_id: UUID, brand_ids: Collection[UUID]) -> lis
     return list(brands.filter(id__in=brand_ids) if brand_ids else brands)
 
 
-def choose_opening_week(workspace_id: UUID, brand_ids: Collection[UUID]) -> OpeningWeek:
+def choose_opening_week(workspace_id: UUID, brand_ids: Collection[UUID]) -> date:
     """Chooses the current week while it has posts to come or no slot has passed, else the next."""
     now = timezone.now()
     brands = list_selected_brands(workspace_id, brand_ids)
@@ -58,8 +49,8 @@ def choose_opening_week(workspace_id: UUID, brand_ids: Collection[UUID]) -> Open
     posts = list_posts_between(workspace_id, week_start, week_start + timedelta(days=6))
     has_passed_slot = any(slot.scheduled_at <= now for slot in slots)
     if has_passed_slot and not posts.filter(brand__in=brands, scheduled_at__gt=now).exists():
-        week_start += timedelta(weeks=1)
-    return OpeningWeek(today, week_start, sum(slot.skip_reason is None for slot in slots))
+        return week_start + timedelta(weeks=1)
+    return week_start
 
 
 def build_week_overview(

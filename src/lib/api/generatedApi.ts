@@ -1136,7 +1136,7 @@ const injectedRtkApi = api
             method: 'POST',
             body: queryArg.weekSelectionRequest,
           }),
-          invalidatesTags: ['weeks'],
+          invalidatesTags: ['weeks', 'posts'],
         },
       ),
       getOpeningWeek: build.query<
@@ -1747,6 +1747,7 @@ export type ErrorBody = {
     | 'design_license_required'
     | 'design_not_exportable'
     | 'design_tool_not_connected'
+    | 'generation_interrupted'
     | 'history_unavailable'
     | 'idea_closed'
     | 'idea_needs_channel'
@@ -2252,7 +2253,7 @@ export type SkipCount = {
   count: number;
 };
 export type FailureCount = {
-  /** An error code, or `generation_interrupted`. */
+  /** An error code. */
   reason: string;
   count: number;
 };
@@ -3243,10 +3244,7 @@ export type WeekSelectionRequest = {
   weekStart: string;
 };
 export type OpeningWeek = {
-  today: string;
   weekStart: string;
-  /** Free slots of the current week. */
-  remainingSlotCount: number;
 };
 export type UnavailableDate = {
   localDate: string;

@@ -46,7 +46,7 @@ class SkipCountSerializer(Serializer):
 
 
 class FailureCountSerializer(Serializer):
-    reason = serializers.CharField(help_text="An error code, or `generation_interrupted`.")
+    reason = serializers.CharField(help_text="An error code.")
     count = serializers.IntegerField()
 
 
@@ -77,9 +77,7 @@ class WeekOverviewSerializer(Serializer):
 
 
 class OpeningWeekSerializer(Serializer):
-    today = serializers.DateField()
     week_start = serializers.DateField()
-    remaining_slot_count = serializers.IntegerField(help_text="Free slots of the current week.")
 
 
 class HiddenCountSerializer(Serializer):

@@ -45,8 +45,8 @@ class OpeningWeekView(WorkspaceView):
     )
     def get(self, request: Request) -> Response:
         brand_ids = get_brand_ids(self.membership, self.read_query(BrandFilterSerializer))
-        opening_week = choose_opening_week(self.membership.workspace_id, brand_ids)
-        return Response(OpeningWeekSerializer(opening_week).data)
+        week_start = choose_opening_week(self.membership.workspace_id, brand_ids)
+        return Response(OpeningWeekSerializer({"week_start": week_start}).data)
 
 
 class WeekOverviewView(WorkspaceView):
@@ -69,7 +69,7 @@ class WeekOverviewView(WorkspaceView):
 class GenerationView(WorkspaceView):
     @extend_schema(
         operation_id="generateWeek",
-        tags=["weeks"],
+        tags=["weeks", "posts"],
         request=WeekSelectionSerializer,
         responses={202: GenerationJobSerializer},
     )

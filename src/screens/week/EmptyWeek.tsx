@@ -1,0 +1,89 @@
+import {faCalendarCheck} from '@fortawesome/free-solid-svg-icons/faCalendarCheck';
+import {faPause} from '@fortawesome/free-solid-svg-icons/faPause';
+import {faWandMagicSparkles} from '@fortawesome/free-solid-svg-icons/faWandMagicSparkles';
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import EmptyState from '../../components/ui/EmptyState';
+import type {WeekOverview} from '../../lib/api/generatedApi';
+import {addDays} from '../../lib/helpers/dates';
+import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
+import {useBrandFilter} from '../../lib/hooks/useBrandFilter';
+import FirstChannelPrompt from './FirstChannelPrompt';
+import {useFreeSlotsText} from './useFreeSlotsText';
+import {useGenerateAction} from './useGenerateAction';
+
+interface EmptyWeekProps {
+  overview: WeekOverview;
+  currentWeekStart: string;
+  onShowWeek: (weekStart: string) => void;
+}
+
+const EmptyWeek: React.FC<EmptyWeekProps> = ({
+  overview: {weekStart, channelCount, freeSlots},
+  currentWeekStart,
+  onShowWeek,
+}) => {
+  const {t} = useTranslation('week');
+  const navigation = useAppNavigation();
+  const generateAction = useGenerateAction(weekStart);
+  const freeSlotsText = useFreeSlotsText(freeSlots);
+  const activeBrand = useBrandFilter().filteredBrands.find(
+    brand => !brand.isPaused,
+  );
+  const addIdeaAction = {
+    label: t('empty.addIdea'),
+    onPress: () => navigation.navigate('Tabs', {screen: 'Ideas'}),
+  };
+
+  if (activeBrand === undefined) {
+    return (
+      <EmptyState
+        icon={faPause}
+        title={t('empty.pausedTitle')}
+        message={t('empty.pausedMessage')}
+        action={{
+          label: t('empty.openBrands'),
+          onPress: () => navigation.navigate('Brands'),
+        }}
+      />
+    );
+  }
+  if (channelCount === 0) {
+    return (
+      <FirstChannelPrompt
+        brand={activeBrand}
+        weekStart={weekStart}
+        secondaryAction={addIdeaAction}
+        onShowWeek={onShowWeek}
+      />
+    );
+  }
+  if (freeSlots.length === 0) {
+    const nextWeekStart = addDays(
+      weekStart > currentWeekStart ? weekStart : currentWeekStart,
+      7,
+    );
+    return (
+      <EmptyState
+        icon={faCalendarCheck}
+        title={t('empty.noSlotsTitle')}
+        message={t('empty.noSlotsMessage')}
+        action={{
+          label: t('empty.planAhead'),
+          onPress: () => onShowWeek(nextWeekStart),
+        }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={faWandMagicSparkles}
+      title={t('empty.title')}
+      message={freeSlotsText}
+      action={generateAction}
+      secondaryAction={addIdeaAction}
+    />
+  );
+};
+
+export default EmptyWeek;

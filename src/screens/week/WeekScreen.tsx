@@ -1,0 +1,85 @@
+import React, {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import PeriodPager from '../../components/layout/PeriodPager';
+import TabScreen from '../../components/layout/TabScreen';
+import Skeleton from '../../components/ui/Skeleton';
+import {useGetOpeningWeekQuery} from '../../lib/api/generatedApi';
+import {
+  addDays,
+  DATE_FORMAT,
+  getToday,
+  getWeekStart,
+} from '../../lib/helpers/dates';
+import {moment} from '../../lib/helpers/moment';
+import {useBrandFilter} from '../../lib/hooks/useBrandFilter';
+import {useFormatters} from '../../lib/hooks/useFormatters';
+import type {TabRouteProps} from '../../types/navigation';
+import WeekPlan from './WeekPlan';
+
+/** The route parameter can come from a deep link, so it may be any text. */
+const parseWeekStart = (date = ''): string | undefined =>
+  moment.utc(date, DATE_FORMAT, true).isValid()
+    ? getWeekStart(date)
+    : undefined;
+
+/** Shows the week that the server chooses, until the user pages to another one. */
+const WeekScreen: React.FC<TabRouteProps<'Week'>> = ({route, navigation}) => {
+  const {t} = useTranslation('week');
+  const {formatDateRange} = useFormatters();
+  const {brandId, timeZone} = useBrandFilter();
+  const openingQuery = useGetOpeningWeekQuery({brandId});
+
+  const today = getToday(timeZone);
+  const fallbackWeekStart = openingQuery.error
+    ? getWeekStart(today)
+    : undefined;
+  const weekStart =
+    parseWeekStart(route.params?.weekStart) ??
+    openingQuery.data?.weekStart ??
+    fallbackWeekStart;
+  const showWeek = (date: string) => navigation.setParams({weekStart: date});
+
+  useEffect(
+    () =>
+      navigation.addListener('tabPress', () => {
+        if (navigation.isFocused()) {
+          navigation.setParams({weekStart: undefined});
+        }
+      }),
+    [navigation],
+  );
+
+  return (
+    <TabScreen
+      title={t('title')}
+      isScrollable={false}
+      subtitle={
+        weekStart && (
+          <PeriodPager
+            label={formatDateRange(weekStart, addDays(weekStart, 6))}
+            previousLabel={t('previousWeek')}
+            nextLabel={t('nextWeek')}
+            onPrevious={() => showWeek(addDays(weekStart, -7))}
+            onNext={() => showWeek(addDays(weekStart, 7))}
+          />
+        )
+      }>
+      {weekStart ? (
+        <WeekPlan
+          key={weekStart}
+          weekStart={weekStart}
+          today={today}
+          isOpeningWeek={weekStart === openingQuery.data?.weekStart}
+          onShowWeek={showWeek}
+        />
+      ) : (
+        <View className="px-4">
+          <Skeleton />
+        </View>
+      )}
+    </TabScreen>
+  );
+};
+
+export default WeekScreen;

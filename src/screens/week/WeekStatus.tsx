@@ -1,0 +1,88 @@
+import {faCalendarPlus} from '@fortawesome/free-solid-svg-icons/faCalendarPlus';
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import Notice from '../../components/ui/Notice';
+import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
+import GenerationFailure from './GenerationFailure';
+import {isApproved} from './postFilters';
+import ProgressCard from './ProgressCard';
+import {useFreeSlotsText} from './useFreeSlotsText';
+import {useGenerateAction} from './useGenerateAction';
+import type {WeekData} from './useWeekData';
+
+interface WeekStatusProps {
+  week: WeekData;
+  onShowFailedPosts: () => void;
+}
+
+/** The cards above the list, which say what the week needs next. */
+const WeekStatus: React.FC<WeekStatusProps> = ({
+  week: {overview, posts},
+  onShowFailedPosts,
+}) => {
+  const {t} = useTranslation('week');
+  const navigation = useAppNavigation();
+  const {weekStart, job, freeSlots} = overview;
+  const generateAction = useGenerateAction(weekStart);
+  const freeSlotsText = useFreeSlotsText(freeSlots);
+
+  if (job?.status === 'running') {
+    const {createdCount, failedCount, pendingSlots} = job;
+    const count = createdCount + failedCount + pendingSlots.length;
+    return (
+      <ProgressCard
+        title={t('generation.running')}
+        caption={t('generation.progress', {count, createdCount})}
+        progress={(createdCount + failedCount) / count}
+      />
+    );
+  }
+
+  const approvedCount = posts.filter(isApproved).length;
+  const openCount = posts.length - approvedCount;
+  const failedPostCount = posts.filter(post => post.status === 'failed').length;
+  const hasFreeSlots = freeSlots.length > 0;
+  const failedJob = job && job.failedCount > 0 && hasFreeSlots ? job : null;
+  const reviewAction = {
+    label: t('summary.review'),
+    onPress: () => navigation.navigate('ReviewFlow', {weekStart}),
+  };
+
+  return (
+    <>
+      {failedJob && <GenerationFailure job={failedJob} />}
+      {failedPostCount > 0 && (
+        <Notice
+          tone="danger"
+          message={t('summary.failed', {count: failedPostCount})}
+          action={{label: t('summary.show'), onPress: onShowFailedPosts}}
+        />
+      )}
+      {posts.length > 0 && (
+        <ProgressCard
+          title={
+            openCount > 0
+              ? t('summary.open', {count: openCount})
+              : t('summary.done')
+          }
+          caption={t('summary.progress', {
+            approvedCount,
+            postCount: posts.length,
+          })}
+          progress={approvedCount / posts.length}
+          action={openCount > 0 ? reviewAction : undefined}
+        />
+      )}
+      {posts.length > 0 && hasFreeSlots && !failedJob && (
+        <Notice
+          tone="neutral"
+          icon={faCalendarPlus}
+          message={freeSlotsText}
+          action={{...generateAction, icon: undefined}}
+        />
+      )}
+    </>
+  );
+};
+
+export default WeekStatus;

@@ -1,0 +1,47 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
+import {BackHandler} from 'react-native';
+
+export interface PostSelection {
+  /** Null outside multi-select. */
+  selectedIds: readonly string[] | null;
+  selectPosts: (postIds: readonly string[]) => void;
+  togglePost: (postId: string) => void;
+  endSelection: () => void;
+}
+
+export const usePostSelection = (): PostSelection => {
+  const [selectedIds, setSelectedIds] = useState<readonly string[] | null>(
+    null,
+  );
+  const isSelecting = selectedIds !== null;
+
+  const endSelection = useCallback(() => setSelectedIds(null), []);
+  const togglePost = useCallback(
+    (postId: string) =>
+      setSelectedIds(ids =>
+        ids?.includes(postId)
+          ? ids.filter(id => id !== postId)
+          : [...(ids ?? []), postId],
+      ),
+    [],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSelecting) {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          endSelection();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [endSelection, isSelecting]),
+  );
+
+  return {selectedIds, selectPosts: setSelectedIds, togglePost, endSelection};
+};

@@ -1,0 +1,72 @@
+import {useEffect} from 'react';
+import {
+  useGetWeekOverviewQuery,
+  useListPostsQuery,
+  type PostSummary,
+  type WeekOverview,
+} from '../../lib/api/generatedApi';
+import {addDays} from '../../lib/helpers/dates';
+import {useBrandFilter} from '../../lib/hooks/useBrandFilter';
+import {useFallbackPollingInterval} from '../../lib/hooks/useConnectivity';
+
+const IDLE_POLLING_INTERVAL_MS = 30_000;
+const JOB_POLLING_INTERVAL_MS = 1000;
+// A worker that dies sends no live event, so a running job is polled even with an open socket.
+const LIVE_JOB_POLLING_INTERVAL_MS = 10_000;
+
+export interface WeekData {
+  overview: WeekOverview;
+  posts: PostSummary[];
+}
+
+interface WeekQuery {
+  currentData?: WeekData;
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+}
+
+/** Loads the week for the brands in the filter. The result suits `QueryView`. */
+export const useWeekData = (weekStart: string): WeekQuery => {
+  const {brandId} = useBrandFilter();
+  const pollingInterval = useFallbackPollingInterval(IDLE_POLLING_INTERVAL_MS);
+  const overviewQuery = useGetWeekOverviewQuery(
+    {weekStart, brandId},
+    {pollingInterval},
+  );
+  const postsQuery = useListPostsQuery(
+    {startDate: weekStart, endDate: addDays(weekStart, 6)},
+    {pollingInterval},
+  );
+
+  const overview = overviewQuery.currentData;
+  const isPolling = pollingInterval > 0;
+  // The shortest interval among a query's subscriptions applies.
+  useGetWeekOverviewQuery(
+    {weekStart, brandId},
+    {
+      skip: overview?.job?.status !== 'running',
+      pollingInterval: isPolling
+        ? JOB_POLLING_INTERVAL_MS
+        : LIVE_JOB_POLLING_INTERVAL_MS,
+    },
+  );
+
+  const createdCount = overview?.job?.createdCount ?? 0;
+  const {refetch: refetchPosts} = postsQuery;
+  useEffect(() => {
+    if (isPolling && createdCount > 0) {
+      refetchPosts();
+    }
+  }, [createdCount, isPolling, refetchPosts]);
+
+  const posts = postsQuery.currentData?.results.filter(
+    post => brandId === undefined || post.brandId === brandId,
+  );
+  return {
+    currentData: overview && posts && {overview, posts},
+    error: overviewQuery.error ?? postsQuery.error,
+    isFetching: overviewQuery.isFetching || postsQuery.isFetching,
+    refetch: () => Promise.all([overviewQuery.refetch(), refetchPosts()]),
+  };
+};
