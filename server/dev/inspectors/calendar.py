@@ -7,7 +7,6 @@ from django.utils import timezone
 
 from weekvoice.integrations.sources.adapter import SyncWindow
 from weekvoice.integrations.sources.calendars.entries import MAX_ENTRY_COUNT, convert_to_instant
-from weekvoice.integrations.sources.fetching import take_items
 from weekvoice.integrations.sources.calendars.ical_document import split_document
 from weekvoice.integrations.sources.calendars.ical_reader import CalendarReader
 from weekvoice.integrations.sources.calendars.snapshot import (
@@ -15,6 +14,7 @@ from weekvoice.integrations.sources.calendars.snapshot import (
     find_stay,
     has_cancelled_title,
 )
+from weekvoice.integrations.sources.fetching import take_items
 
 DEFAULT_START_DATE = date(1970, 1, 1)
 DEFAULT_FUTURE_PERIOD = timedelta(days=365)

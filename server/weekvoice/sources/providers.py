@@ -52,7 +52,9 @@ PROVIDERS: dict[str, ProviderDefinition] = {
         "calendars.microsoft.MicrosoftCalendarAdapter",
         oauth_providers.MicrosoftCalendarProvider(),
     ),
-    SourceProvider.CALDAV: ProviderDefinition(SourceKind.CALENDAR, "calendars.caldav.CalDavAdapter"),
+    SourceProvider.CALDAV: ProviderDefinition(
+        SourceKind.CALENDAR, "calendars.caldav.CalDavAdapter"
+    ),
     SourceProvider.ICS: ProviderDefinition(
         SourceKind.CALENDAR, "calendars.subscription.SubscriptionAdapter"
     ),

@@ -51,12 +51,11 @@ def replace_rows(
 
 
 def mask_titles(source: Source, items: list[SourceItem]) -> dict[str, str]:
-    """Masking comes before shortening, which could cut a name or an amount in two."""
     masker = get_workspace_masker(source.workspace_id)
     brand_languages = source.brands.order_by("created_at").values_list("language", flat=True)
     language = brand_languages.first() or source.user.locale
     return {
-        title: clean_title(MaskingSession(masker, language).mask_text(title))
+        title: MaskingSession(masker, language).mask_text(clean_title(title))
         for title in {item.title for item in items}
     }
 
@@ -116,7 +115,9 @@ def store_travel(source: Source, snapshot: Snapshot) -> None:
 
 def store_snapshot(source: Source, snapshot: Snapshot) -> None:
     """Ends a successful sync. Its names become masking terms before titles are masked."""
-    replace_source_terms(workspace_id=source.workspace_id, source_id=source.id, names=snapshot.names)
+    replace_source_terms(
+        workspace_id=source.workspace_id, source_id=source.id, names=snapshot.names
+    )
     store_items(source, snapshot.items)
     if source.kind == SourceKind.CALENDAR:
         store_travel(source, snapshot)

@@ -17,6 +17,4 @@ def handle_oauth_callback(request: HttpRequest, client_name: str) -> HttpRespons
         error=request.GET.get("error", ""),
     )
     query = f"?result={result_id}" if result_id else ""
-    return HttpResponse(
-        status=302, headers={"Location": f"{settings.APP_URL_SCHEME}://oauth{query}"}
-    )
+    return HttpResponse(status=302, headers={"Location": f"{settings.OAUTH_RETURN_URL}{query}"})

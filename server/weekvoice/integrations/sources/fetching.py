@@ -1,8 +1,8 @@
 """Rate limits and paging of the providers' JSON APIs."""
 
-import time
 from collections.abc import Callable, Iterable, Iterator
 from itertools import islice
+from time import sleep
 from typing import Any, TypeVar
 
 import httpx
@@ -42,7 +42,7 @@ def send_with_retries(
                 or delay_seconds > MAX_RATE_LIMIT_DELAY_SECONDS
             ):
                 raise
-            time.sleep(delay_seconds)
+            sleep(delay_seconds)
         else:
             return response
 

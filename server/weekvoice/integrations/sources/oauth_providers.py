@@ -1,5 +1,7 @@
 """The consents that sources ask for. Every scope is read-only."""
 
+from typing import Any
+
 from weekvoice.integrations.oauth.google import GoogleProvider
 from weekvoice.integrations.oauth.microsoft import MicrosoftProvider
 from weekvoice.integrations.oauth.provider import OAuthProvider
@@ -42,8 +44,11 @@ class HubSpotProvider(OAuthProvider):
         "crm.objects.contacts.read",
     )
     metadata_fields = ("hub_id",)
-    # HubSpot answers `access_denied` once the account has been deleted.
-    expired_error_codes = ("invalid_grant", "access_denied")
+    expired_error_codes = ("invalid_grant", "BAD_REFRESH_TOKEN", "BAD_HUB")
+
+    def read_error_code(self, body: dict[str, Any]) -> str:
+        status = str(body.get("status"))
+        return status if status in self.expired_error_codes else super().read_error_code(body)
 
 
 class PipedriveProvider(OAuthProvider):

@@ -32,7 +32,7 @@ def build_multistatus(properties_by_href: dict[str, str]) -> Response:
 
 
 class CalDavStandIn(StandIn):
-    """Like iCloud, it has the home set at another address and lists a calendar in its own report."""
+    """Like iCloud, it has the home set elsewhere and lists a calendar in its own report."""
 
     def get_routes(self) -> list[BaseRoute]:
         return [

@@ -89,7 +89,9 @@ class GmailStandIn(OAuthSourceStandIn):
             for index, message in enumerate(account.messages)
             if message.is_sent == (query["labelIds"] == "SENT")
         ]
-        return build_page_response("messages", *account.get_page(references, query.get("pageToken")))
+        return build_page_response(
+            "messages", *account.get_page(references, query.get("pageToken"))
+        )
 
     async def get_message(self, request: Request) -> Response:
         account, query = self.get_account(request), request.query_params

@@ -66,11 +66,15 @@ class HubSpotStandIn(OAuthSourceStandIn):
 
     async def search_deals(self, request: Request) -> Response:
         body = await request.json()
-        filters = {item["propertyName"]: item["value"] for item in body["filterGroups"][0]["filters"]}
+        filters = {
+            item["propertyName"]: item["value"] for item in body["filterGroups"][0]["filters"]
+        }
         deals = self.get_account(request).deals
         if filters.get("hs_is_closed_won") == "true":
             min_seconds = int(filters.get("closedate", 0)) / 1000
-            deals = [deal for deal in deals if deal.won_at and deal.won_at.timestamp() >= min_seconds]
+            deals = [
+                deal for deal in deals if deal.won_at and deal.won_at.timestamp() >= min_seconds
+            ]
         objects = [
             {
                 "id": str(deal.id),

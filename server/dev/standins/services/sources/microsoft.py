@@ -70,7 +70,9 @@ class MicrosoftGraphStandIn(OAuthSourceStandIn):
         items, next_cursor = self.get_account(request).get_page(all_items, cursor)
         body: dict[str, Any] = {"value": items}
         if next_cursor:
-            body["@odata.nextLink"] = str(request.url.include_query_params(**{"$skip": next_cursor}))
+            body["@odata.nextLink"] = str(
+                request.url.include_query_params(**{"$skip": next_cursor})
+            )
         return JSONResponse(body)
 
     async def get_user(self, request: Request) -> Response:

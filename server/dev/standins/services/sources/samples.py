@@ -1,4 +1,4 @@
-"""What a new account holds at the source stand-ins, dated relative to today. All names are invented.
+"""What a new account holds at the source stand-ins, dated relative to today.
 
 The trip is in the week after next: on Wednesday from Munich to Lisbon, with a layover of six hours
 in Frankfurt, and back on Friday.
@@ -148,7 +148,9 @@ def build_messages() -> list[SampleMessage]:
 
 def build_deals() -> list[SampleDeal]:
     return [
-        SampleDeal(1, "Leadership programme for Brightwater Logistics, €48,000", 0, get_past_time(3)),
+        SampleDeal(
+            1, "Leadership programme for Brightwater Logistics, €48,000", 0, get_past_time(3)
+        ),
         SampleDeal(2, "Pricing project for Falkenrath", 1, None),
         SampleDeal(3, "Team retreat for Kékduna", 2, get_past_time(200)),
     ]

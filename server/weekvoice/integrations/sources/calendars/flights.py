@@ -30,7 +30,7 @@ CODE_ROUTE_PATTERN = re.compile(rf"\b([A-Z]{{3}})\)? ?{ARROW} ?(?:[^()]*\()?([A-
 NAMED_ROUTE_PATTERNS = [
     re.compile(r"\b(?:from|von) (?P<departure>.+?) (?:to|nach) (?P<arrival>.+)"),
     re.compile(r"\b(?:to|nach) (?P<arrival>.+?) (?:from|von|ab) (?P<departure>.+)"),
-    re.compile(r"^(?:to|nach|ide:|->|→) ?(?P<arrival>.+)"),
+    re.compile(r"^(?:\d+ )?(?:to |nach |ide:|->|→)(?P<arrival>.+)"),
     re.compile(r"^(?P<departure>.+?)(?: ?(?:->|[–→➞➔➜]) ?| (?:-|to|nach) )(?P<arrival>.+)"),
     re.compile(r"^(?P<arrival>[\w ]+)$"),
 ]
@@ -152,7 +152,8 @@ def parse_flight(title: str, location: str, duration: timedelta) -> FlightRoute 
     """Returns the route of the user's own flight, or None. `location` is the departure."""
     title, location = normalize_spacing(title), normalize_spacing(location)
     word_match = FLIGHT_WORD_PATTERN.search(title)
-    number_match = FLIGHT_NUMBER_PATTERN.search(title)
+    # Eurowings puts the flight number into the location.
+    number_match = FLIGHT_NUMBER_PATTERN.search(f"{title} | {location}" if word_match else title)
     if not word_match and not number_match:
         return None
     if GROUND_TRANSPORT_PATTERN.search(title) or REMINDER_PATTERN.search(title):

@@ -20,8 +20,8 @@ from weekvoice.integrations.sources.people import Person, list_other_names
 MAX_CALENDAR_BYTE_COUNT = 20 * 1024 * 1024
 MAX_CPU_SECONDS = 30
 RECURRENCE_PROPERTY_NAMES = ("RRULE", "RDATE", "RECURRENCE-ID")
-# What icalendar, dateutil and recurring_ical_events raise for malformed values.
-MALFORMED_EVENT_ERRORS = (ValueError, TypeError, LookupError, OverflowError)
+# What icalendar, zoneinfo, dateutil and recurring_ical_events raise for malformed values.
+MALFORMED_EVENT_ERRORS = (ValueError, TypeError, LookupError, OverflowError, OSError)
 
 
 def read_address(attendee: object) -> str:

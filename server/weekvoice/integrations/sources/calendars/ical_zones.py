@@ -60,7 +60,10 @@ def build_defined_zone(definition: str) -> tzinfo | None:
     parts = [part for rule in rules for part in rule.split(";") if part]
     if len(rules) > MAX_ZONE_RULE_COUNT or not all(map(TRANSITION_PART_PATTERN.fullmatch, parts)):
         return None
-    return Timezone.from_ical(definition.encode()).to_tz(lookup_tzid=False)
+    # Parsed without its TZID, the definition stays out of icalendar's process-wide cache.
+    component = Timezone.from_ical(TZID_PATTERN.sub("", definition).encode())
+    component["TZID"] = "Custom"
+    return component.to_tz(lookup_tzid=False)
 
 
 class ZoneResolver:

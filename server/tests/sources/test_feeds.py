@@ -1,0 +1,67 @@
+from datetime import timedelta
+
+import pytest
+from django.utils import timezone
+
+from weekvoice.integrations.errors import PermanentError
+from weekvoice.integrations.sources.feeds import parse_document, read_feed
+from weekvoice.sources.models import SourceEvent
+from weekvoice.sources.news import rank_news
+
+RSS = (
+    '<?xml version="1.0" encoding="{}"?><rss version="2.0"><channel><item>{}</item></channel></rss>'
+)
+
+
+def read_item(elements, encoding="utf-8"):
+    return read_feed(parse_document(RSS.format(encoding, elements).encode(encoding))).items[0]
+
+
+def rank_titles(titles, topics):
+    """`titles` are given newest first."""
+    events = [
+        SourceEvent(title=title, date=timezone.now() - timedelta(days=index))
+        for index, title in enumerate(titles)
+    ]
+    return [event.title for event in rank_news(events, topics)]
+
+
+def test_title_loses_markup_and_entities():
+    item = read_item("<title><![CDATA[<b>Prices</b> &amp; wages]]></title>")
+
+    assert item.title == "Prices & wages"
+
+
+def test_declared_encoding_is_applied():
+    assert read_item("<title>Árvíztűrő</title>", "iso-8859-2").title == "Árvíztűrő"
+
+
+def test_link_with_other_scheme_is_dropped():
+    assert read_item("<title>A</title><link>javascript:alert(1)</link>").url == ""
+
+
+def test_content_is_never_opened_as_file_name(tmp_path):
+    path = tmp_path / "feed.xml"
+    path.write_text(RSS.format("utf-8", "<title>Local file</title>"))
+
+    with pytest.raises(PermanentError):
+        read_feed(parse_document(bytes(path)))
+
+
+@pytest.mark.parametrize(
+    ("topic", "title"),
+    [
+        ("Pricing", "Why prices rise"),
+        ("Markendesign", "Gutes Design verkauft"),
+        ("Árazás", "Új szabályok az árazásról"),
+        ("AI", "AI at work"),
+    ],
+)
+def test_news_on_topic_ranks_before_newer_news(topic, title):
+    assert rank_titles(["Rain again", title], [topic])[0] == title
+
+
+def test_news_without_topic_ranks_newest_first():
+    titles = ["Rain again", "Wind and the sun"]
+
+    assert rank_titles(titles, ["Strategy and the team"]) == titles
