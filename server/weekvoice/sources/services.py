@@ -63,7 +63,8 @@ def connect_source(
     credential, account = verify_credential(membership, provider, fields)
     with transaction.atomic():
         workspace = Workspace.objects.select_for_update(no_key=True).get(id=membership.workspace_id)
-        source, is_created = workspace.sources.select_for_update(no_key=True).get_or_create(
+        source, is_created = Source.objects.select_for_update(no_key=True).get_or_create(
+            workspace=workspace,
             user_id=membership.user_id,
             kind=PROVIDERS[provider].kind,
             provider=provider,

@@ -7,7 +7,7 @@ from dev.standins.base import StandIn
 
 RETURN_PAGE = """<!doctype html><title>Weekvoice</title><p>Returning to Weekvoice.</p><script>
 const link = '%s://oauth' + location.search;
-if (opener) { opener.postMessage({link}, '*'); close(); } else { location.replace(link); }
+if (opener) { opener.postMessage({link}, '*'); } else { location.replace(link); }
 </script>"""
 
 

@@ -1,0 +1,25 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import StackScreen from '../../components/layout/StackScreen';
+import SourcesSection from '../../components/sources/SourcesSection';
+import {api} from '../../lib/api/generatedApi';
+import {useAppDispatch} from '../../lib/hooks/useStore';
+import type {StackRouteProps} from '../../types/navigation';
+
+const ConnectionsScreen: React.FC<StackRouteProps<'Connections'>> = () => {
+  const {t} = useTranslation('connections');
+  const dispatch = useAppDispatch();
+
+  const handleRefresh = () => {
+    dispatch(api.util.invalidateTags(['channels', 'sources']));
+    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  };
+
+  return (
+    <StackScreen title={t('title')} onRefresh={handleRefresh}>
+      <SourcesSection />
+    </StackScreen>
+  );
+};
+
+export default ConnectionsScreen;
