@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import type {FieldErrors} from 'react-hook-form';
 import {useErrorMessage} from './useErrorMessage';
 import {useOverlayActions, type ToastOptions} from './useOverlayActions';
 
@@ -6,6 +7,8 @@ interface ToastActions {
   showToast: (message: string, options?: Omit<ToastOptions, 'message'>) => void;
   /** Shows the translated message of any caught value. */
   showError: (error: unknown) => void;
+  /** The `onInvalid` of a long form, whose first invalid field may be scrolled out of view. */
+  showFormError: (errors: FieldErrors) => void;
 }
 
 export const useToast = (): ToastActions => {
@@ -16,6 +19,11 @@ export const useToast = (): ToastActions => {
       showToast: (message, options) => showToast({message, ...options}),
       showError: error =>
         showToast({message: getErrorMessage(error), isError: true}),
+      showFormError: errors =>
+        showToast({
+          message: String(Object.values(errors)[0]?.message),
+          isError: true,
+        }),
     }),
     [getErrorMessage, showToast],
   );

@@ -1,6 +1,6 @@
 import React, {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import TextField from '../../components/ui/TextField';
@@ -13,7 +13,6 @@ import {useLanguage} from '../../lib/hooks/useLanguage';
 import {useAppDispatch} from '../../lib/hooks/useStore';
 import {useToast} from '../../lib/hooks/useToast';
 import {startSession} from '../../lib/services/session';
-import {FONTS} from '../../styles/theme';
 
 const CODE_LENGTH = 6;
 const RESEND_DELAY_SECONDS = 30;
@@ -88,7 +87,7 @@ const CodeForm: React.FC<CodeFormProps> = ({email, onChangeEmail}) => {
         value={code}
         error={error ? getErrorMessage(error) : undefined}
         onChangeText={handleChangeText}
-        style={styles.code}
+        inputClassName="!font-sans-bold !text-[22px] tracking-[10px]"
       />
       <Button
         label={t('signIn.submit')}
@@ -119,9 +118,5 @@ const CodeForm: React.FC<CodeFormProps> = ({email, onChangeEmail}) => {
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  code: {fontFamily: FONTS.bold, fontSize: 24, letterSpacing: 10},
-});
 
 export default CodeForm;

@@ -2,10 +2,12 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import ScreenFrame from '../../components/layout/ScreenFrame';
+import Button from '../../components/ui/Button';
 import Logo from '../../components/ui/Logo';
 import SegmentedControl from '../../components/ui/SegmentedControl';
 import {LANGUAGE_OPTIONS} from '../../lib/helpers/languages';
 import {useLanguage} from '../../lib/hooks/useLanguage';
+import {useOpenLegalPage} from '../../lib/hooks/useOpenLegalPage';
 import {useAppDispatch} from '../../lib/hooks/useStore';
 import {languageSelected} from '../../lib/store/preferencesSlice';
 import CodeForm from './CodeForm';
@@ -16,6 +18,7 @@ const SignInScreen: React.FC = () => {
   const {t} = useTranslation('account');
   const dispatch = useAppDispatch();
   const language = useLanguage();
+  const openLegalPage = useOpenLegalPage();
   // The introduction gives way to the keyboard, so that a small phone still shows the button.
   const isKeyboardVisible = useIsKeyboardVisible();
   const [email, setEmail] = useState('');
@@ -47,6 +50,20 @@ const SignInScreen: React.FC = () => {
               onCodeSent={handleCodeSent}
             />
           )}
+        </View>
+        <View className="-mb-4 flex-row flex-wrap justify-center gap-x-6">
+          <Button
+            variant="link"
+            isCompact
+            label={t('legal.privacy')}
+            onPress={() => openLegalPage('privacy')}
+          />
+          <Button
+            variant="link"
+            isCompact
+            label={t('legal.terms')}
+            onPress={() => openLegalPage('terms')}
+          />
         </View>
         <SegmentedControl
           label={t('settings.language')}
