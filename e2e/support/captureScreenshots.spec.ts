@@ -11,6 +11,10 @@ import type {Screenshot, ScreenshotContext} from './screenshotTypes';
 const DEMO_EMAIL = 'demo@weekvoice.example';
 const DEFINITION_DIRECTORY = path.resolve('e2e/screenshots');
 const IDLE_DURATION_MS = 300;
+const PHONE_VIEWPORT = {
+  width: Number(process.env.WIDTH ?? 390),
+  height: Number(process.env.HEIGHT ?? 844),
+};
 
 /** Applies the comma-separated filter in the environment variable `name`. An entry is a prefix. */
 const isSelected = (name: string, value: string): boolean =>
@@ -66,10 +70,6 @@ const trackRequests = (page: Page): (() => Promise<void>) => {
 };
 
 test.use({
-  viewport: {
-    width: Number(process.env.WIDTH ?? 390),
-    height: Number(process.env.HEIGHT ?? 844),
-  },
   deviceScaleFactor: Number(process.env.SCALE ?? 2),
 });
 
@@ -94,9 +94,11 @@ for (const locale of locales) {
         name,
         account: accountKind = 'demo',
         path: screenPath,
+        viewport = PHONE_VIEWPORT,
         prepare,
       } of screens) {
         await test.step(name, async () => {
+          await page.setViewportSize(viewport);
           const account =
             accountKind === 'new' ? await createAccount({locale}) : demoAccount;
           const link =

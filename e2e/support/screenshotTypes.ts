@@ -13,6 +13,8 @@ export interface ScreenshotContext {
 /** Each file in e2e/screenshots exports `screens: Screenshot[]`. */
 export interface Screenshot {
   name: string;
+  /** Replaces the phone's size, for a web page. */
+  viewport?: {width: number; height: number};
   /** The default is the demo account, whose data must stay unchanged. `new` has an empty workspace. */
   account?: 'demo' | 'new' | 'signedOut';
   /** A deep link path. A function runs before the launch, so it can also create data. */

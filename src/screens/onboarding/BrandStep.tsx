@@ -1,6 +1,7 @@
 import React from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import ReceivedInvitations from '../../components/approval/ReceivedInvitations';
 import BrandIdentityFields from '../../components/brands/BrandIdentityFields';
 import PostingDaysField from '../../components/brands/PostingDaysField';
 import TimeZoneField from '../../components/brands/TimeZoneField';
@@ -37,6 +38,7 @@ const BrandStep: React.FC<BrandStepProps> = ({
       title={t('onboarding.brandTitle')}
       message={t('onboarding.brandMessage')}
       action={{isLoading: formState.isSubmitting, onPress: submitForm}}>
+      <ReceivedInvitations />
       {workspaces.length > 1 && (
         <Notice
           message={t('onboarding.otherWorkspace')}

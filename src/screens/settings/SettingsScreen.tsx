@@ -13,6 +13,7 @@ import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
 import {faUserGroup} from '@fortawesome/free-solid-svg-icons/faUserGroup';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+import ReceivedInvitations from '../../components/approval/ReceivedInvitations';
 import StackScreen from '../../components/layout/StackScreen';
 import AppText from '../../components/ui/AppText';
 import ListRow from '../../components/ui/ListRow';
@@ -41,6 +42,7 @@ const SettingsScreen: React.FC<StackRouteProps<'Settings'>> = ({
 
   return (
     <StackScreen title={t('common:navigation.settings')}>
+      <ReceivedInvitations />
       <ProfileSection />
       <ListSection title={t('settings.sections.posts')}>
         <ListRow
