@@ -21,6 +21,20 @@ from weekvoice.workspaces.models import Membership
 
 EXCERPT_LENGTH = 140
 SUMMARY_LABEL_LENGTH = 60
+SUMMARY_FIELD_NAMES = (
+    "id",
+    "brand_id",
+    "channel_id",
+    "status",
+    "revision",
+    "scheduled_at",
+    "time_reason",
+    "material_kind",
+    "material_label",
+    "failure_reason",
+    "is_waiting_for_me",
+    "is_with_client",
+)
 REQUIRED_MEDIA_KINDS = {
     RequiredMedia.NONE: None,
     RequiredMedia.IMAGE_OR_VIDEO: MediaKind.IMAGE,
@@ -32,18 +46,7 @@ def list_post_summaries(posts: QuerySet[Post], membership: Membership) -> list[d
     """Returns rows in the shape of `PostSummarySerializer`, from one query and without models."""
     rows: list[dict[str, Any]] = list(
         annotate_review_state(posts, membership).values(
-            "id",
-            "brand_id",
-            "channel_id",
-            "status",
-            "revision",
-            "scheduled_at",
-            "time_reason",
-            "material_kind",
-            "material_label",
-            "failure_reason",
-            "is_waiting_for_me",
-            "is_with_client",
+            *SUMMARY_FIELD_NAMES,
             local_date=LOCAL_DATE,
             network=F("channel__network"),
             excerpt=Substr("text", 1, EXCERPT_LENGTH),

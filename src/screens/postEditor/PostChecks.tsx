@@ -1,0 +1,107 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import BlockerList from '../../components/posts/BlockerList';
+import type {ButtonProps} from '../../components/ui/Button';
+import Notice from '../../components/ui/Notice';
+import {
+  useReplacePlaceholderMutation,
+  type Blocker,
+  type Post,
+} from '../../lib/api/generatedApi';
+import {useFormatters} from '../../lib/hooks/useFormatters';
+import TextPromptSheet from './TextPromptSheet';
+import type {PostActions} from './usePostActions';
+
+const MAX_REPLACEMENT_LENGTH = 200;
+
+const listSuggestionNames = (placeholder: string) => {
+  if (placeholder.startsWith('[CLIENT')) {
+    return ['client', 'partner', 'team'] as const;
+  }
+  return placeholder.startsWith('[AMOUNT') ? (['amount'] as const) : [];
+};
+
+interface PostChecksProps {
+  post: Post;
+  actions: PostActions;
+  getMediaRemedy: (blocker: Blocker) => ButtonProps | undefined;
+}
+
+/** What blocks approval, each with its remedy, and the figures that deserve a second look. */
+const PostChecks: React.FC<PostChecksProps> = ({
+  post,
+  actions,
+  getMediaRemedy,
+}) => {
+  const {t} = useTranslation('editor');
+  const {formatList} = useFormatters();
+  const [replacePlaceholder] = useReplacePlaceholderMutation();
+  const [placeholder, setPlaceholder] = useState('');
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  const getAction = (blocker: Blocker): ButtonProps | undefined => {
+    const leftPlaceholder = blocker.details.placeholder;
+    const remedy = leftPlaceholder
+      ? {
+          label: t('placeholder.replace'),
+          accessibilityLabel: t('placeholder.title', {
+            placeholder: leftPlaceholder,
+          }),
+          onPress: () => {
+            setPlaceholder(leftPlaceholder);
+            setIsSheetVisible(true);
+          },
+        }
+      : getMediaRemedy(blocker);
+    return remedy && {...remedy, isDisabled: actions.isDisabled};
+  };
+
+  const handleReplace = (replacement: string) =>
+    actions.changePost(({id, revision}) =>
+      replacePlaceholder({
+        postId: id,
+        placeholderReplacementRequest: {
+          baseRevision: revision,
+          placeholder,
+          replacement,
+        },
+      }),
+    );
+
+  return (
+    <>
+      <BlockerList
+        blockers={post.blockers}
+        network={post.network}
+        getAction={getAction}
+      />
+      {post.unsupportedFigures.length > 0 && (
+        <Notice
+          message={t('unsupportedFigures', {
+            count: post.unsupportedFigures.length,
+            figures: formatList(post.unsupportedFigures),
+          })}
+        />
+      )}
+      <TextPromptSheet
+        isVisible={isSheetVisible}
+        title={t('placeholder.title', {placeholder})}
+        field={{
+          label: t('placeholder.label'),
+          hint: t('placeholder.hint'),
+          autoCapitalize: 'none',
+          maxLength: MAX_REPLACEMENT_LENGTH,
+        }}
+        suggestions={listSuggestionNames(placeholder).map(name =>
+          t(`placeholder.suggestions.${name}`, {lng: post.language}),
+        )}
+        submitLabel={t('placeholder.replace')}
+        isSubmitting={actions.isBusy}
+        onSubmit={handleReplace}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+};
+
+export default PostChecks;

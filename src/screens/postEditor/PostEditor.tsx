@@ -1,0 +1,166 @@
+import {faCircleInfo} from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import {faArrowRotateLeft} from '@fortawesome/free-solid-svg-icons/faArrowRotateLeft';
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import ApprovalBar from '../../components/approval/ApprovalBar';
+import ReviewThread from '../../components/approval/ReviewThread';
+import StackScreen from '../../components/layout/StackScreen';
+import MediaStrip from '../../components/media/MediaStrip';
+import Card from '../../components/ui/Card';
+import Footnote from '../../components/ui/Footnote';
+import IconButton from '../../components/ui/IconButton';
+import {
+  useUndoPostRevisionMutation,
+  type Post,
+} from '../../lib/api/generatedApi';
+import {useMediaEditor} from '../../lib/hooks/useMediaEditor';
+import {
+  useAutosaveState,
+  usePostAutosave,
+} from '../../lib/hooks/usePostAutosave';
+import {useToast} from '../../lib/hooks/useToast';
+import {useWorkspace} from '../../lib/hooks/useWorkspace';
+import ChannelHeader from './ChannelHeader';
+import ConflictChoice from './ConflictChoice';
+import LeaveGuard from './LeaveGuard';
+import OpeningLinePicker from './OpeningLinePicker';
+import PostChecks from './PostChecks';
+import PostMenu from './PostMenu';
+import PostOptions from './PostOptions';
+import PostTextInput from './PostTextInput';
+import RewriteBar from './RewriteBar';
+import SaveErrorNotice from './SaveErrorNotice';
+import SourceRow from './SourceRow';
+import TextCounter from './TextCounter';
+import TimeRow from './TimeRow';
+import TimeSheet from './TimeSheet';
+import {usePostActions} from './usePostActions';
+
+interface PostEditorProps {
+  post: Post;
+}
+
+const PostEditor: React.FC<PostEditorProps> = ({post}) => {
+  const {t} = useTranslation(['editor', 'common']);
+  const {showToast} = useToast();
+  const {isReadOnly} = useWorkspace();
+  const autosave = usePostAutosave(post);
+  const actions = usePostActions(post, autosave);
+  const mediaEditor = useMediaEditor({
+    media: useAutosaveState(autosave, state => state.media),
+    onChange: media => autosave.editContent({media}),
+    brandId: post.brandId,
+    text: post.text,
+  });
+  const [undoPostRevision] = useUndoPostRevisionMutation();
+  const [isTimeSheetVisible, setIsTimeSheetVisible] = useState(false);
+  const [isDeleted, setIsDeleted] = useState(false);
+  const isContentLocked = !post.isEditable || isReadOnly || actions.isBusy;
+
+  const openTimeSheet = () => setIsTimeSheetVisible(true);
+
+  const handleDeleted = () => setIsDeleted(true);
+
+  const handleUndo = () =>
+    actions.changePost(({id, revision}) =>
+      undoPostRevision({
+        postId: id,
+        baseRevisionRequest: {baseRevision: revision},
+      }),
+    );
+
+  const prepareReviewAction = async () => {
+    if (actions.isBusy || mediaEditor.isBusy) {
+      showToast(t('stillChanging'));
+      return null;
+    }
+    return actions.prepareAction();
+  };
+
+  return (
+    <StackScreen
+      title={post.isEditable ? t('title') : t('publishedTitle')}
+      headerRight={
+        <>
+          {post.isEditable && (
+            <IconButton
+              icon={faArrowRotateLeft}
+              label={t('common:actions.undo')}
+              isDisabled={actions.isDisabled || !post.canUndo}
+              onPress={handleUndo}
+            />
+          )}
+          <PostMenu
+            post={post}
+            autosave={autosave}
+            actions={actions}
+            onDeleted={handleDeleted}
+          />
+        </>
+      }
+      footer={
+        post.allowedActions.length > 0 && (
+          <ApprovalBar post={post} onBeforeAction={prepareReviewAction} />
+        )
+      }>
+      <Card className="gap-2">
+        <ChannelHeader post={post} actions={actions} />
+        <PostTextInput autosave={autosave} isEditable={!isContentLocked} />
+        <MediaStrip
+          editor={mediaEditor}
+          isCompact
+          isDisabled={isContentLocked}
+          trailing={
+            post.isEditable && (
+              <TextCounter autosave={autosave} maxLength={post.maxTextLength} />
+            )
+          }
+        />
+      </Card>
+      <SaveErrorNotice autosave={autosave} />
+      <ConflictChoice autosave={autosave} />
+      {post.isEditable && (
+        <>
+          {post.status !== 'draft' && (
+            <Footnote icon={faCircleInfo}>{t('editResetsApproval')}</Footnote>
+          )}
+          <PostChecks
+            post={post}
+            actions={actions}
+            getMediaRemedy={mediaEditor.getRemedy}
+          />
+          <RewriteBar actions={actions} />
+          <PostOptions
+            channelId={post.channelId}
+            autosave={autosave}
+            isDisabled={isContentLocked}
+          />
+          <OpeningLinePicker post={post} actions={actions} />
+        </>
+      )}
+      <TimeRow
+        post={post}
+        onPress={actions.isDisabled ? undefined : openTimeSheet}
+      />
+      <SourceRow
+        post={post}
+        isDisabled={actions.isDisabled}
+        onDeleted={handleDeleted}
+      />
+      <ReviewThread post={post} />
+      <TimeSheet
+        isVisible={isTimeSheetVisible}
+        post={post}
+        actions={actions}
+        onClose={() => setIsTimeSheetVisible(false)}
+      />
+      <LeaveGuard
+        autosave={autosave}
+        isUploading={mediaEditor.isBusy}
+        isPostDeleted={isDeleted}
+      />
+    </StackScreen>
+  );
+};
+
+export default PostEditor;

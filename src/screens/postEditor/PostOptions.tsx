@@ -1,0 +1,33 @@
+import React from 'react';
+import NetworkOptionsFields from '../../components/channels/options/NetworkOptionsFields';
+import {useChannels} from '../../lib/hooks/useChannels';
+import {useAutosaveState} from '../../lib/hooks/usePostAutosave';
+import type {PostAutosave} from '../../lib/services/PostAutosave';
+
+interface PostOptionsProps {
+  channelId: string;
+  autosave: PostAutosave;
+  isDisabled: boolean;
+}
+
+const PostOptions: React.FC<PostOptionsProps> = ({
+  channelId,
+  autosave,
+  isDisabled,
+}) => {
+  const channel = useChannels().findChannel(channelId);
+  const media = useAutosaveState(autosave, state => state.media);
+  const options = useAutosaveState(autosave, state => state.networkOptions);
+
+  return channel ? (
+    <NetworkOptionsFields
+      channel={channel}
+      media={media}
+      value={options}
+      isDisabled={isDisabled}
+      onChange={networkOptions => autosave.editContent({networkOptions})}
+    />
+  ) : null;
+};
+
+export default PostOptions;
