@@ -7,7 +7,6 @@ from dev.standins.services.networks.accounts import Login
 from dev.standins.services.networks.graph import build_page_token
 from weekvoice.brands.models import Channel, Network
 from weekvoice.connections.credentials import create_credential
-from weekvoice.integrations.networks.buffer.channel_key import ChannelKey
 from weekvoice.integrations.networks.registry import NETWORK_ADAPTERS
 from weekvoice.integrations.networks.types import NetworkAccount
 from weekvoice.publishing.channel_connections import attach_account
@@ -29,8 +28,8 @@ def build_standin_account(network: str, login: Login) -> NetworkAccount:
         case Network.YOUTUBE:
             return NetworkAccount(network, login.youtube_channel_id, "Studio Elf")
     channel_id, service = next(iter(login.buffer_services.items()))
-    key = ChannelKey(service, login.buffer_organization_id, channel_id)
-    return NetworkAccount(network, key.external_id, "nordlicht (LinkedIn)")
+    details = {"organization_id": login.buffer_organization_id, "service": service}
+    return NetworkAccount(network, channel_id, "nordlicht (LinkedIn)", details)
 
 
 def connect_to_standin(channel: Channel, account: str = DEFAULT_ACCOUNT) -> Channel:

@@ -14,7 +14,7 @@ def import_history(client, channel):
 @pytest.mark.parametrize("network", LISTABLE_NETWORKS)
 def test_history_import_reads_pages_up_to_100_posts(client, harness, standins, network):
     channel = harness.create_channel(network)
-    owner_id = channel.external_id.split(":")[-1] if network == "scheduler" else channel.external_id
+    owner_id = channel.external_id
     standins.get(FeedStandIn).posts_by_owner[owner_id] = [
         FeedPost(id=str(index), owner_id=owner_id, text=f"Notes from workshop {index}")
         for index in range(110)

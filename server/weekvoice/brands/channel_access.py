@@ -17,5 +17,5 @@ def call_channel(channel: Channel, function: Callable[[ChannelAccess], ResultT])
     return call_with_token(
         channel.token_ref,
         NETWORK_ADAPTERS[channel.network].provider,
-        lambda token: function(ChannelAccess(token, channel.external_id)),
+        lambda token: function(ChannelAccess(token, channel.external_id, channel.external_details)),
     )

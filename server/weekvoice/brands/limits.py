@@ -5,7 +5,6 @@ from dataclasses import dataclass, replace
 from django.db import models
 
 from weekvoice.brands.models import Channel, Network
-from weekvoice.integrations.networks.buffer.channel_key import ChannelKey
 
 MEGABYTE = 1_000_000
 
@@ -103,6 +102,6 @@ SCHEDULER_SERVICE_LIMITS: dict[str, NetworkLimits] = {
 
 def get_channel_limits(channel: Channel) -> NetworkLimits:
     """A connected scheduler channel has the limits of the network that it publishes to."""
-    if channel.network == Network.SCHEDULER and channel.external_id:
-        return SCHEDULER_SERVICE_LIMITS[ChannelKey.from_external_id(channel.external_id).service]
+    if channel.network == Network.SCHEDULER and channel.external_details:
+        return SCHEDULER_SERVICE_LIMITS[channel.external_details["service"]]
     return NETWORK_LIMITS[channel.network]

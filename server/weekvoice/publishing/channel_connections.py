@@ -92,6 +92,7 @@ def attach_account(channel: Channel, account: NetworkAccount, credential: Creden
     fields = {
         "status": ChannelStatus.CONNECTED,
         "external_id": account.external_id,
+        "external_details": account.details,
         "account_name": account.name,
         "token_ref": credential,
         "last_sync_at": timezone.now(),

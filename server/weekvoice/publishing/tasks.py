@@ -31,9 +31,9 @@ def dispatch_posts() -> None:
     release_stalled_attempts()
     dispatcher.update_scheduled_statuses()
     dispatcher.claim_due_posts()
-    dispatcher.broadcast_attempt_changes()
     for _ in range(list_claimable_attempts()[:MAX_WAKEUP_COUNT].count()):
         run_attempts.delay()
+    dispatcher.broadcast_attempt_changes()
     record_heartbeat()
 
 

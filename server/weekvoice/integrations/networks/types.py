@@ -18,6 +18,7 @@ class NetworkAccount:
     network: str
     external_id: str
     name: str
+    details: dict[str, str] = field(default_factory=dict)
     access_token: str = field(default="", repr=False)
 
 
@@ -25,6 +26,7 @@ class NetworkAccount:
 class ChannelAccess:
     access_token: str = field(repr=False)
     external_id: str
+    details: Mapping[str, str] = field(default_factory=dict)
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -53,6 +53,7 @@ class Conditions:
     # How often each upload reports that it is still being processed.
     pending_poll_count: int = 0
     fails_processing: bool = False
+    refuses_duplicates: bool = True
 
 
 class ConditionsStandIn(StandIn):

@@ -72,7 +72,8 @@ class FacebookStandIn(NetworkStandIn):
         if not (text or photos) or count_utf16_units(text) > 63206:
             raise build_refusal(100)
         previous_post = self.feed.list_posts(page_id, "en")[0]
-        if (previous_post.text, previous_post.media) == (text, photos):
+        is_repeated = (previous_post.text, previous_post.media) == (text, photos)
+        if is_repeated and self.network.conditions.refuses_duplicates:
             raise build_refusal(506)
         post_id = self.feed.create_id(f"{page_id}_")
         self.feed.add_post(request, FeedPost(id=post_id, owner_id=page_id, text=text, media=photos))

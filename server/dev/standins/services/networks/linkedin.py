@@ -216,7 +216,8 @@ class LinkedInStandIn(NetworkStandIn):
         )
         if count_utf16_units(post.text) > 3000:
             raise build_refusal(400, "FIELD_LENGTH_TOO_LONG")
-        self.refuse_duplicate(post)
+        if self.network.conditions.refuses_duplicates:
+            self.refuse_duplicate(post)
         self.feed.add_post(request, post)
         return Response(status_code=201, headers={"x-restli-id": post.id})
 

@@ -4,7 +4,6 @@ from typing import Any
 from weekvoice.integrations.errors import OutcomeUnknownError, PermanentError
 from weekvoice.integrations.networks.adapter import NetworkAdapter
 from weekvoice.integrations.networks.buffer import operations
-from weekvoice.integrations.networks.buffer.channel_key import ChannelKey
 from weekvoice.integrations.networks.buffer.client import BufferClient, Result
 from weekvoice.integrations.networks.buffer.oauth import BufferProvider
 from weekvoice.integrations.networks.errors import (
@@ -67,9 +66,8 @@ def build_image_asset(image: MediaFile) -> dict[str, Any]:
 
 
 def build_post_input(access: ChannelAccess, post: OutgoingPost) -> dict[str, Any]:
-    key = ChannelKey.from_external_id(access.external_id)
     post_input: dict[str, Any] = {
-        "channelId": key.channel_id,
+        "channelId": access.external_id,
         "schedulingType": "automatic",
         # The schedule stays here, so a withdrawn approval needs no call to Buffer.
         "mode": "shareNow",
@@ -78,7 +76,7 @@ def build_post_input(access: ChannelAccess, post: OutgoingPost) -> dict[str, Any
     }
     if post.video:
         post_input["assets"] = [{"video": {"url": post.video.url}}]
-    match key.service:
+    match access.details["service"]:
         case "facebook":
             post_input["metadata"] = {"facebook": {"type": "post"}}
         case "instagram":
@@ -88,10 +86,9 @@ def build_post_input(access: ChannelAccess, post: OutgoingPost) -> dict[str, Any
 
 
 def iterate_channel_posts(access: ChannelAccess, **filters: Any) -> Iterator[PastPost]:
-    key = ChannelKey.from_external_id(access.external_id)
     posts_input = {
-        "organizationId": key.organization_id,
-        "filter": {"channelIds": [key.channel_id], **filters},
+        "organizationId": access.details["organization_id"],
+        "filter": {"channelIds": [access.external_id], **filters},
         "sort": [{"field": "createdAt", "direction": "desc"}],
     }
     client = BufferClient(access.access_token)
@@ -122,19 +119,20 @@ class BufferAdapter(NetworkAdapter):
         return [
             NetworkAccount(
                 "scheduler",
-                ChannelKey(channel.service, organization.id, channel.id).external_id,
+                channel.id,
                 f"{channel.name} ({SERVICE_NAMES[channel.service]})",
+                {"organization_id": organization.id, "service": channel.service},
             )
             for organization in data.account.organizations
             for channel in list_usable_channels(client, organization.id)
         ]
 
     def check_access(self, access: ChannelAccess) -> None:
-        key = ChannelKey.from_external_id(access.external_id)
-        channels = list_usable_channels(BufferClient(access.access_token), key.organization_id)
-        if key.channel_id not in {channel.id for channel in channels}:
+        client = BufferClient(access.access_token)
+        channels = list_usable_channels(client, access.details["organization_id"])
+        if access.external_id not in {channel.id for channel in channels}:
             raise AccessDeniedError(
-                f"channel_id={key.channel_id} is removed, locked or disconnected in Buffer"
+                f"channel_id={access.external_id} is removed, locked or disconnected in Buffer"
             )
 
     def send_post(self, access: ChannelAccess, post: OutgoingPost) -> Receipt:
