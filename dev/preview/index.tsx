@@ -11,6 +11,7 @@ import type {KeyValueStorage} from '../../src/types/device/core';
 import {DeviceControls} from '../fakes/DeviceControls';
 import {createFakeDevice} from '../fakes/device';
 import ControlPanel from './ControlPanel';
+import {openBrowser} from './openBrowser';
 
 declare global {
   interface Window {
@@ -43,7 +44,7 @@ const runtime = startRuntime(
     transport: {httpAdapter: getAdapter('xhr'), openSocket: openWebSocket},
     languageTags: navigator.languages,
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    openBrowser: url => window.open(url),
+    openBrowser: url => openBrowser(url, controls),
   }),
 );
 

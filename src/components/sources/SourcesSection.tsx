@@ -20,7 +20,12 @@ import type {ConnectionTarget} from './useSourceForm';
 
 const POLLING_INTERVAL_MS = 5000;
 
-const SourcesSection: React.FC = () => {
+interface SourcesSectionProps {
+  /** Shows only this brand's sources, and preselects it for new ones. */
+  brandId?: string;
+}
+
+const SourcesSection: React.FC<SourcesSectionProps> = ({brandId}) => {
   const {t} = useTranslation(['connections', 'common']);
   const canWrite = useCanWrite();
   const query = useListSourcesQuery(undefined, {
@@ -42,7 +47,7 @@ const SourcesSection: React.FC = () => {
   const handleConnect = (kind: SourceKind) => {
     const provider = SOLE_PROVIDERS[kind];
     if (provider) {
-      setTarget({provider, kind});
+      setTarget({provider, kind, brandId});
     } else {
       chooseProvider([kind]);
     }
@@ -64,7 +69,9 @@ const SourcesSection: React.FC = () => {
       <QueryView query={query} skeleton={<Skeleton variant="row" count={4} />}>
         {({results}) => (
           <SourceList
-            sources={results}
+            sources={results.filter(
+              source => !brandId || source.brandIds.includes(brandId),
+            )}
             onOpen={setPressedSource}
             onReconnect={handleReconnect}
             onConnect={handleConnect}
@@ -75,7 +82,7 @@ const SourcesSection: React.FC = () => {
       <ProviderSheet
         isVisible={isChoosing}
         kinds={offeredKinds}
-        onSelect={(provider, kind) => setTarget({provider, kind})}
+        onSelect={(provider, kind) => setTarget({provider, kind, brandId})}
         onClose={() => setIsChoosing(false)}
       />
       {target && (

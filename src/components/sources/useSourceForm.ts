@@ -26,6 +26,7 @@ import {
 export interface ConnectionTarget {
   provider: ProviderName;
   kind: SourceKind;
+  brandId?: string;
   /** Set to reconnect an existing source. */
   sourceId?: string;
 }
@@ -37,7 +38,7 @@ interface SourceForm {
 }
 
 export const useSourceForm = (
-  {provider, sourceId}: ConnectionTarget,
+  {provider, brandId, sourceId}: ConnectionTarget,
   onConnected: () => void,
 ): SourceForm => {
   const {t} = useTranslation('connections');
@@ -49,6 +50,8 @@ export const useSourceForm = (
   const [reconnectSource] = useReconnectSourceMutation();
   const login = useGetSourceDetailsQuery(sourceId ? {sourceId} : skipToken).data
     ?.login;
+  // Among several brands the user has to choose, so no client's data feeds another by default.
+  const defaultBrandId = brands.length === 1 ? brands[0].id : brandId;
   const form = useForm<SourceFormValues>({
     values: {
       url: login?.url ?? '',
@@ -56,8 +59,7 @@ export const useSourceForm = (
       port: String(login?.port ?? IMAP_TLS_PORT),
       username: login?.username ?? '',
       password: '',
-      // With several brands nothing is preselected, so no client's data feeds another by default.
-      brandIds: brands.length === 1 ? [brands[0].id] : [],
+      brandIds: defaultBrandId ? [defaultBrandId] : [],
     },
     resetOptions: {keepDirtyValues: true},
   });
