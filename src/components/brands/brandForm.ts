@@ -112,7 +112,7 @@ export const buildBrandChanges = (
     websiteUrl: normalizeWebsiteUrl(values.websiteUrl),
   };
   const names = Object.keys(values) as (keyof BrandFormValues)[];
-  return Object.fromEntries(
+  const changes = Object.fromEntries(
     names
       .filter(
         name =>
@@ -120,4 +120,8 @@ export const buildBrandChanges = (
       )
       .map(name => [name, request[name]]),
   );
+  // The server clears the region when a new country comes without one.
+  return 'holidayCountry' in changes
+    ? {...changes, holidayRegion: values.holidayRegion}
+    : changes;
 };
