@@ -40,16 +40,14 @@ const pickAssets = (...assets: Asset[]) => {
 
 beforeEach(() => {
   jest.resetAllMocks();
-  jest
-    .mocked(ImageResizer.createResizedImage)
-    .mockResolvedValue({
-      uri: 'file:///cache/small.jpg',
-      path: '/cache/small.jpg',
-      name: 'small.jpg',
-      size: 100,
-      width: 2160,
-      height: 1620,
-    });
+  jest.mocked(ImageResizer.createResizedImage).mockResolvedValue({
+    uri: 'file:///cache/small.jpg',
+    path: '/cache/small.jpg',
+    name: 'small.jpg',
+    size: 100,
+    width: 2160,
+    height: 1620,
+  });
 });
 
 it('moves a picked photo into app storage', async () => {

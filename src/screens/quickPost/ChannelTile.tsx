@@ -28,7 +28,7 @@ const ChannelTile: React.FC<ChannelTileProps> = ({
       aria-checked={isSelected}
       onPress={onPress}
       className={joinClasses(
-        'grow items-center gap-1.5 rounded-control border px-0.5 py-2.5 active:opacity-70',
+        'grow items-center gap-1.5 rounded-control border px-1 py-2.5 active:opacity-70',
         isSelected
           ? 'border-primary bg-primary-subtle'
           : 'border-border bg-surface',

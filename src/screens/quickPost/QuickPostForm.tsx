@@ -63,6 +63,12 @@ const QuickPostForm: React.FC<QuickPostFormProps> = ({channels}) => {
     !hasBlockers &&
     !mediaEditor.isBusy;
 
+  // A verdict on an empty post, or on one whose media is still uploading, would be premature.
+  const findBlockers = (channel: Channel) =>
+    hasContent && mediaEditor.uploads.items.length === 0
+      ? checks.find(check => check.channelId === channel.id)?.blockers
+      : undefined;
+
   const handleSend = async (schedule: Schedule) => {
     const confirmation = await sendPost(schedule);
     if (confirmation === null) {
@@ -147,9 +153,7 @@ const QuickPostForm: React.FC<QuickPostFormProps> = ({channels}) => {
         </Card>
         <ReadinessList
           channels={selectedChannels}
-          checks={
-            hasContent && mediaEditor.uploads.items.length === 0 ? checks : []
-          }
+          findBlockers={findBlockers}
           getRemedy={mediaEditor.getRemedy}
         />
         {selectedChannels.map(channel => (
@@ -158,6 +162,7 @@ const QuickPostForm: React.FC<QuickPostFormProps> = ({channels}) => {
             channel={channel}
             media={media}
             value={draft.getOptions(channel.id)}
+            blockers={findBlockers(channel)}
             isDisabled={isReadOnly}
             onChange={options => draft.setOptions(channel.id, options)}
           />

@@ -1,11 +1,11 @@
 import {faArrowUpRightFromSquare} from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useDevice} from '../../../lib/hooks/useDevice';
 import AppText from '../../ui/AppText';
 import Button from '../../ui/Button';
 import Checkbox from '../../ui/Checkbox';
+import Field from '../../ui/Field';
 import Notice from '../../ui/Notice';
 import type {NetworkOptionsProps} from './optionsProps';
 
@@ -15,16 +15,19 @@ const POLICY_URLS = {
     'https://www.tiktok.com/legal/page/global/music-usage-confirmation/en',
 };
 
-type TikTokDisclosureProps = Pick<
+interface TikTokDisclosureProps extends Pick<
   NetworkOptionsProps,
   'value' | 'onChange' | 'isDisabled'
->;
+> {
+  error?: string;
+}
 
 /** The commercial content declaration, and the terms that posting accepts. */
 const TikTokDisclosure: React.FC<TikTokDisclosureProps> = ({
   value,
   onChange,
   isDisabled,
+  error,
 }) => {
   const {t} = useTranslation('media');
   const {links} = useDevice();
@@ -54,7 +57,7 @@ const TikTokDisclosure: React.FC<TikTokDisclosureProps> = ({
         }
       />
       {isCommercial && (
-        <View className="pl-8">
+        <Field error={error} className="pl-8">
           <Checkbox
             label={t('tiktok.ownBrand')}
             isChecked={promotesOwnBrand}
@@ -72,7 +75,7 @@ const TikTokDisclosure: React.FC<TikTokDisclosureProps> = ({
               onChange({...value, isBrandedContent: isChecked})
             }
           />
-        </View>
+        </Field>
       )}
       {(promotesOwnBrand || isBrandedContent) && (
         <Notice

@@ -8,6 +8,7 @@ import Notice from '../../ui/Notice';
 import SelectField from '../../ui/SelectField';
 import TikTokDisclosure from './TikTokDisclosure';
 import type {NetworkOptionsProps} from './optionsProps';
+import {useOptionError} from './useOptionError';
 
 const PRIVACY_LEVELS = [
   'PUBLIC_TO_EVERYONE',
@@ -27,10 +28,12 @@ const TikTokOptions: React.FC<NetworkOptionsProps> = ({
   media,
   value,
   onChange,
+  blockers,
   isDisabled = false,
 }) => {
   const {t} = useTranslation(['media', 'common']);
   const getErrorMessage = useErrorMessage();
+  const getError = useOptionError('tiktok', blockers);
   const {
     currentData: creator,
     error,
@@ -74,6 +77,7 @@ const TikTokOptions: React.FC<NetworkOptionsProps> = ({
       )}
       <SelectField
         label={t('tiktok.privacy')}
+        error={getError('tiktok_privacy_required', 'tiktok_branded_private')}
         hint={creator && t('tiktok.postingAs', {name: creator.nickname})}
         options={privacyOptions}
         value={value.privacyLevel}
@@ -94,6 +98,7 @@ const TikTokOptions: React.FC<NetworkOptionsProps> = ({
           />
         ))}
         <TikTokDisclosure
+          error={getError('tiktok_disclosure_required')}
           value={value}
           isDisabled={isDisabled}
           onChange={onChange}

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import SelectField from '../../ui/SelectField';
 import TextField from '../../ui/TextField';
 import type {NetworkOptionsProps} from './optionsProps';
+import {useOptionError} from './useOptionError';
 
 const MAX_TITLE_LENGTH = 100;
 const MAX_TAGS_LENGTH = 500;
@@ -30,9 +31,11 @@ const parseTags = (text: string): string[] =>
 const YouTubeOptions: React.FC<NetworkOptionsProps> = ({
   value,
   onChange,
+  blockers,
   isDisabled = false,
 }) => {
   const {t} = useTranslation('media');
+  const getError = useOptionError('youtube', blockers);
   // While the field has focus it keeps the commas and spaces that parsing would drop.
   const [typedTags, setTypedTags] = useState<string | null>(null);
 
@@ -40,6 +43,7 @@ const YouTubeOptions: React.FC<NetworkOptionsProps> = ({
     <>
       <TextField
         label={t('youtube.title')}
+        error={getError('youtube_title_required', 'youtube_title_invalid')}
         maxLength={MAX_TITLE_LENGTH}
         editable={!isDisabled}
         value={value.title ?? ''}
@@ -47,6 +51,7 @@ const YouTubeOptions: React.FC<NetworkOptionsProps> = ({
       />
       <SelectField
         label={t('youtube.visibility')}
+        error={getError('youtube_visibility_required')}
         options={VISIBILITIES.map(visibility => ({
           value: visibility,
           label: t(`youtube.visibilities.${visibility}`),
@@ -57,6 +62,7 @@ const YouTubeOptions: React.FC<NetworkOptionsProps> = ({
       />
       <SelectField
         label={t('youtube.audience')}
+        error={getError('youtube_audience_required')}
         options={[
           {value: false, label: t('youtube.notForKids')},
           {value: true, label: t('youtube.forKids')},
@@ -77,6 +83,7 @@ const YouTubeOptions: React.FC<NetworkOptionsProps> = ({
       />
       <TextField
         label={t('youtube.tags')}
+        error={getError('youtube_tags_too_long')}
         hint={t('youtube.tagsHint')}
         autoCapitalize="none"
         maxLength={MAX_TAGS_LENGTH}

@@ -1,4 +1,5 @@
 import type {
+  Blocker,
   Channel,
   Media,
   NetworkOptionsRequest,
@@ -10,5 +11,7 @@ export interface NetworkOptionsProps {
   media: Media[];
   value: NetworkOptionsRequest;
   onChange: (value: NetworkOptionsRequest) => void;
+  /** Those about an option are shown as the error of its field. */
+  blockers?: readonly Blocker[];
   isDisabled?: boolean;
 }
