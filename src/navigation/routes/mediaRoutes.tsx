@@ -1,3 +1,4 @@
+import CanvaDesignsScreen from '../../screens/canvaDesigns/CanvaDesignsScreen';
 import QuickPostScreen from '../../screens/quickPost/QuickPostScreen';
 import type {AreaRoutes} from '../areaRoutes';
 
@@ -7,5 +8,6 @@ export const mediaRoutes: AreaRoutes = {
       component: QuickPostScreen,
       options: {animation: 'slide_from_bottom'},
     },
+    CanvaDesigns: {component: CanvaDesignsScreen},
   },
 };
