@@ -6821,12 +6821,7 @@ components:
         sourceTermCount:
           type: integer
           description: Names from connected sources.
-        canRevealTerms:
-          type: boolean
-          description: Whether the member may add never-hide terms and remove always-hide
-            terms.
       required:
-      - canRevealTerms
       - results
       - sourceTermCount
     SentPost:

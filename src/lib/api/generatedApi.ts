@@ -3061,8 +3061,6 @@ export type SensitiveTermList = {
   results: SensitiveTerm[];
   /** Names from connected sources. */
   sourceTermCount: number;
-  /** Whether the member may add never-hide terms and remove always-hide terms. */
-  canRevealTerms: boolean;
 };
 export type NewSensitiveTermRequest = {
   text: string;

@@ -20,9 +20,6 @@ class SensitiveTermSerializer(NewSensitiveTermSerializer):
 class SensitiveTermListSerializer(Serializer):
     results = SensitiveTermSerializer(many=True)
     source_term_count = serializers.IntegerField(help_text="Names from connected sources.")
-    can_reveal_terms = serializers.BooleanField(
-        help_text="Whether the member may add never-hide terms and remove always-hide terms."
-    )
 
 
 class MaskingPreviewInputSerializer(Serializer):

@@ -21,7 +21,6 @@ from weekvoice.masking.selectors import (
 )
 from weekvoice.masking.services import add_term, remove_term
 from weekvoice.masking.session import MaskingSession
-from weekvoice.workspaces.access import APPROVER_ROLES
 
 PREVIEW_RATE = "60/minute"
 
@@ -34,7 +33,6 @@ class SensitiveTermListView(WorkspaceView):
         terms = {
             "results": list_user_terms(self.membership),
             "source_term_count": count_source_terms(self.membership),
-            "can_reveal_terms": self.membership.role in APPROVER_ROLES,
         }
         return Response(SensitiveTermListSerializer(terms).data)
 
