@@ -8,7 +8,9 @@ from uuid import UUID
 from django.utils import timezone
 
 from weekvoice.core.database import release_connection
+from weekvoice.core.errors import RateLimitedError
 from weekvoice.core.links import find_links
+from weekvoice.core.rate_limits import enforce_rate_limit
 from weekvoice.ideas.errors import IdeaTooLongError
 from weekvoice.ideas.models import MAX_TITLE_LENGTH, MAX_URL_LENGTH, Idea, LinkStatus
 from weekvoice.ideas.splitting import count_words
@@ -18,6 +20,7 @@ from weekvoice.integrations.errors import ProviderError
 from weekvoice.notifications.live import broadcast_change
 
 MAX_NOTE_WORD_COUNT = 30
+READ_RATE = "120/hour"
 READ_TIMEOUT = timedelta(minutes=3)
 
 
@@ -44,10 +47,11 @@ def read_link(idea_id: UUID) -> None:
         return
     release_connection()
     try:
+        enforce_rate_limit(scope="idea_link", key=str(idea.workspace_id), rate=READ_RATE)
         article = fetch_article(idea.url)
         idea.refresh_from_db(fields=["brand", "suggested_channel"])
         fields = build_text_fields(idea, f"{idea.text}\n\n{article.text}")
-    except (ProviderError, IdeaTooLongError):
+    except (ProviderError, IdeaTooLongError, RateLimitedError):
         finish_reading(idea, LinkStatus.FAILED)
     else:
         finish_reading(idea, LinkStatus.READ, title=article.title[:MAX_TITLE_LENGTH], **fields)

@@ -50,17 +50,19 @@ const IdeaCard: React.FC<IdeaCardProps> = ({
   const excerpt = idea.excerpt.replace(/^#+ /gm, '').replace(/\s*\n\s*/g, '\n');
 
   return (
-    <Card role="listitem" className="gap-2.5">
-      <View className="flex-row items-start">
+    <Card className="gap-2.5">
+      <View>
         <Pressable
           role="button"
           accessibilityHint={t('text.title')}
           onPress={() => onEditText(idea)}
-          className="min-h-11 flex-1 gap-1.5 active:opacity-70">
-          <Footnote
-            icon={
-              ORIGIN_ICONS[origin]
-            }>{`${t(`origins.${origin}`)} · ${detail}`}</Footnote>
+          className="min-h-11 gap-1.5 active:opacity-70">
+          <View className="pr-8">
+            <Footnote
+              icon={
+                ORIGIN_ICONS[origin]
+              }>{`${t(`origins.${origin}`)} · ${detail}`}</Footnote>
+          </View>
           <AppText numberOfLines={4}>{idea.title || excerpt}</AppText>
         </Pressable>
         <IconButton
@@ -70,7 +72,7 @@ const IdeaCard: React.FC<IdeaCardProps> = ({
           label={t('card.dismiss')}
           isDisabled={!canWrite}
           onPress={() => onDismiss(idea)}
-          className="-mr-3 -mt-3.5"
+          className="absolute -right-3 -top-3.5"
         />
       </View>
       {idea.linkStatus === 'pending' && (

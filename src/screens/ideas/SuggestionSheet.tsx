@@ -44,15 +44,18 @@ const SuggestionSheet: React.FC<SuggestionSheetProps> = ({idea, onHidden}) => {
   const brandOptions = brands
     .filter(({id}) => listBrandChannels(id).length > 0)
     .map(({id, name}) => ({value: id, label: name}));
-  const channelOptions = listBrandChannels(brand.id).map(
-    ({id, network, accountName}) => ({
+  const brandChannels = listBrandChannels(brand.id);
+  const channelOptions = brandChannels.map(({id, network, accountName}) => {
+    const isAmbiguous = brandChannels.some(
+      other => other.network === network && other.id !== id,
+    );
+    return {
       value: id,
-      label: [getNetworkLabel(network), accountName]
-        .filter(Boolean)
-        .join(' · '),
+      label:
+        isAmbiguous && accountName ? accountName : getNetworkLabel(network),
       leading: <NetworkIcon network={network} size={20} />,
-    }),
-  );
+    };
+  });
 
   const selectChannel = (newChannel: Channel | undefined) => {
     setChannel(newChannel);

@@ -1,5 +1,6 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {isOptionBlocker} from '../../components/channels/options/useOptionError';
 import BlockerList from '../../components/posts/BlockerList';
 import type {ButtonProps} from '../../components/ui/Button';
 import Notice from '../../components/ui/Notice';
@@ -9,6 +10,7 @@ import {
   type Post,
 } from '../../lib/api/generatedApi';
 import {useFormatters} from '../../lib/hooks/useFormatters';
+import type {MediaEditor} from '../../lib/hooks/useMediaEditor';
 import TextPromptSheet from './TextPromptSheet';
 import type {PostActions} from './usePostActions';
 
@@ -24,14 +26,14 @@ const listSuggestionNames = (placeholder: string) => {
 interface PostChecksProps {
   post: Post;
   actions: PostActions;
-  getMediaRemedy: (blocker: Blocker) => ButtonProps | undefined;
+  mediaEditor: MediaEditor;
 }
 
 /** What blocks approval, each with its remedy, and the figures that deserve a second look. */
 const PostChecks: React.FC<PostChecksProps> = ({
   post,
   actions,
-  getMediaRemedy,
+  mediaEditor,
 }) => {
   const {t} = useTranslation('editor');
   const {formatList} = useFormatters();
@@ -39,20 +41,33 @@ const PostChecks: React.FC<PostChecksProps> = ({
   const [placeholder, setPlaceholder] = useState('');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  const getAction = (blocker: Blocker): ButtonProps | undefined => {
+  const findRemedy = (blocker: Blocker): ButtonProps | undefined => {
     const leftPlaceholder = blocker.details.placeholder;
-    const remedy = leftPlaceholder
-      ? {
-          label: t('placeholder.replace'),
-          accessibilityLabel: t('placeholder.title', {
-            placeholder: leftPlaceholder,
-          }),
-          onPress: () => {
-            setPlaceholder(leftPlaceholder);
-            setIsSheetVisible(true);
-          },
-        }
-      : getMediaRemedy(blocker);
+    if (leftPlaceholder) {
+      return {
+        label: t('placeholder.replace'),
+        accessibilityLabel: t('placeholder.title', {
+          placeholder: leftPlaceholder,
+        }),
+        onPress: () => {
+          setPlaceholder(leftPlaceholder);
+          setIsSheetVisible(true);
+        },
+      };
+    }
+    // The approval bar already offers the text card.
+    if (blocker.code === 'needs_image') {
+      return {
+        label: t('choosePhoto'),
+        onPress: () =>
+          mediaEditor.pickFiles({source: 'library', kind: 'image'}),
+      };
+    }
+    return mediaEditor.getRemedy(blocker);
+  };
+
+  const getAction = (blocker: Blocker) => {
+    const remedy = findRemedy(blocker);
     return remedy && {...remedy, isDisabled: actions.isDisabled};
   };
 
@@ -71,7 +86,7 @@ const PostChecks: React.FC<PostChecksProps> = ({
   return (
     <>
       <BlockerList
-        blockers={post.blockers}
+        blockers={post.blockers.filter(blocker => !isOptionBlocker(blocker))}
         network={post.network}
         getAction={getAction}
       />

@@ -1,11 +1,13 @@
 import {faCircleInfo} from '@fortawesome/free-solid-svg-icons/faCircleInfo';
-import {faArrowRotateLeft} from '@fortawesome/free-solid-svg-icons/faArrowRotateLeft';
+import {faRotateLeft} from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ApprovalBar from '../../components/approval/ApprovalBar';
 import ReviewThread from '../../components/approval/ReviewThread';
 import StackScreen from '../../components/layout/StackScreen';
+import MaskedSourceNote from '../../components/masking/MaskedSourceNote';
 import MediaStrip from '../../components/media/MediaStrip';
+import PublishStatus from '../../components/publishing/PublishStatus';
 import Card from '../../components/ui/Card';
 import Footnote from '../../components/ui/Footnote';
 import IconButton from '../../components/ui/IconButton';
@@ -84,7 +86,7 @@ const PostEditor: React.FC<PostEditorProps> = ({post}) => {
         <>
           {post.isEditable && (
             <IconButton
-              icon={faArrowRotateLeft}
+              icon={faRotateLeft}
               label={t('common:actions.undo')}
               isDisabled={actions.isDisabled || !post.canUndo}
               onPress={handleUndo}
@@ -103,7 +105,12 @@ const PostEditor: React.FC<PostEditorProps> = ({post}) => {
           <ApprovalBar post={post} onBeforeAction={prepareReviewAction} />
         )
       }>
-      <Card className="gap-2">
+      <PublishStatus
+        post={post}
+        onBeforeAction={prepareReviewAction}
+        onReschedule={openTimeSheet}
+      />
+      <Card className="gap-2 pb-2.5">
         <ChannelHeader post={post} actions={actions} />
         <PostTextInput autosave={autosave} isEditable={!isContentLocked} />
         <MediaStrip
@@ -124,14 +131,10 @@ const PostEditor: React.FC<PostEditorProps> = ({post}) => {
           {post.status !== 'draft' && (
             <Footnote icon={faCircleInfo}>{t('editResetsApproval')}</Footnote>
           )}
-          <PostChecks
-            post={post}
-            actions={actions}
-            getMediaRemedy={mediaEditor.getRemedy}
-          />
+          <PostChecks post={post} actions={actions} mediaEditor={mediaEditor} />
           <RewriteBar actions={actions} />
           <PostOptions
-            channelId={post.channelId}
+            post={post}
             autosave={autosave}
             isDisabled={isContentLocked}
           />
@@ -147,6 +150,7 @@ const PostEditor: React.FC<PostEditorProps> = ({post}) => {
         isDisabled={actions.isDisabled}
         onDeleted={handleDeleted}
       />
+      <MaskedSourceNote post={post} />
       <ReviewThread post={post} />
       <TimeSheet
         isVisible={isTimeSheetVisible}

@@ -1,21 +1,22 @@
 import React from 'react';
 import NetworkOptionsFields from '../../components/channels/options/NetworkOptionsFields';
+import type {Post} from '../../lib/api/generatedApi';
 import {useChannels} from '../../lib/hooks/useChannels';
 import {useAutosaveState} from '../../lib/hooks/usePostAutosave';
 import type {PostAutosave} from '../../lib/services/PostAutosave';
 
 interface PostOptionsProps {
-  channelId: string;
+  post: Post;
   autosave: PostAutosave;
   isDisabled: boolean;
 }
 
 const PostOptions: React.FC<PostOptionsProps> = ({
-  channelId,
+  post,
   autosave,
   isDisabled,
 }) => {
-  const channel = useChannels().findChannel(channelId);
+  const channel = useChannels().findChannel(post.channelId);
   const media = useAutosaveState(autosave, state => state.media);
   const options = useAutosaveState(autosave, state => state.networkOptions);
 
@@ -23,6 +24,7 @@ const PostOptions: React.FC<PostOptionsProps> = ({
     <NetworkOptionsFields
       channel={channel}
       media={media}
+      blockers={post.blockers}
       value={options}
       isDisabled={isDisabled}
       onChange={networkOptions => autosave.editContent({networkOptions})}
