@@ -12,7 +12,12 @@ from weekvoice.integrations.errors import PermanentError
 from weekvoice.integrations.sources.adapter import Snapshot, SyncWindow, clean_title
 from weekvoice.integrations.sources.calendars.entries import CalendarEntry, convert_to_instant
 from weekvoice.integrations.sources.calendars.ical_document import CalendarDocument
-from weekvoice.integrations.sources.calendars.ical_events import get_text, list_values, parse_event
+from weekvoice.integrations.sources.calendars.ical_events import (
+    EventParser,
+    get_text,
+    list_values,
+    normalize_event,
+)
 from weekvoice.integrations.sources.calendars.ical_zones import ZoneResolver
 from weekvoice.integrations.sources.calendars.snapshot import build_calendar_snapshot
 from weekvoice.integrations.sources.people import Person, list_other_names
@@ -63,6 +68,7 @@ class CalendarReader:
     def __init__(self, window: SyncWindow, own_addresses: Iterable[str] = ()) -> None:
         self.window = window
         self.own_addresses = {address.lower() for address in own_addresses}
+        self.parser = EventParser()
         self.skipped_count = 0
         self.cpu_deadline = time.thread_time() + MAX_CPU_SECONDS
 
@@ -94,7 +100,7 @@ class CalendarReader:
         for text in document.events:
             self.check_cpu_time()
             try:
-                event = parse_event(text, zones)
+                event = normalize_event(self.parser.parse_event(text), zones)
                 events_by_uid[get_uid(event)].append(event)
             except MALFORMED_EVENT_ERRORS:
                 self.skipped_count += 1

@@ -3,6 +3,7 @@
 import re
 from datetime import datetime, timedelta, timezone, tzinfo
 from functools import cache
+from typing import cast
 from zoneinfo import ZoneInfo, available_timezones
 
 from icalendar import Timezone
@@ -61,7 +62,7 @@ def build_defined_zone(definition: str) -> tzinfo | None:
     if len(rules) > MAX_ZONE_RULE_COUNT or not all(map(TRANSITION_PART_PATTERN.fullmatch, parts)):
         return None
     # Parsed without its TZID, the definition stays out of icalendar's process-wide cache.
-    component = Timezone.from_ical(TZID_PATTERN.sub("", definition).encode())
+    component = cast(Timezone, Timezone.from_ical(TZID_PATTERN.sub("", definition).encode()))
     component["TZID"] = "Custom"
     return component.to_tz(lookup_tzid=False)
 
