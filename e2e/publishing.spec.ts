@@ -4,6 +4,7 @@ import type {Post} from '../src/lib/api/generatedApi';
 import {getVisibleText, listDeviceEvents, openLink} from './support/app';
 import {giveConsent} from './support/consent';
 import {expect, test} from './support/fixtures';
+import {runManagementCommand} from './support/management';
 import {
   connectChannel,
   createDuePost,
@@ -17,6 +18,14 @@ const generateText = () =>
 
 const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name, exact: true});
+
+/** The API takes only whole minutes in the future. */
+const moveToPresent = (postId: string) =>
+  runManagementCommand(
+    'shell',
+    '--command',
+    `from django.utils.timezone import now; Post.objects.filter(id='${postId}').update(scheduled_at=now())`,
+  );
 
 test('publishes an approved post on a newly connected channel', async ({
   page,
@@ -38,9 +47,7 @@ test('publishes an approved post on a newly connected channel', async ({
   await expect
     .poll(async () => (await api.get<Post>(`/posts/${post.id}`)).status)
     .toBe('scheduled');
-  await api.put(`/posts/${post.id}/time`, {
-    scheduledAt: new Date(Date.now() + 3000).toISOString(),
-  });
+  await moveToPresent(post.id);
 
   await openLink(page, `posts/${post.id}`);
   const livePage = page.waitForEvent('popup');

@@ -1,3 +1,4 @@
+import json
 from datetime import UTC, datetime, timedelta
 
 import pytest
@@ -8,8 +9,8 @@ from tests.publishing.support import list_notification_kinds, reload_row
 from tests.support import run_concurrently
 from weekvoice.accounts.models import User
 from weekvoice.brands.models import Brand, Channel, Network
+from weekvoice.notifications import live
 from weekvoice.posts.models import Post, PostStatus
-from weekvoice.publishing import transitions
 from weekvoice.publishing.dispatcher import claim_due_posts
 from weekvoice.publishing.tasks import dispatch_posts
 from weekvoice.reviews.models import Approval
@@ -203,12 +204,13 @@ def test_failing_push_gateway_does_not_repeat_a_post(
 def test_published_posts_share_one_live_event(harness, monkeypatch):
     channel = harness.create_channel()
     posts = [harness.create_approved_post(channel=channel, text=text) for text in "ABC"]
-    events = []
-    monkeypatch.setattr(transitions, "broadcast_change", lambda *event: events.append(event))
+    batches = []
+    monkeypatch.setattr(live, "send_after_commit", batches.append)
 
     dispatch_posts()
 
-    assert [set(post_ids) for _, _, post_ids in events] == [{post.id for post in posts}]
+    (message,) = [message for batch in batches for message in batch.values()]
+    assert set(json.loads(message["json"])["ids"]) == {str(post.id) for post in posts}
 
 
 @pytest.mark.usefixtures("transactional_db")

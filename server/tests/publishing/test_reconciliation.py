@@ -7,7 +7,7 @@ from dev.standins.services.networks.instagram import InstagramStandIn
 from tests.publishing.support import CREATE_PATHS, build_graph_error, reload_row
 from weekvoice.brands.models import Brand, Network
 from weekvoice.publishing import runner
-from weekvoice.publishing.claims import claim_attempt
+from weekvoice.publishing.claims import claim_attempts
 from weekvoice.publishing.dispatcher import claim_due_posts
 from weekvoice.publishing.tasks import dispatch_posts
 
@@ -43,7 +43,7 @@ def test_post_is_linked_after_the_worker_died_before_saving_it(harness, monkeypa
         patch.setattr(runner, "record_result", exit_process)
         claim_due_posts()
         with pytest.raises(SystemExit):
-            runner.run_attempt(claim_attempt())
+            runner.run_attempt(*claim_attempts(1))
 
     harness.dispatch_until_idle()
 
@@ -137,7 +137,7 @@ def test_instagram_spam_block_is_never_retried(harness, add_fault):
 def test_worker_that_lost_its_lease_does_not_send(harness, clock):
     harness.create_approved_post()
     claim_due_posts()
-    stale_claim = claim_attempt()
+    (stale_claim,) = claim_attempts(1)
     clock.shift(BEYOND_LEASE)
     dispatch_posts()
 
@@ -149,7 +149,7 @@ def test_worker_that_lost_its_lease_does_not_send(harness, clock):
 def test_post_of_a_dead_worker_respects_a_later_pause(harness, clock):
     harness.create_approved_post()
     claim_due_posts()
-    claim_attempt()
+    claim_attempts(1)
 
     Brand.objects.update(is_paused=True)
     clock.shift(BEYOND_LEASE)

@@ -1,6 +1,6 @@
 """Events for open WebSockets. Delivery is best effort: clients refetch after a reconnect."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from typing import Any
 from uuid import UUID
 
@@ -18,24 +18,38 @@ def get_workspace_group(workspace_id: UUID) -> str:
     return f"workspace.{workspace_id}"
 
 
-def send_after_commit(group: str, message: dict[str, Any]) -> None:
-    def send_message() -> None:
-        async_to_sync(get_channel_layer().group_send)(group, message)
+def send_after_commit(messages_by_group: Mapping[str, dict[str, Any]]) -> None:
+    """One call's messages share an event loop and its Redis connection, which cost the most."""
 
-    transaction.on_commit(send_message, robust=True)
+    async def send_messages() -> None:
+        for group, message in messages_by_group.items():
+            await get_channel_layer().group_send(group, message)
+
+    transaction.on_commit(lambda: async_to_sync(send_messages)(), robust=True)
+
+
+def build_message(event: dict[str, Any]) -> dict[str, Any]:
+    # The channel layer's own encoding has no UUID or date type.
+    return {"type": "forward.event", "json": orjson.dumps(event)}
 
 
 def send_event(group: str, event: dict[str, Any]) -> None:
-    # The channel layer's own encoding has no UUID or date type.
-    send_after_commit(group, {"type": "forward.event", "json": orjson.dumps(event)})
+    send_after_commit({group: build_message(event)})
+
+
+def broadcast_changes(resource: str, ids_by_workspace: Mapping[UUID, Iterable[UUID]]) -> None:
+    messages_by_group = {}
+    for workspace_id, ids in ids_by_workspace.items():
+        event = {"type": "changed", "resource": resource, "ids": list(ids)}
+        messages_by_group[get_workspace_group(workspace_id)] = build_message(event)
+    send_after_commit(messages_by_group)
 
 
 def broadcast_change(workspace_id: UUID, resource: str, ids: Iterable[UUID] = ()) -> None:
     """Makes the members' apps refetch `resource`, which is an OpenAPI tag such as `posts`."""
-    event = {"type": "changed", "resource": resource, "ids": list(ids)}
-    send_event(get_workspace_group(workspace_id), event)
+    broadcast_changes(resource, {workspace_id: ids})
 
 
 def close_live_connections(user_id: UUID) -> None:
     """Closes the user's WebSockets, so that each has to authenticate again."""
-    send_after_commit(get_user_group(user_id), {"type": "close.connection"})
+    send_after_commit({get_user_group(user_id): {"type": "close.connection"}})

@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from django.db import transaction
 from django.db.models import Q, QuerySet
@@ -14,7 +14,6 @@ from weekvoice.publishing.models import AttemptState, PublishAttempt
 from weekvoice.publishing.timing import compute_lease_expiry
 from weekvoice.publishing.transitions import release_posts
 
-UNSENT_STATES = (AttemptState.QUEUED, AttemptState.PREPARING)
 SENT_STATES = (AttemptState.SENDING, AttemptState.CONFIRMING)
 
 
@@ -27,6 +26,7 @@ class Claim:
     """A worker's exclusive access to `attempt`. It is also the adapter's `Progress`."""
 
     attempt: PublishAttempt
+    id: UUID
 
     @property
     def values(self) -> Mapping[str, Any]:
@@ -45,9 +45,9 @@ class Claim:
 
     def _save_fields(self, **fields: Any) -> None:
         attempt = self.attempt
-        claimed = PublishAttempt.objects.filter(id=attempt.id, claim_id=attempt.claim_id)
+        claimed = PublishAttempt.objects.filter(id=attempt.id, claim_id=self.id)
         if not claimed.update(**fields):
-            raise ClaimLostError(f"attempt_id={attempt.id} lost claim_id={attempt.claim_id}")
+            raise ClaimLostError(f"attempt_id={attempt.id} lost claim_id={self.id}")
         for name, value in fields.items():
             setattr(attempt, name, value)
 
@@ -55,34 +55,31 @@ class Claim:
 def list_claimable_attempts() -> QuerySet[PublishAttempt]:
     now = timezone.now()
     return PublishAttempt.objects.filter(
-        Q(state=AttemptState.QUEUED, due_at__gt=now) | Q(state__in=SENT_STATES, due_at__lte=now)
+        Q(state=AttemptState.PREPARING, claim_id=None, due_at__gt=now)
+        | Q(state__in=SENT_STATES, due_at__lte=now)
     )
 
 
 @transaction.atomic
-def claim_attempt() -> Claim | None:
-    attempt = (
+def claim_attempts(max_count: int) -> list[Claim]:
+    attempts = list(
         list_claimable_attempts()
         .select_related("post", "channel__token_ref")
         .select_for_update(of=["self"], skip_locked=True)
-        .order_by("due_at")
-        .first()
+        .order_by("due_at")[:max_count]
     )
-    if attempt is None:
-        return None
-    if attempt.state == AttemptState.QUEUED:
-        attempt.state = AttemptState.PREPARING
-    attempt.claim_id = uuid4()
-    attempt.due_at = compute_lease_expiry()
-    attempt.save(update_fields=["state", "claim_id", "due_at"])
-    return Claim(attempt)
+    claim_id = uuid4()
+    PublishAttempt.objects.filter(id__in=[attempt.id for attempt in attempts]).update(
+        claim_id=claim_id, due_at=compute_lease_expiry()
+    )
+    return [Claim(attempt, claim_id) for attempt in attempts]
 
 
 @transaction.atomic
 def release_stalled_attempts() -> None:
     """Takes back unsent posts whose lease has expired, so that the dispatcher checks them anew."""
     post_ids_by_attempt = dict(
-        PublishAttempt.objects.filter(state__in=UNSENT_STATES, due_at__lte=timezone.now())
+        PublishAttempt.objects.filter(state=AttemptState.PREPARING, due_at__lte=timezone.now())
         .select_for_update(skip_locked=True)
         .values_list("id", "post_id")
     )

@@ -74,7 +74,7 @@ def build_decision(now: datetime) -> Case:
     )
     return Case(
         *(When(condition, then=Value(decision.value)) for condition, decision in rules),
-        default=Value(AttemptState.QUEUED.value),
+        default=Value(AttemptState.PREPARING.value),
     )
 
 
@@ -105,10 +105,10 @@ def load_posts(post_ids: Sequence[UUID]) -> list[Post]:
 
 def apply_decision(posts: Sequence[Post], decision: str) -> None:
     post_ids = [post.id for post in posts]
-    if decision == AttemptState.QUEUED:
+    if decision == AttemptState.PREPARING:
         transition_posts(post_ids, PostEvent.SCHEDULE)
         Post.objects.filter(id__in=post_ids).update(publishing_started_at=timezone.now())
-        start_attempts(posts, AttemptState.QUEUED, compute_lease_expiry())
+        start_attempts(posts, AttemptState.PREPARING, compute_lease_expiry())
     elif decision == AttemptState.REMINDED:
         start_attempts(posts, AttemptState.REMINDED, due_at=None)
         for post in load_posts(post_ids):

@@ -8,7 +8,6 @@ from weekvoice.posts.models import Post
 
 class AttemptState(models.TextChoices):
     # Nothing is sent. At `due_at` the lease ends and the dispatcher takes the post back.
-    QUEUED = "queued"
     PREPARING = "preparing"
     # The post may be on the network. At `due_at` a worker looks it up.
     SENDING = "sending"

@@ -8,7 +8,7 @@ from celery.schedules import crontab
 from weekvoice.core.jobs import register_periodic_task
 from weekvoice.publishing import channel_checks, dispatcher, late_links
 from weekvoice.publishing.claims import (
-    claim_attempt,
+    claim_attempts,
     list_claimable_attempts,
     release_stalled_attempts,
 )
@@ -17,13 +17,22 @@ from weekvoice.publishing.runner import run_attempt
 
 DISPATCH_INTERVAL = timedelta(seconds=1)
 MAX_WAKEUP_COUNT = 64
+MAX_BATCH_SIZE = 4
 WAKEUP_EXPIRY_SECONDS = 30
 
 
 @shared_task(expires=WAKEUP_EXPIRY_SECONDS)
-def run_attempts() -> None:
-    while claim := claim_attempt():
-        run_attempt(claim)
+def run_attempts(batch_size: int) -> None:
+    while claims := claim_attempts(batch_size):
+        for claim in claims:
+            run_attempt(claim)
+
+
+def wake_workers() -> None:
+    """A claim is the largest cost of a post, so in a backlog each one takes several attempts."""
+    attempt_count = list_claimable_attempts()[: MAX_WAKEUP_COUNT * MAX_BATCH_SIZE].count()
+    for _ in range(min(attempt_count, MAX_WAKEUP_COUNT)):
+        run_attempts.delay(batch_size=max(1, attempt_count // MAX_WAKEUP_COUNT))
 
 
 @register_periodic_task(DISPATCH_INTERVAL)
@@ -31,8 +40,7 @@ def dispatch_posts() -> None:
     release_stalled_attempts()
     dispatcher.update_scheduled_statuses()
     dispatcher.claim_due_posts()
-    for _ in range(list_claimable_attempts()[:MAX_WAKEUP_COUNT].count()):
-        run_attempts.delay()
+    wake_workers()
     dispatcher.broadcast_attempt_changes()
     record_heartbeat()
 

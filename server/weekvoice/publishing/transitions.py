@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from weekvoice.notifications.live import broadcast_change
+from weekvoice.notifications.live import broadcast_changes
 from weekvoice.posts.models import Post
 from weekvoice.posts.transitions import TRANSITIONS, PostEvent
 
@@ -27,5 +27,4 @@ def broadcast_posts(id_pairs: Iterable[tuple[UUID, UUID]]) -> None:
     post_ids_by_workspace = defaultdict(list)
     for workspace_id, post_id in id_pairs:
         post_ids_by_workspace[workspace_id].append(post_id)
-    for workspace_id, post_ids in post_ids_by_workspace.items():
-        broadcast_change(workspace_id, "posts", post_ids)
+    broadcast_changes("posts", post_ids_by_workspace)
