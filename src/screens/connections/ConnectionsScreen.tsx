@@ -1,12 +1,15 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import StackScreen from '../../components/layout/StackScreen';
+import ChannelsSection from '../../components/publishing/ChannelsSection';
 import SourcesSection from '../../components/sources/SourcesSection';
 import {api} from '../../lib/api/generatedApi';
 import {useAppDispatch} from '../../lib/hooks/useStore';
 import type {StackRouteProps} from '../../types/navigation';
 
-const ConnectionsScreen: React.FC<StackRouteProps<'Connections'>> = () => {
+const ConnectionsScreen: React.FC<StackRouteProps<'Connections'>> = ({
+  route,
+}) => {
   const {t} = useTranslation('connections');
   const dispatch = useAppDispatch();
 
@@ -17,6 +20,7 @@ const ConnectionsScreen: React.FC<StackRouteProps<'Connections'>> = () => {
 
   return (
     <StackScreen title={t('title')} onRefresh={handleRefresh}>
+      <ChannelsSection focusedChannelId={route.params?.channelId} />
       <SourcesSection />
     </StackScreen>
   );
