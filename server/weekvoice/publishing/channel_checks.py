@@ -9,6 +9,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from weekvoice.accounts.billing import build_active_plan_filter
 from weekvoice.brands.channel_access import call_channel
 from weekvoice.brands.models import Channel, ChannelStatus
 from weekvoice.connections.models import Credential
@@ -59,7 +60,9 @@ def call_network(channel: Channel, function: Callable[[ChannelAccess], ResultT])
 
 def list_unchecked_channels() -> QuerySet[Channel]:
     return Channel.objects.filter(
-        status__in=(ChannelStatus.CONNECTED, ChannelStatus.ERROR), brand__is_archived=False
+        build_active_plan_filter("brand__workspace__owner"),
+        status__in=(ChannelStatus.CONNECTED, ChannelStatus.ERROR),
+        brand__is_archived=False,
     ).exclude(access_check__checked_at__gt=timezone.now() - CHECK_INTERVAL)
 
 
