@@ -6,6 +6,7 @@ import {createFakeDocuments} from './documents';
 import {createFakeLocation} from './location';
 import {createFakeMedia} from './media';
 import {createFakePhone} from './phone';
+import {createFakePostSharing} from './postSharing';
 import {createFakeReports} from './reports';
 
 export const createFakeDevice = (
@@ -18,5 +19,6 @@ export const createFakeDevice = (
   ...createFakeLocation(controls),
   ...createFakeMedia(controls),
   ...createFakePhone(controls),
+  ...createFakePostSharing(controls),
   ...createFakeReports(controls),
 });

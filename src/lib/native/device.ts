@@ -5,6 +5,7 @@ import {createNativeDocuments} from './documents';
 import {createNativeLocation} from './location';
 import {createNativeMedia} from './media';
 import {createNativePhone} from './phone';
+import {createNativePostSharing} from './postSharing';
 import {createNativeReports} from './reports';
 
 export const createNativeDevice = (apiUrl: string): Device => ({
@@ -14,5 +15,6 @@ export const createNativeDevice = (apiUrl: string): Device => ({
   ...createNativeLocation(),
   ...createNativeMedia(),
   ...createNativePhone(),
+  ...createNativePostSharing(),
   ...createNativeReports(),
 });

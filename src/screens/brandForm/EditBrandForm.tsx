@@ -12,6 +12,7 @@ import {
 } from '../../components/brands/brandForm';
 import DiscardGuard from '../../components/layout/DiscardGuard';
 import StackScreen from '../../components/layout/StackScreen';
+import ChannelsSection from '../../components/publishing/ChannelsSection';
 import Button from '../../components/ui/Button';
 import ColorPicker from '../../components/ui/ColorPicker';
 import FormTextField from '../../components/ui/FormTextField';
@@ -73,6 +74,7 @@ const EditBrandForm: React.FC<EditBrandFormProps> = ({brand}) => {
         )
       }>
       {!canManage && <Notice message={t('form.managersOnly')} />}
+      <ChannelsSection brandId={brand.id} />
       <BrandIdentityFields {...fieldProps} />
       <FormTextField
         control={control}

@@ -5,9 +5,11 @@ import {useNewBrand} from '../../components/brands/useNewBrand';
 import type {StackRouteProps} from '../../types/navigation';
 import BrandStep from './BrandStep';
 import ChannelsStep from './ChannelsStep';
+import ConnectionsStep from './ConnectionsStep';
 import type {StepNavigation} from './StepLayout';
+import VoiceStep from './VoiceStep';
 
-const OPTIONAL_STEPS = [ChannelsStep];
+const OPTIONAL_STEPS = [ChannelsStep, VoiceStep, ConnectionsStep];
 const STEP_COUNT = OPTIONAL_STEPS.length + 1;
 
 const OnboardingScreen: React.FC<StackRouteProps<'Onboarding'>> = ({

@@ -4,6 +4,7 @@ import type {DocumentsDevice} from './documents';
 import type {LocationDevice} from './location';
 import type {MediaDevice} from './media';
 import type {PhoneDevice} from './phone';
+import type {PostSharingDevice} from './postSharing';
 import type {ReportsDevice} from './reports';
 
 /** Every capability that an entry point hands to the app. */
@@ -13,4 +14,5 @@ export type Device = CoreDevice &
   LocationDevice &
   MediaDevice &
   PhoneDevice &
+  PostSharingDevice &
   ReportsDevice;
