@@ -4,7 +4,6 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
 
-from django.contrib.postgres.expressions import ArraySubquery
 from django.utils import timezone
 
 from weekvoice.posts.blockers import list_content_blockers
@@ -12,7 +11,7 @@ from weekvoice.posts.models import Post, TimeReason
 from weekvoice.posts.selectors import list_posts_between
 from weekvoice.posts.transitions import OPEN_STATUSES, PostEvent, can_apply_event
 from weekvoice.reviews.actions import can_approve
-from weekvoice.reviews.selectors import build_approval_subquery, build_with_client_condition
+from weekvoice.reviews.states import load_review_states
 from weekvoice.uploads.blockers import Blocker
 from weekvoice.uploads.models import Media
 from weekvoice.uploads.selectors import get_media_by_id
@@ -42,21 +41,17 @@ def list_review_queue(
     )
     if brand_id:
         week_posts = week_posts.filter(brand_id=brand_id)
-    open_posts = (
-        week_posts.filter(status__in=OPEN_STATUSES)
-        .select_related("workspace", "brand", "channel")
-        .annotate(
-            approver_keys=ArraySubquery(build_approval_subquery().values("reviewer_key")),
-            is_with_client=build_with_client_condition(),
-        )
+    open_posts = week_posts.filter(status__in=OPEN_STATUSES).select_related(
+        "workspace", "brand", "channel"
     )
+    states = load_review_states((post.id, post.revision, post.status) for post in open_posts)
     media_ids = [media_id for post in open_posts for media_id in post.media_ids]
     media_by_id = get_media_by_id(membership.workspace_id, media_ids)
     items = []
     for post in open_posts:
         can_submit = can_apply_event(post.status, PostEvent.SUBMIT)
-        if can_submit or can_approve(post, membership, post.approver_keys):
+        if can_submit or can_approve(post, membership, states[post.id].approver_keys):
             media = [media_by_id[media_id] for media_id in post.media_ids]
             blockers = list_content_blockers(post.channel, post.text, media, post.network_options)
-            items.append(QueueItem(post, media, blockers, post.is_with_client))
+            items.append(QueueItem(post, media, blockers, states[post.id].is_with_client))
     return items

@@ -8,9 +8,10 @@ from weekvoice.notifications.models import NotificationKind
 from weekvoice.notifications.services import notify_user
 from weekvoice.posts.models import Post
 from weekvoice.posts.selectors import IS_VISIBLE
+from weekvoice.posts.transitions import IN_REVIEW_STATUSES
 from weekvoice.reviews.links import list_valid_links
 from weekvoice.reviews.notifications import build_excerpt, build_target
-from weekvoice.reviews.selectors import build_with_client_condition
+from weekvoice.reviews.states import load_review_states
 
 REMINDER_LEAD_TIME = timedelta(hours=24)
 
@@ -20,12 +21,15 @@ def send_client_review_reminders() -> None:
     """Tells each link's creator, once per post and time, that the client has not answered."""
     now = timezone.now()
     posts = (
-        Post.objects.filter(IS_VISIBLE, build_with_client_condition())
+        Post.objects.filter(IS_VISIBLE, status__in=IN_REVIEW_STATUSES)
         .filter(scheduled_at__range=(now, now + REMINDER_LEAD_TIME))
         .select_related("brand")
         .prefetch_related(Prefetch("review_links", list_valid_links().select_related("created_by")))
     )
+    states = load_review_states((post.id, post.revision, post.status) for post in posts)
     for post in posts:
+        if not states[post.id].is_with_client:
+            continue
         for link in post.review_links.all():
             notify_user(
                 user=link.created_by,

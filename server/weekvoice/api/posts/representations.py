@@ -13,7 +13,7 @@ from weekvoice.posts.models import Post
 from weekvoice.posts.revisions import can_undo
 from weekvoice.posts.selectors import LOCAL_DATE
 from weekvoice.reviews.actions import list_review_actions
-from weekvoice.reviews.selectors import annotate_review_state
+from weekvoice.reviews.states import is_waiting_for, load_review_states
 from weekvoice.uploads.links import build_thumbnail_url
 from weekvoice.uploads.models import MediaKind
 from weekvoice.uploads.selectors import list_media
@@ -32,8 +32,6 @@ SUMMARY_FIELD_NAMES = (
     "material_kind",
     "material_label",
     "failure_reason",
-    "is_waiting_for_me",
-    "is_with_client",
 )
 REQUIRED_MEDIA_KINDS = {
     RequiredMedia.NONE: None,
@@ -43,17 +41,24 @@ REQUIRED_MEDIA_KINDS = {
 
 
 def list_post_summaries(posts: QuerySet[Post], membership: Membership) -> list[dict[str, Any]]:
-    """Returns rows in the shape of `PostSummarySerializer`, from one query and without models."""
+    """Returns rows in the shape of `PostSummarySerializer`, without building models."""
     rows: list[dict[str, Any]] = list(
-        annotate_review_state(posts, membership).values(
+        posts.values(
             *SUMMARY_FIELD_NAMES,
+            "created_by_id",
             local_date=LOCAL_DATE,
             network=F("channel__network"),
             excerpt=Substr("text", 1, EXCERPT_LENGTH),
             media_id=F("media_ids__0"),
         )
     )
+    states = load_review_states((row["id"], row["revision"], row["status"]) for row in rows)
     for row in rows:
+        state = states[row["id"]]
+        row["is_with_client"] = state.is_with_client
+        row["is_waiting_for_me"] = is_waiting_for(
+            membership, state, status=row["status"], author_id=row.pop("created_by_id")
+        )
         media_id = row.pop("media_id")
         required_kind = REQUIRED_MEDIA_KINDS[NETWORK_LIMITS[row["network"]].required_media]
         row["thumbnail_url"] = build_thumbnail_url(media_id) if media_id else None
