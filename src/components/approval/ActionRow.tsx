@@ -17,14 +17,15 @@ export interface RowAction {
 
 interface ActionRowProps {
   primaryAction?: RowAction;
-  /** The first is a button; the rest are in a menu. */
+  /** They fill the row up to two buttons; the rest are in a menu. */
   otherActions: readonly RowAction[];
 }
 
 const ActionRow: React.FC<ActionRowProps> = ({primaryAction, otherActions}) => {
   const {t} = useTranslation('approval');
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const [secondaryAction, ...menuActions] = otherActions;
+  const secondaryCount = primaryAction ? 1 : 2;
+  const menuActions = otherActions.slice(secondaryCount);
 
   return (
     <View className="flex-row items-center gap-2">
@@ -36,14 +37,15 @@ const ActionRow: React.FC<ActionRowProps> = ({primaryAction, otherActions}) => {
           onPress={() => setIsMenuVisible(true)}
         />
       )}
-      {secondaryAction && (
+      {otherActions.slice(0, secondaryCount).map(action => (
         <Button
-          {...secondaryAction}
+          key={action.label}
+          {...action}
           icon={undefined}
           variant="secondary"
           className="shrink grow"
         />
-      )}
+      ))}
       {primaryAction && <Button {...primaryAction} className="grow" />}
       <ActionSheet
         isVisible={isMenuVisible}

@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import ReceivedInvitations from '../../components/approval/ReceivedInvitations';
 import StackScreen from '../../components/layout/StackScreen';
-import Avatar from '../../components/ui/Avatar';
 import ConfirmDialog from '../../components/ui/ConfirmDialog';
 import ListRow from '../../components/ui/ListRow';
 import ListSection from '../../components/ui/ListSection';
@@ -47,7 +46,6 @@ const WorkspacesScreen: React.FC = () => {
             key={option.id}
             label={option.name}
             description={t(`common:roles.${option.role}`)}
-            leading={<Avatar name={option.name} />}
             isSelected={option.id === workspace.id}
             isDisabled={!isOnline && option.id !== workspace.id}
             onPress={() => switchWorkspace(option.id)}

@@ -13,18 +13,18 @@
   {% if post.is_changed_since_decision %}
     <p class="note changed"><svg aria-hidden="true"><use href="#pen"/></svg>{% translate_text "changed" %}</p>
   {% endif %}
+  {% if post.media %}
+    <div class="media"{% if post.media|length > 1 %} tabindex="0"{% endif %}>
+      {% for media in post.media %}
+        {% if media.kind == "video" %}
+          <video src="{{ media.id|build_media_url }}" poster="{{ media.id|build_thumbnail_url }}" width="{{ media.width }}" height="{{ media.height }}" preload="none" controls playsinline></video>
+        {% else %}
+          <img src="{{ media.id|build_media_url }}" width="{{ media.width }}" height="{{ media.height }}" loading="lazy" alt="{% if media.alt_text %}{{ media.alt_text }}{% else %}{% translate_text 'image' number=forloop.counter %}{% endif %}">
+        {% endif %}
+      {% endfor %}
+    </div>
+  {% endif %}
   <div class="stack">
-    {% if post.media %}
-      <div class="media"{% if post.media|length > 1 %} tabindex="0"{% endif %}>
-        {% for media in post.media %}
-          {% if media.kind == "video" %}
-            <video src="{{ media.id|build_media_url }}" poster="{{ media.id|build_thumbnail_url }}" width="{{ media.width }}" height="{{ media.height }}" preload="none" controls playsinline></video>
-          {% else %}
-            <img src="{{ media.id|build_media_url }}" width="{{ media.width }}" height="{{ media.height }}" loading="lazy" alt="{% if media.alt_text %}{{ media.alt_text }}{% else %}{% translate_text 'image' number=forloop.counter %}{% endif %}">
-          {% endif %}
-        {% endfor %}
-      </div>
-    {% endif %}
     {% if post.title %}<h3>{{ post.title }}</h3>{% endif %}
     {% if post.text %}<p class="text">{{ post.text }}</p>{% endif %}
   </div>

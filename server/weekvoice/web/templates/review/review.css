@@ -25,7 +25,7 @@ main > .note { margin-top: 14px; }
 .changes_requested, .error { background: var(--danger-subtle); color: var(--danger); }
 .changed { background: var(--info-subtle); color: var(--info); }
 .media { display: flex; gap: 8px; overflow-x: auto; border-radius: 12px; scroll-snap-type: x mandatory; }
-.media > * { flex: none; width: 86%; height: auto; max-height: 32rem; border-radius: 12px; background: var(--muted); object-fit: contain; scroll-snap-align: start; }
+.media > * { flex: none; width: 86%; height: auto; max-height: 36rem; border-radius: 12px; background: var(--muted); object-fit: contain; scroll-snap-align: start; }
 .media > :only-child { width: 100%; }
 .text { white-space: pre-wrap; }
 .comment { padding: 10px 12px; border-radius: 12px; background: var(--muted); font-size: 0.9375rem; }
@@ -47,8 +47,9 @@ form > .actions { margin-top: 20px; }
 footer { padding-bottom: 32px; text-align: center; }
 @media (min-width: 48rem) {
   main.container { padding-block: 36px; }
-  article { grid-template-columns: minmax(0, 1fr) 23rem; gap: 16px 28px; margin-top: 20px; padding: 24px; }
+  article { grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 16px 28px; margin-top: 20px; padding: 24px; }
   article > :is(header, .note) { grid-column: 1 / -1; }
+  .media { grid-row: span 2; align-self: start; }
   .response { justify-content: end; }
-  form > .actions { width: 23rem; margin: 24px 25px 0 auto; }
+  form > .actions { width: calc(50% - 39px); margin: 24px 25px 0 auto; }
 }
