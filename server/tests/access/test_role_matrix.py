@@ -1,5 +1,6 @@
 """Calls every endpoint as each role, as a non-member, signed out and on an expired plan."""
 
+from collections import Counter
 from contextlib import contextmanager
 from dataclasses import replace
 
@@ -97,7 +98,7 @@ def build_expected_outcomes(rule):
 
 
 def test_every_endpoint_has_one_rule():
-    assert sorted(rule.endpoint for rule in RULES) == sorted(dict(list_endpoints()))
+    assert Counter(rule.endpoint for rule in RULES) == {name: 1 for name, _ in list_endpoints()}
 
 
 def test_only_the_listed_endpoints_are_public():

@@ -35,6 +35,15 @@ def test_new_role_applies_to_the_next_request(client, admin):
     assert create_client(admin).get("/api/v1/invitations").status_code == 403
 
 
+@pytest.mark.parametrize(("role", "is_revoked"), [("editor", True), ("approver", False)])
+def test_links_end_with_the_right_to_approve(client, workspace, admin, channel, role, is_revoked):
+    create_link(create_client(admin), PostFactory(channel=channel))
+
+    change_role(client, admin, role)
+
+    assert workspace.review_links.get().revoked == is_revoked
+
+
 def test_admin_cannot_demote_the_owner(admin, membership):
     response = change_role(create_client(admin), membership, "editor")
 

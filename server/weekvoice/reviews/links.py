@@ -92,6 +92,12 @@ def revoke_review_link(membership: Membership, link: ReviewLink) -> None:
     broadcast_link_change(link)
 
 
+def revoke_member_links(member: Membership) -> None:
+    """For a member who loses the right to approve, since a token is enough to do that."""
+    member.workspace.review_links.filter(created_by=member.user).update(revoked=True)
+    broadcast_change(member.workspace_id, "reviewLinks")
+
+
 def broadcast_link_change(link: ReviewLink) -> None:
     broadcast_change(link.workspace_id, "reviewLinks")
     broadcast_change(link.workspace_id, "posts")

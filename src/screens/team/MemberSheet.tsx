@@ -73,6 +73,7 @@ const MemberSheet: React.FC<MemberSheetProps> = ({
         onHidden={handleHidden}>
         <RolePicker
           value={member.role}
+          hint={member.role === 'editor' ? undefined : t('members.editorHint')}
           isDisabled={!canWrite}
           onChange={handleChangeRole}
         />

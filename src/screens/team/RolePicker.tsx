@@ -12,18 +12,20 @@ const ASSIGNABLE_ROLES: AssignableRole[] = ['editor', 'approver', 'admin'];
 interface RolePickerProps {
   value: Role;
   onChange: (role: AssignableRole) => void;
+  hint?: string;
   isDisabled?: boolean;
 }
 
 const RolePicker: React.FC<RolePickerProps> = ({
   value,
   onChange,
+  hint,
   isDisabled,
 }) => {
   const {t} = useTranslation(['team', 'common']);
 
   return (
-    <Field label={t('role')}>
+    <Field label={t('role')} hint={hint}>
       <View role="radiogroup" aria-label={t('role')} className="gap-2">
         {ASSIGNABLE_ROLES.map(role => (
           <RadioOption

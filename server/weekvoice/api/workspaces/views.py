@@ -15,9 +15,9 @@ from weekvoice.api.workspaces.serializers import (
     WorkspaceSerializer,
     WorkspaceSettingsSerializer,
 )
-from weekvoice.privacy.member_removal import remove_member
+from weekvoice.privacy.member_access import change_member_role, remove_member
 from weekvoice.reviews.branding import replace_logo, upload_logo
-from weekvoice.workspaces.members import change_role, transfer_ownership
+from weekvoice.workspaces.members import transfer_ownership
 from weekvoice.workspaces.selectors import get_member, list_members
 from weekvoice.workspaces.services import update_workspace
 
@@ -74,7 +74,7 @@ class MemberView(WorkspaceView):
     )
     def put(self, request: Request, user_id: UUID) -> Response:
         member = get_member(self.membership, user_id)
-        change_role(self.membership, member, **self.read_body(MemberRoleSerializer))
+        change_member_role(self.membership, member, **self.read_body(MemberRoleSerializer))
         return Response(MemberSerializer(member).data)
 
     @extend_schema(
