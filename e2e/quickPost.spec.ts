@@ -1,8 +1,10 @@
+import {randomUUID} from 'node:crypto';
 import type {Page} from '@playwright/test';
 import type {SentPostList} from '../src/lib/api/generatedApi';
 import {moment} from '../src/lib/helpers/moment';
-import {confirmPicker, getVisibleText} from './support/app';
+import {confirmPicker, getVisibleText, setControl} from './support/app';
 import {expect, test} from './support/fixtures';
+import {connectChannel, listNetworkPosts} from './support/networks';
 
 const getButton = (page: Page, name: string) =>
   page.getByRole('button', {name, exact: true});
@@ -32,6 +34,32 @@ test('acceptance check 12: Discard asks, and confirming clears the screen', asyn
   await expect(getTextField(page)).toBeHidden();
   await getButton(page, 'Quick post').click();
   await expect(getTextField(page)).toHaveValue('');
+});
+
+test('Post now publishes the text with its image and alt text', async ({
+  page,
+  api,
+  brand,
+  openApp,
+}) => {
+  const text = `Doors open in ten minutes. ${randomUUID()}`;
+  await connectChannel(api, brand.id, 'linkedin_page');
+  await openApp('quick-post');
+  await setControl(page, 'mediaPicker', 'samplePhoto');
+  await getTextField(page).fill(text);
+  await getButton(page, 'Add media').click();
+  await getButton(page, 'Choose photos or a video').click();
+  await getButton(page, 'Image 1').click();
+  await page.getByRole('button', {name: 'Alt text'}).click();
+  await page.getByRole('dialog').getByRole('textbox').fill('Hills at sunrise');
+  await getButton(page, 'Save').click();
+
+  await getButton(page, 'Post now').click();
+
+  await expect(getVisibleText(page, 'Your post is on its way.')).toBeVisible();
+  await expect
+    .poll(() => listNetworkPosts(text))
+    .toMatchObject([{media: [{alt_text: 'Hills at sunrise'}]}]);
 });
 
 test('blocks a text that is too long for one channel until it is deselected', async ({

@@ -1,5 +1,6 @@
-import type {Api} from '../support/api';
+import type {Network} from '../../src/types/domain';
 import {setControl} from '../support/app';
+import {connectChannel} from '../support/networks';
 import type {Screenshot, ScreenshotContext} from '../support/screenshotTypes';
 
 const TEXTS = {
@@ -39,12 +40,23 @@ const writePostWithPhoto = async (context: ScreenshotContext) => {
   await pressButton(context, 'add.library');
 };
 
-const createVideoChannels = async (api: Api) => {
-  const brand = await api.createBrand();
-  await api.createChannel(brand.id, 'tiktok');
-  await api.createChannel(brand.id, 'youtube');
-  return 'quick-post';
-};
+const buildOptionsScreenshot = (
+  network: Network,
+  lastTextKey: string,
+): Screenshot => ({
+  name: `quick-post-${network}`,
+  account: 'new',
+  path: async api => {
+    const brand = await api.createBrand();
+    await connectChannel(api, brand.id, network);
+    return 'quick-post';
+  },
+  prepare: ({page, translate}) =>
+    page
+      .getByText(translate(`media:${lastTextKey}`))
+      .last()
+      .scrollIntoViewIfNeeded(),
+});
 
 const buildSheetScreenshot = (
   name: string,
@@ -66,12 +78,8 @@ export const screens: Screenshot[] = [
     writePostWithCard,
     'quickPost.schedule',
   ),
-  {
-    name: 'quick-post-options',
-    account: 'new',
-    path: createVideoChannels,
-    prepare: context => writePost(context, 'YouTube', 'TikTok'),
-  },
+  buildOptionsScreenshot('tiktok', 'tiktok.musicPolicy'),
+  buildOptionsScreenshot('youtube', 'youtube.tagsHint'),
   buildSheetScreenshot('media-add', writePostWithCard, 'add.title'),
   buildSheetScreenshot('media-item', writePostWithPhoto, 'item.name.image'),
   buildSheetScreenshot('media-crop', writePostWithPhoto, 'framing.title'),

@@ -5,7 +5,7 @@ from io import BytesIO
 import pillow_heif
 import pytest
 from django.core.files.base import ContentFile
-from PIL import ExifTags, Image, ImageCms
+from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from tests.factories import MediaFactory
 from tests.support import create_client, run_concurrently
@@ -20,7 +20,7 @@ from tests.uploads.support import (
     upload_file,
     upload_image,
 )
-from weekvoice.uploads.images import normalize_logo
+from weekvoice.uploads.images import load_image, normalize_logo
 from weekvoice.uploads.models import Media
 
 SMALL_JPEG = encode_image(build_split_image(64, 64))
@@ -42,6 +42,31 @@ def test_upload_applies_exif_orientation(client):
 
     assert (body["width"], body["height"]) == (1080, 1350)
     assert open_stored_image(body).getpixel((1000, 10)) == pytest.approx(RED, abs=3)
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_load_image_orients_pixels_as_pillow_does(orientation):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = orientation
+    content = encode_image(Image.frombytes("RGBA", (3, 2), bytes(range(24))), "PNG", exif=exif)
+
+    expected = ImageOps.exif_transpose(Image.open(BytesIO(content)))
+
+    assert load_image(ContentFile(content)).tobytes() == expected.tobytes()
+
+
+def test_upload_rotates_photo_with_malformed_exif_tag(client):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "not a number"
+    # Renames the Make tag to XResolution, which has to be a rational.
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+
+    body = upload_file(
+        client, encode_image(build_split_image(64, 32), exif=malformed_exif, dpi=(72, 72))
+    ).json()
+
+    assert (body["width"], body["height"]) == (32, 64)
 
 
 def test_upload_removes_location_metadata(client):

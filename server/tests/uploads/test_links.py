@@ -34,6 +34,10 @@ def test_thumbnail_url_serves_thumbnail(client, anonymous_client):
     assert read_stream(response) == read_stored_file(body, "thumbnail")
 
 
+def test_head_request_reports_length(anonymous_client, video):
+    assert anonymous_client.head(build_media_url(video.id))["Content-Length"] == "1000000"
+
+
 def test_url_is_stable_within_a_day(video, clock):
     url = build_media_url(video.id)
     clock.shift(timedelta(hours=13))

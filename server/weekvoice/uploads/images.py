@@ -4,7 +4,7 @@ from contextlib import suppress
 from io import BytesIO
 
 from django.core.files.base import ContentFile, File
-from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 
 from weekvoice.brands.limits import MEGABYTE
@@ -25,6 +25,15 @@ LOGO_SIDE = 512
 MAX_JPEG_BYTE_COUNT = 4 * MEGABYTE
 JPEG_QUALITIES = (88, 70, 50, 30)
 IMAGE_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "AVIF", "HEIF")
+ORIENTATION_TRANSPOSES = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 register_heif_opener()
 
@@ -56,13 +65,16 @@ def decode_image(file: "File[bytes]", max_side: int) -> Image.Image:
     if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
         raise Image.DecompressionBombError
     image.draft(None, (max_side, max_side))
-    ImageOps.exif_transpose(image, in_place=True)
+    # `ImageOps.exif_transpose` also rewrites the other tags, and raises if one is malformed.
+    transpose = ORIENTATION_TRANSPOSES.get(image.getexif().get(ExifTags.Base.Orientation, 1))
     if image.mode == "I;16":
         # Pillow's own conversion clips 16-bit values instead of scaling them.
         image = image.point(lambda value: value / 256).convert("L")
-    image = convert_to_srgb(image)
+    if image.mode in ("1", "P") or image.has_transparency_data:
+        # Palette indexes and a transparent color key cannot be interpolated.
+        image = image.convert("RGBA")
     image.thumbnail((max_side, max_side), Image.Resampling.LANCZOS)
-    return image
+    return convert_to_srgb(image if transpose is None else image.transpose(transpose))
 
 
 def load_image(file: "File[bytes]", max_side: int = MAX_IMAGE_SIDE) -> Image.Image:

@@ -49,6 +49,8 @@ def build_file_response(
         headers["Content-Range"] = f"bytes */{byte_count}"
         return HttpResponse(status=HTTPStatus.REQUESTED_RANGE_NOT_SATISFIABLE, headers=headers)
     headers["Content-Length"] = str(len(offsets))
+    if request.method == "HEAD":
+        return HttpResponse(status=status, content_type=content_type, headers=headers)
     return StreamingHttpResponse(
         read_chunks(file, offsets), status=status, content_type=content_type, headers=headers
     )

@@ -95,14 +95,14 @@ const QuickPostForm: React.FC<QuickPostFormProps> = ({channels}) => {
         label={t('quickPost.schedule')}
         icon={faClock}
         variant="secondary"
-        className="flex-1"
+        className="shrink grow"
         isDisabled={!canSend || isSending}
         onPress={handleSchedule}
       />
       <Button
         label={t(canApprove ? 'quickPost.postNow' : 'quickPost.submit')}
         icon={faPaperPlane}
-        className="flex-1"
+        className="shrink grow"
         isDisabled={!canSend}
         isLoading={isSending && !isScheduling}
         onPress={() => handleSend({timing: 'now'})}

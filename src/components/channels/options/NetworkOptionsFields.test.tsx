@@ -80,6 +80,22 @@ it('clears both disclosures with the commercial content checkbox', async () => {
   });
 });
 
+it('shows an option blocker as a field error', async () => {
+  await renderScreen(
+    <NetworkOptionsFields
+      channel={buildChannel({network: 'youtube'})}
+      media={[]}
+      value={{}}
+      blockers={[{code: 'youtube_title_required', details: {}}]}
+      onChange={jest.fn()}
+    />,
+  );
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Give the YouTube video a title.',
+  );
+});
+
 it('parses YouTube tags without changing the typed text', async () => {
   const onChange = await renderFields('youtube');
 
