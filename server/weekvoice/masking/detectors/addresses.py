@@ -22,7 +22,7 @@ GERMAN_NON_STREET = (
 )
 GERMAN_POSTAL_CODE = r"(?:(?:, ?| in |\n| )(?P<postal_code>(?:[a-z]{1,2}-)?\d{4,5})(?= [a-z]))?"
 HUNGARIAN_STREET_TYPE = (
-    r"(?:utca|u\.|ut|utja|ter|tere|korut|krt\.?|koz|setany|rakpart|fasor|sugarut|dulo)"
+    r"(?:utca|u\.|ut|utja|ter|tere|korut|krt\.?|koz|setany|rakpart|fasor|sor|sugarut|dulo)"
 )
 HUNGARIAN_FLOOR = r"(?:\.?,? (?:\d\d?|[ivx]{1,4})\.? ?(?:emelet|em\.|/) ?(?:\d\d?\b)?)?"
 

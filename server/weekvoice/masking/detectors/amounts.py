@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
+from enum import IntEnum
 from functools import lru_cache
 
 from weekvoice.masking.detectors.number_words import NUMBER_WORD
@@ -15,11 +16,13 @@ CONTEXT_LENGTH = 70
 MAX_CUE_DISTANCE = 7
 MIN_COMPOUND_CUE_LENGTH = 5
 MONEY_NOUN_END_LENGTH = 10
-MIN_CUED_DIGIT_COUNT = 2
-MIN_UNCUED_DIGIT_COUNT = 4
+MAX_AUDIENCE_DISTANCE = 4
 
 VOCABULARY = load_vocabulary(*LANGUAGES)
-ENDING = rf"(?:{'|'.join(HUNGARIAN_CASE_ENDINGS)}|[rtdzk][ae]l|[aeo]?s)"
+ENDING = (
+    rf"(?:{'|'.join(HUNGARIAN_CASE_ENDINGS)}|[rtdzk][ae]l|[aeo]?s"
+    r"|(?:u?nk|j[ae]|[eo]?[md])(?:k[ae]l|[aeo]?t|b[oae]l)?)"
+)
 DIGITS = (
     r"(?:(?:\d{1,3}(?:[ .,']\d{3}(?!\d)){1,5}|\d{1,3}(?:,\d\d){1,3},\d{3}|\d{1,15})"
     r"(?:[.,]\d{1,4})?(?:[.,]-{1,2}| ?[½¼¾]| [13]/[24])?|[½¼¾])"
@@ -37,7 +40,7 @@ SPELLED_NUMBER = (
     rf"(?: and a half|ezre[stk]|{ENDING})?|ezret"
 )
 CURRENCY = (
-    rf"(?:(?:\b(?:us|[acs]|nz|hk))?[€$£¥₹₣₿]|(?<![a-z])"
+    rf"(?:(?:\b(?:us|[acst]|nz|hk))?[€$£¥₹₣₿]|(?<![a-z])"
     rf"(?:{'|'.join(sorted(VOCABULARY.currencies, key=len, reverse=True))})"
     rf"(?:(?:(?<=forint)|(?<=euro)|(?<=dollar)|(?<=frank)|(?<=rugo)){ENDING})?(?![a-z]))"
 )
@@ -52,20 +55,34 @@ NUMBER_PATTERN = re.compile(
     rf"(?:(?: {{0,2}}|-)(?P<currency>(?:us-|us |schweizer )?{CURRENCY})(?!\d{{3}}|\d[.,])|(?!\w))"
 )
 SPELLED_SCALE_PATTERN = re.compile(rf"{SCALE_WORD}|hundred|hundert|szaz")
-SMALL_NUMBER_WORD_LENGTH = 5
+VAGUE_NUMBER_PATTERN = re.compile(
+    rf"(?:a |a few |eine? ?)?(?:{SPELLED_SCALE_PATTERN.pattern})\w{{0,3}}"
+)
+SPELLED_TENS_PATTERN = re.compile("ty|zig|ßig|ssig|ven|van|harminc|husz")
+TIME_OR_DATE_PATTERN = re.compile(r"[0-3]?\d\.[0-5]\d")
 YEAR_PATTERN = re.compile(r"(?:1\d|20)\d\d(?: ?(?:-|to|bis) ?\d{2,4})?")
 RECENT_YEAR_PATTERN = re.compile(r"20(?!00)[0-3]\d")
 # A percentage, ordinal, time, date, ratio or suffixed number continues with one of these.
 NON_AMOUNT_SUFFIX_PATTERN = re.compile(
-    r" ?[%°]|[:./-]\d|-(?!ert|r[oae]l?\b|[eo]?t\b)[a-z]|\+? ?x\b"
+    r" ?[%°]|[:./-]\d|-(?!ert|(?<=[a-z]-)|r[oae]l?\b|[eo]?t\b)[a-z]|\+? ?x\b"
 )
 NON_AMOUNT_PREFIX_PATTERN = re.compile(r"(?:\d[:./-]|[#§] ?|[a-z][-/=]|\b(?:team|group|age) of )$")
 PERIOD_PATTERN = re.compile(
-    r" (?:an? (?:hour|day|month|year)|im (?:monat|jahr)|die stunde)\b|/[a-z]"
+    r" (?:an? (?:hour|day|month|year)|im (?:monat|jahr)|die stunde|das stuck|am tag)\b|/[a-z]"
 )
 SENTENCE_END_PATTERN = re.compile(r"[!?\n]|(?<=[a-z]{4})\. ")
 CLAUSE_PATTERN = re.compile(r"\+?[ a-zß'-]*")
 WORD_PATTERN = re.compile(r"[a-zß']+")
+
+
+class Magnitude(IntEnum):
+    """Up to `THOUSANDS`, the value is the digit count."""
+
+    UNITS = 1
+    TENS = 2
+    HUNDREDS = 3
+    THOUSANDS = 4
+    SCALED = 5  # 4k, 1,2 Mio., twelve thousand
 
 
 @dataclass(frozen=True)
@@ -113,7 +130,7 @@ def contains_any(words: list[str], listed_words: Words) -> bool:
 def counts_something(context: NumberContext) -> bool:
     """Matches "85 new followers", "120 Zuhörer" and "12 000 embert"."""
     words = context.following_words[: len(context.noun_phrase)]
-    if not words or words[0] in VOCABULARY.money_qualifiers:
+    if not words:
         return False
     if contains_any(words, VOCABULARY.count_nouns) or words[0] in VOCABULARY.calendar_words:
         return True
@@ -154,36 +171,53 @@ def is_year(match: re.Match[str], context: NumberContext) -> bool:
     return follows_preposition or is_recent or not has_money_cue(context)
 
 
+def has_money_qualifier(match: re.Match[str], context: NumberContext) -> bool:
+    """Matches "750 per video", "99 a month" and "je 450"."""
+    return (
+        not VOCABULARY.money_qualifiers.isdisjoint(context.following_words[:1])
+        or context.preceding_words[:1] == ["je"]
+        or bool(PERIOD_PATTERN.match(match.string, match.end()))
+    )
+
+
+def classify_magnitude(match: re.Match[str]) -> Magnitude:
+    if words := match["words"]:
+        if VAGUE_NUMBER_PATTERN.fullmatch(words):
+            return Magnitude.HUNDREDS
+        if SPELLED_SCALE_PATTERN.search(words):
+            return Magnitude.SCALED
+        return Magnitude.TENS if SPELLED_TENS_PATTERN.search(words) else Magnitude.UNITS
+    if match["scale"]:
+        return Magnitude.SCALED
+    if TIME_OR_DATE_PATTERN.fullmatch(match["digits"]):
+        return Magnitude.TENS
+    return Magnitude(min(max(1, sum(map(str.isdecimal, match["digits"]))), Magnitude.THOUSANDS))
+
+
 def is_amount(match: re.Match[str], text: str) -> bool:
+    """Without a currency, a smaller number needs more evidence."""
     if match["leading_currency"] or match["currency"]:
         return True
-    words = match["words"]
-    if words and len(words) <= SMALL_NUMBER_WORD_LENGTH and not words.endswith("ty"):
+    magnitude = classify_magnitude(match)
+    if magnitude is Magnitude.UNITS:
         return False
     context = read_context(match, text)
-    if is_label_or_date(match, context) or is_year(match, context) or counts_something(context):
+    if is_label_or_date(match, context) or is_year(match, context):
         return False
-    is_cued = has_money_cue(context)
-    is_audience = contains_any(context.preceding_words[:4], VOCABULARY.audience_words)
-    if match["scale"]:
-        return is_cued or not is_audience
-    is_qualified = "".join(context.following_words[:1]) in VOCABULARY.money_qualifiers or bool(
-        PERIOD_PATTERN.match(match.string, match.end())
-    )
+    is_qualified = has_money_qualifier(match, context)
+    if counts_something(context) and not is_qualified:
+        return False
     is_bare = is_qualified or not context.noun_phrase or is_money_noun(context.following_words[0])
-    if words:
-        if SPELLED_SCALE_PATTERN.search(words):
-            return is_cued or (is_bare and not is_audience and len(words) > 10)
-        return is_cued and is_bare and bool(re.search("ty|zig|ßig|ven|van|harminc|husz", words))
-    digit_count = sum(map(str.isdigit, match["digits"]))
-    if re.fullmatch(r"[0-3]?\d\.[0-5]\d", match["digits"]) and not is_cued:
+    if has_money_cue(context):
+        is_new_price = context.preceding_words[:1] == ["auf"]
+        return magnitude > Magnitude.TENS or is_bare or is_new_price
+    if contains_any(context.preceding_words[:MAX_AUDIENCE_DISTANCE], VOCABULARY.audience_words):
         return False
-    if digit_count >= MIN_UNCUED_DIGIT_COUNT:
-        return is_cued or (is_bare and not is_audience)
-    if digit_count > MIN_CUED_DIGIT_COUNT:
-        return is_cued or (is_qualified and not is_audience)
-    is_new_price = context.preceding_words[:1] == ["auf"]
-    return digit_count == MIN_CUED_DIGIT_COUNT and is_cued and (is_bare or is_new_price)
+    return (
+        magnitude is Magnitude.SCALED
+        or (magnitude is Magnitude.THOUSANDS and is_bare)
+        or (magnitude is Magnitude.HUNDREDS and is_qualified)
+    )
 
 
 def find_amount_spans(text: str, folded_text: str) -> Iterator[Span]:

@@ -3,11 +3,12 @@
 from collections.abc import Iterator, Sequence
 from itertools import takewhile
 
-from weekvoice.masking.detectors.name_groups import continues_name, is_cue
+from weekvoice.masking.detectors.name_groups import continues_name
 from weekvoice.masking.detectors.names import (
     ENGLISH_CLIENT_PREPOSITIONS,
     has_determiner,
     has_person_cue,
+    is_cue,
     is_subject,
 )
 from weekvoice.masking.lexicon.entries import Prevalence
@@ -15,6 +16,7 @@ from weekvoice.masking.lexicon.words import RARE_FREQUENCY, UNCOMMON_FREQUENCY, 
 from weekvoice.masking.tokens import Casing, Token, list_following_tokens, list_preceding_tokens
 
 MAX_NAME_WORD_COUNT = 5
+MAX_VERB_DISTANCE = 6
 MAX_CASELESS_NAME_WORD_COUNT = 2
 # These legal forms are also words or other abbreviations, so their exact spelling counts.
 AMBIGUOUS_LEGAL_FORMS = {
@@ -136,7 +138,8 @@ def match_company_cue(token: Token) -> list[Token]:
         ends_phrase = not run[-1].next_key and not run[-1].key.endswith("s")
         is_unusual = len(run) > 1 or token.word.name or token.word.frequency < RARE_FREQUENCY
         return run if cue.key in vocabulary.deal_cues and ends_phrase and is_unusual else []
-    return run if token.word.name == Prevalence.MAJOR and "," not in token.gap else []
+    is_name = token.word.name == Prevalence.MAJOR or (len(run) > 1 and run[1].gap == " ")
+    return run if is_name and "," not in token.gap else []
 
 
 def match_capitalized_run(token: Token) -> list[Token]:
@@ -166,7 +169,29 @@ def match_partnership(token: Token) -> list[Token]:
     return run if len(run) > 1 and is_specific(run) else []
 
 
-CONTEXT_RULES = (match_company_noun, match_company_cue, match_capitalized_run, match_partnership)
+def match_deal_subject(token: Token) -> list[Token]:
+    """Matches "Nimbus renewed", "The Little Pottery signed" and "Nimbus hat gestern gekündigt"."""
+    vocabulary = token.vocabulary
+    follows_article = token.previous and token.previous.is_sentence_start and has_determiner(token)
+    run = list_capitalized_run(token) if token.is_sentence_start or follows_article else []
+    if len(run) <= bool(follows_article) or not is_specific(run) or is_lead_in(token):
+        return []
+    if len(run) == 1 and token.word.frequency >= UNCOMMON_FREQUENCY:
+        return []
+    has_auxiliary = run[-1].next_key in ("hat", "has", "just", "finally")
+    verbs = list_following_tokens(run[-1], MAX_VERB_DISTANCE if has_auxiliary else 1)
+    # Without an auxiliary, a German participle follows its object: "Mietvertrag gekündigt".
+    is_active = has_auxiliary or token.word.language != "de"
+    return run if is_active and any(verb.key in vocabulary.deal_verbs for verb in verbs) else []
+
+
+CONTEXT_RULES = (
+    match_deal_subject,
+    match_company_noun,
+    match_company_cue,
+    match_capitalized_run,
+    match_partnership,
+)
 
 
 def find_company_tokens(tokens: Sequence[Token]) -> Iterator[Token]:

@@ -82,7 +82,7 @@ BIRTH_DATE_PATTERNS = (
     rf"\b{BIRTH_CUE}[ .:,]{{1,3}}(?:(?:on|in|is|the|am|im|ist|wurde) ){{0,3}}(?P<date>{DATE})",
     rf"\b(?P<date>{DATE})(?:-[a-z]{{1,4}}|\.)? (?:(?:in )?\w{{1,30}} )?"
     r"(?:geboren|geburtstag|szulet(?:ett|tem))\b",
-    rf"\(\* ?(?P<date>{DATE})",
+    rf"(?:\(\*|\(b\.|\bsz\.:?) ?(?P<date>{DATE})",
 )
 
 # Of two equal spans, the earlier kind wins.

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterator, Sequence
 
-from weekvoice.masking.detectors.names import has_determiner, is_hyphenated_suffix
+from weekvoice.masking.detectors.names import has_determiner, is_cue, is_hyphenated_suffix
 from weekvoice.masking.detectors.places import has_place_cue
 from weekvoice.masking.lexicon.entries import Prevalence
 from weekvoice.masking.lexicon.words import (
@@ -18,12 +18,13 @@ from weekvoice.masking.spans import Span
 from weekvoice.masking.tokens import Casing, Token, list_following_tokens
 
 MAX_PARTICLE_COUNT = 2
-ROMAN_NUMERAL_PATTERN = re.compile(r"[IVX]{2,5}")
+GENERATION_PATTERN = re.compile(r"[IVX]{2,5}|[JjSs]r")
 INFLECTION_ENDINGS = {
     "en": ("s", "ed", "ing", "ly"),
     "de": ("en", "te", "ert", "ung"),
     "hu": ("ni", "t", "k", "m", "l", "n", "ra", "re"),
 }
+EMPLOYER_PREPOSITIONS = ("from", "at", "von", "bei")
 NAME_GAP_PATTERN = re.compile(r"[ \u00a0]{0,2}[&+]?[ \u00a0]?|-")
 
 
@@ -60,12 +61,6 @@ def can_be_name_part(token: Token) -> bool:
 
 def is_hyphenated(token: Token, name: Token) -> bool:
     return (token if token.previous is name else name).gap == "-"
-
-
-def is_cue(token: Token) -> bool:
-    vocabulary = token.vocabulary
-    cue_lists = (vocabulary.roles, vocabulary.greetings, vocabulary.person_cues)
-    return any(token.key in cues for cues in cue_lists)
 
 
 def is_in_surname_position(token: Token, name: Token) -> bool:
@@ -119,7 +114,10 @@ def is_previous_word_a_name_part(token: Token, name: Token) -> bool:
         return True
     is_surname = name.next and name.next_key and name.next.is_capitalized
     is_rare = word.frequency < UNCOMMON_FREQUENCY and not word.is_abstract
-    return is_rare and bool(name.word.entry.given_name) and not is_surname
+    is_object = (
+        not name.word.uninflected_name and len(name.word.stems) > 1 and not name.word.is_ordinary
+    )
+    return is_rare and not is_object and not is_surname
 
 
 def is_ordinary_word_a_name_part(token: Token, name: Token) -> bool:
@@ -138,7 +136,10 @@ def is_name_part(token: Token, name: Token) -> bool:
     """Decides on `token`, which stands directly before or after the name word `name`."""
     word = token.word
     is_after = token.previous is name
-    if is_initial(token) or (is_after and ROMAN_NUMERAL_PATTERN.fullmatch(token.text)):
+    is_particle = token.key in token.vocabulary.name_particles and not is_after
+    if is_particle and token.key not in token.vocabulary.function_words:
+        return not token.is_protected
+    if is_initial(token) or (is_after and GENERATION_PATTERN.fullmatch(token.text)):
         return not token.is_protected and token.casing is not Casing.LOWER
     if (
         is_after
@@ -198,18 +199,34 @@ def list_coordinated_tokens(name: Token) -> Iterator[Token]:
 def is_coordinated_name(token: Token) -> bool:
     word = token.word
     if token.is_capitalized:
-        is_rare = word.language == "en" and word.frequency < RARE_FREQUENCY and not word.place
+        is_rare = word.frequency < (
+            UNCOMMON_FREQUENCY if word.uninflected_name else RARE_FREQUENCY
+        ) and (word.language == "en" or bool(word.name))
         is_likely = word.name == Prevalence.MAJOR or (is_rare and not word.is_abstract)
     else:
-        is_likely = token.casing is Casing.CASELESS and word.is_mostly_name
+        is_rare = token.casing is Casing.ACRONYM or not (word.frequency or word.is_abstract)
+        is_likely = token.casing is not Casing.LOWER and (
+            word.is_mostly_name or (is_rare and token.gap != ", ")
+        )
     return (
         is_likely
-        and word.place <= word.name
+        and word.place <= word.given_name
         and can_be_name_part(token)
         and not (has_determiner(token) or has_place_cue(token))
-        and token.key not in token.vocabulary.greetings
+        and not is_cue(token)
         and token.key not in token.vocabulary.calendar_words
     )
+
+
+def find_employer(name: Token) -> Token | None:
+    """Returns the last word of "Jens von Lichtblick"."""
+    if not name.word.given_name or name.next_key not in EMPLOYER_PREPOSITIONS:
+        return None
+    token = list_following_tokens(name, 2)[-1]
+    word = token.word
+    is_unusual = word.frequency < UNCOMMON_FREQUENCY and not (word.is_abstract or word.place)
+    is_cased_alike = token.is_capitalized == name.is_capitalized
+    return token if is_unusual and is_cased_alike and can_be_name_part(token) else None
 
 
 def list_related_tokens(name: Token) -> Iterator[Token]:
@@ -217,6 +234,8 @@ def list_related_tokens(name: Token) -> Iterator[Token]:
         yield name.previous
     if name.next and continues_name(name.next) and is_name_part(name.next, name):
         yield name.next
+    if employer := find_employer(name):
+        yield employer
     yield from list_particle_tokens(name)
     yield from filter(is_coordinated_name, list_coordinated_tokens(name))
 

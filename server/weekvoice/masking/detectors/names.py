@@ -2,6 +2,7 @@
 
 from weekvoice.masking.detectors.places import has_place_cue, has_place_ending
 from weekvoice.masking.lexicon.entries import Prevalence
+from weekvoice.masking.lexicon.ordinary_words import is_english_demonym
 from weekvoice.masking.lexicon.words import (
     COMMON_FREQUENCY,
     RARE_FREQUENCY,
@@ -11,13 +12,14 @@ from weekvoice.masking.lexicon.words import (
 )
 from weekvoice.masking.tokens import Casing, Token, list_following_tokens, list_preceding_tokens
 
+YEAR_DIGIT_COUNT = 4
 MIN_CASELESS_NAME_LENGTH = 3
 MIN_CASELESS_UNKNOWN_LENGTH = 5
 ENGLISH_CLIENT_PREPOSITIONS = ("with", "for", "at", "from")
 GERMAN_ADJECTIVE_ENDINGS = ("e", "en", "er", "es", "em")
 GERMAN_SURNAME_ENDINGS = (
     *("bach", "bauer", "berg", "berger", "brink", "dorf", "feld", "hof", "hofer", "huber"),
-    *("kamp", "mann", "meier", "meyer", "muller", "schmidt", "stein", "wald"),
+    *("hausen", "kamp", "mann", "meier", "meyer", "muller", "schmidt", "stein", "wald"),
 )
 
 
@@ -26,17 +28,22 @@ def has_determiner(token: Token) -> bool:
     previous = token.previous
     if previous is None or not token.previous_key:
         return False
-    determiners = token.vocabulary.determiners
+    vocabulary = token.vocabulary
     is_adjective = (
         token.word.language == "de"
         and not previous.is_capitalized
         and previous.key.endswith(GERMAN_ADJECTIVE_ENDINGS)
-        and any(
-            previous.previous_key in words
-            for words in (token.vocabulary.function_words, determiners)
-        )
+        and previous.key not in vocabulary.function_words
+        and previous.previous_key in vocabulary.determiners
     )
-    return previous.key in determiners or previous.key.isdigit() or is_adjective
+    is_count = previous.key.isdigit() and len(previous.key) < YEAR_DIGIT_COUNT
+    return previous.key in vocabulary.determiners or is_count or is_adjective
+
+
+def is_cue(token: Token) -> bool:
+    vocabulary = token.vocabulary
+    cue_lists = (vocabulary.roles, vocabulary.greetings, vocabulary.person_cues)
+    return any(token.key in cues for cues in cue_lists)
 
 
 def has_title(token: Token) -> bool:
@@ -64,8 +71,8 @@ def is_subject(token: Token) -> bool:
 def has_person_cue(token: Token) -> bool:
     vocabulary = token.vocabulary
     is_possessive = token.next is not None and token.next.gap.startswith(("'s", "’s"))
-    is_introduced = token.word.given_name == Prevalence.MAJOR and (
-        is_possessive or token.next_key == "from"
+    is_introduced = (is_possessive and token.word.category is Category.AMBIGUOUS) or (
+        token.next_key == "from" and token.word.given_name == Prevalence.MAJOR
     )
     return (
         token.previous_key in vocabulary.person_cues
@@ -126,7 +133,7 @@ def starts_full_name(token: Token) -> bool:
 def is_marked_word_a_name(token: Token) -> bool:
     """English also capitalizes ordinary words in titles and places: Main Street, Good Friday."""
     word = token.word
-    if word.language == "hu" or has_person_cue(token):
+    if word.language == "hu" or has_person_cue(token) or is_lone_capital(token):
         return True
     if has_determiner(token):
         return word.name == Prevalence.MAJOR and word.frequency < COMMON_FREQUENCY
@@ -135,7 +142,7 @@ def is_marked_word_a_name(token: Token) -> bool:
 
 def is_ambiguous_word_a_name(token: Token) -> bool:
     word = token.word
-    if token.key in token.vocabulary.roles or token.key in token.vocabulary.business_words:
+    if is_cue(token) or token.key in token.vocabulary.business_words:
         return is_speaker(token)
     if has_greeting(token) or starts_full_name(token) or is_speaker(token):
         return True
@@ -145,10 +152,14 @@ def is_ambiguous_word_a_name(token: Token) -> bool:
         return is_marked_word_a_name(token)
     if has_determiner(token) or token.is_in_tag or token.gap == "-":
         return False
+    is_imperative = word.language == "en" and token.next_key in token.vocabulary.determiners
+    if is_imperative and token.is_sentence_start:
+        return False
     is_rare = word.frequency < RARE_FREQUENCY
     if token.casing is Casing.EXPECTED_CAPITAL:
         is_plausible = word.name == Prevalence.MAJOR or word.frequency < UNCOMMON_FREQUENCY
-        return word.is_mostly_name or is_rare or (is_plausible and has_person_cue(token))
+        is_cued = has_person_cue(token) or (word.language == "en" and token.next_key.endswith("ed"))
+        return word.is_mostly_name or is_rare or (is_plausible and is_cued)
     if token.casing is Casing.CASELESS:
         is_given_name = word.entry.given_name == Prevalence.MAJOR
         if has_person_cue(token):
@@ -195,21 +206,44 @@ def is_place_a_name(token: Token) -> bool:
     if has_place_cue(token) or has_place_ending(token):
         return False
     if word.place == Prevalence.DOMINANT and word.frequency:
-        return is_given_name and (has_person_cue(token) or has_greeting(token))
+        is_companion = token.previous_key in ("with", "mit")
+        return is_given_name and (is_companion or is_subject(token) or has_greeting(token))
     if has_greeting(token) or is_speaker(token) or token.next_key in token.vocabulary.person_verbs:
         return True
     return not word.is_familiar_place or word.name >= word.place
 
 
+def is_lone_capital(token: Token) -> bool:
+    """Matches "we asked Blunt about it": no article, and no title that the word belongs to."""
+    previous, following = token.previous, token.next
+    has_capitalized_neighbor = (previous and token.is_attached and previous.is_capitalized) or (
+        following and following.is_attached and following.is_capitalized
+    )
+    return (
+        token.casing is Casing.MARKED_CAPITAL
+        and token.word.frequency < VERY_COMMON_FREQUENCY
+        and not (has_capitalized_neighbor or has_determiner(token) or is_cue(token))
+        and not token.next_key[:1].isdigit()
+    )
+
+
 def is_ordinary_word_a_name(token: Token) -> bool:
     word = token.word
-    if word.place or token.is_in_tag or token.casing is Casing.LOWER:
+    is_demonym = word.language == "en" and word.is_proper_noun and is_english_demonym(word.text)
+    if word.place or is_demonym or token.is_in_tag or token.casing is Casing.LOWER:
         return False
     if word.language == "hu":
         # Hungarian capitalizes nothing but proper nouns.
-        is_acronym = token.casing is Casing.ACRONYM and not word.is_dictionary_word
-        return token.casing is Casing.MARKED_CAPITAL or is_acronym
-    if is_speaker(token):
+        is_acronym = token.casing is Casing.ACRONYM and has_determiner(token)
+        is_nickname = (
+            any(stem.endswith("i") for stem in word.stems) and word.frequency < UNCOMMON_FREQUENCY
+        )
+        return (
+            token.casing is Casing.MARKED_CAPITAL
+            or is_acronym
+            or (is_nickname and has_person_cue(token))
+        )
+    if is_speaker(token) or is_lone_capital(token):
         return True
     if word.frequency >= RARE_FREQUENCY or word.is_abstract or has_determiner(token):
         return False

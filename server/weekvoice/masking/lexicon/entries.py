@@ -1,6 +1,8 @@
 from dataclasses import dataclass, field
 from enum import IntEnum
 
+INDEX_FILE_NAME = "words.marisa"
+
 
 class Prevalence(IntEnum):
     """How likely users of the three languages are to mean a name or a place by a word."""

@@ -2,19 +2,33 @@
 
 import re
 from collections.abc import Iterator
+from functools import lru_cache
 from itertools import combinations_with_replacement
 
 from weekvoice.masking.folding import fold_word
-from weekvoice.masking.lexicon.dictionaries import MAX_WORD_LENGTH, is_in_dictionary
+from weekvoice.masking.lexicon.dictionaries import (
+    MAX_WORD_LENGTH,
+    has_proper_homograph,
+    is_in_dictionary,
+)
 from weekvoice.masking.lexicon.index import get_entry, get_frequency
 from weekvoice.masking.lexicon.inflection import list_stems
-from weekvoice.masking.lexicon.vocabulary import LANGUAGES, load_vocabulary
+from weekvoice.masking.lexicon.vocabulary import load_vocabulary
 
-MIN_COMPOUND_PART_LENGTH = 4
+MIN_LONG_COMPOUND_LENGTH = 15
+SHORT_COMPOUND_TAILS = {
+    "de": ("amt", "art", "bau", "job", "ort", "rat", "tag", "weg", "zug"),
+    "hu": ("dij", "ido", "nap", "ora"),
+}
+MIN_PART_LENGTH = 3
+MIN_RARE_PART_LENGTH = 5
+MIN_SHORT_PART_FREQUENCY = 3.7
+MIN_BASE_FORM_LENGTH = 5
+MAX_CACHED_COMPOUND_COUNT = 1024
 # A listed name counts as a loanword only above this Zipf frequency in the lending language.
 MIN_NAME_LOANWORD_FREQUENCY = 5.5
 MIN_COLLOQUIAL_FREQUENCY = 4.0
-DEMONYM_PATTERN = re.compile(r"(?:[aeic]an|ite|man|i)s?$")
+DEMONYM_ENDINGS = ("ian", "ean", "can", "ite", "ist")
 GERMAN_NOUN_ENDING_PATTERN = re.compile(
     r"(?:ung|heit|keit|schaft|tion|tät|ismus|nis|tum|ment|enz|anz|erin|ist)(?:en|nen|s|se|e)?$"
 )
@@ -34,11 +48,10 @@ MAX_VOWEL_COUNT = 5
 
 
 def is_german_noun(word: str) -> bool:
-    """The dictionary capitalizes nouns and names alike, but only nouns end compounds or inflect."""
+    """For the nouns that have no lower-case form in the dictionary. Unlike names, they inflect."""
     noun = word.capitalize()
     return is_in_dictionary(noun, "de") and (
-        is_in_dictionary(f"Haupt{word}", "de")
-        or bool(GERMAN_NOUN_ENDING_PATTERN.search(word))
+        bool(GERMAN_NOUN_ENDING_PATTERN.search(word))
         or (not is_listed_name(word) and has_german_plural(noun))
     )
 
@@ -74,21 +87,46 @@ def is_frequent_word(key: str, language: str) -> bool:
     )
 
 
-def is_compound_part(key: str, language: str) -> bool:
-    return key in load_vocabulary(language).business_words or is_frequent_word(key, language)
+def is_compound_part(word: str, language: str) -> bool:
+    key = fold_word(word)
+    if len(key) < MIN_RARE_PART_LENGTH and get_frequency(key, language) < MIN_SHORT_PART_FREQUENCY:
+        return False
+    return (
+        key in load_vocabulary(language).business_words
+        or is_dictionary_word(word, language)
+        or (
+            word.isascii()
+            and get_usual_spelling(key, language) != key
+            and is_frequent_word(key, language)
+        )
+    )
 
 
-def is_compound(key: str, language: str) -> bool:
-    """A last part that is a surname marks a name: Feedbackgespräch, but not Sonnenberg."""
-    for index in range(MIN_COMPOUND_PART_LENGTH, len(key) - MIN_COMPOUND_PART_LENGTH + 1):
-        head, tail = key[:index], key[index:]
-        if (
-            not get_entry(tail).surname
-            and is_compound_part(tail, language)
-            and any(is_compound_part(part, language) for part in (head, head.removesuffix("s")))
-        ):
+def is_compound_head(word: str, language: str) -> bool:
+    """A German head can gain an -s or lose its ending: Verkaufs-gespräch, Erd-beben, Rück-flug."""
+    if language == "de":
+        forms = (word, word.removesuffix("s"), f"{word}e", f"{word}en", f"zu{word}")
+        if any(is_in_dictionary(form, language) for form in forms):
             return True
-    return False
+    return is_compound_part(word, language) or is_compound(word, language)
+
+
+def is_compound_tail(word: str, language: str) -> bool:
+    """Most words of three letters also end names by chance."""
+    if len(word) == MIN_PART_LENGTH:
+        return fold_word(word) in SHORT_COMPOUND_TAILS[language]
+    return is_compound_part(word, language)
+
+
+@lru_cache(maxsize=MAX_CACHED_COMPOUND_COUNT)
+def is_compound(word: str, language: str) -> bool:
+    """Names are rarely very long, so there the last part alone decides."""
+    is_long = len(word) >= MIN_LONG_COMPOUND_LENGTH
+    return any(
+        is_compound_tail(word[index:], language)
+        and (is_long or is_compound_head(word[:index], language))
+        for index in range(MIN_PART_LENGTH, len(word) - MIN_PART_LENGTH + 1)
+    )
 
 
 def list_base_forms(key: str, language: str) -> set[str]:
@@ -97,7 +135,7 @@ def list_base_forms(key: str, language: str) -> set[str]:
         stems |= {HUNGARIAN_INNER_SUFFIX_PATTERN.sub("", stem) for stem in stems}
     elif language == "de":
         stems |= {key.removesuffix(ending) for ending in (*GERMAN_PLURAL_ENDINGS, "es")}
-    return {stem for stem in stems if len(stem) > MIN_COMPOUND_PART_LENGTH}
+    return {stem for stem in stems if len(stem) >= MIN_BASE_FORM_LENGTH}
 
 
 def list_umlaut_spellings(word: str) -> Iterator[str]:
@@ -136,27 +174,50 @@ def is_colloquial_word(word: str, language: str) -> bool:
 
 
 def is_english_demonym(word: str) -> bool:
-    return bool(DEMONYM_PATTERN.search(word)) and is_in_dictionary(f"{word.title()}s", "en")
+    singular = word.removesuffix("s")
+    has_plural = is_in_dictionary(f"{singular.title()}s", "en")
+    return word.endswith(("ese", "nic", "ism")) or (
+        has_plural and singular.endswith(DEMONYM_ENDINGS)
+    )
+
+
+def is_loanword(word: str, language: str, *, is_name: bool) -> bool:
+    frequencies = [
+        frequency
+        for other_language, frequency in get_entry(fold_word(word)).frequencies.items()
+        if other_language != language and is_dictionary_word(word, other_language)
+    ]
+    if not frequencies:
+        return False
+    could_be_name = is_name or has_proper_homograph(word)
+    return not could_be_name or max(frequencies) > MIN_NAME_LOANWORD_FREQUENCY
+
+
+def is_derived_word(word: str, language: str) -> bool:
+    base_forms = list_base_forms(fold_word(word), language)
+    if any(map(DERIVED_WORD_PATTERNS[language].search, base_forms)):
+        return True
+    if language == "en":
+        # A German title with several loanwords is easily taken for English.
+        return len(word) >= MIN_LONG_COMPOUND_LENGTH and is_compound(word, "de")
+    unaccented_forms = base_forms if word.isascii() else set()
+    if language == "hu" and any(is_frequent_word(form, language) for form in unaccented_forms):
+        return True
+    return any(is_compound(form, language) for form in (word, *unaccented_forms))
 
 
 def resembles_ordinary_word(word: str, language: str, *, is_name: bool) -> bool:
     """Accepts what the dictionary lacks: dropped accents, loanwords, compounds and derivations."""
-    key = fold_word(word)
     if len(word) > MAX_WORD_LENGTH:
         return False
-    if is_unaccented_word(word, language) or is_colloquial_word(word, language):
-        return True
-    min_frequency = MIN_NAME_LOANWORD_FREQUENCY if is_name else 0
-    if any(
-        get_frequency(key, other) > min_frequency and is_dictionary_word(word, other)
-        for other in LANGUAGES
-        if other != language
+    if (
+        is_unaccented_word(word, language)
+        or is_colloquial_word(word, language)
+        or is_loanword(word, language, is_name=is_name)
     ):
         return True
-    return not is_name and any(
-        DERIVED_WORD_PATTERNS[language].search(form)
-        or (language == "en" and is_english_demonym(form))
-        or (language != "en" and is_compound(form, language))
-        or (language == "hu" and word.isascii() and is_frequent_word(form, language))
-        for form in list_base_forms(key, language)
-    )
+    if is_name:
+        return False
+    if is_in_dictionary(word.title(), language):
+        return language == "en" and is_english_demonym(word)
+    return is_derived_word(word, language)

@@ -40,6 +40,7 @@ class Vocabulary:
     company_prefixes: Words
     company_cues: Words
     deal_cues: Words
+    deal_verbs: Words
 
     currencies: Words
     money_cues: Words

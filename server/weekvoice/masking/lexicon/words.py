@@ -5,7 +5,7 @@ from enum import Enum, auto
 from functools import cached_property, lru_cache
 
 from weekvoice.masking.folding import fold_word
-from weekvoice.masking.lexicon.dictionaries import is_in_dictionary
+from weekvoice.masking.lexicon.dictionaries import has_proper_homograph, is_in_dictionary
 from weekvoice.masking.lexicon.entries import Prevalence
 from weekvoice.masking.lexicon.index import get_entry, get_frequency
 from weekvoice.masking.lexicon.inflection import list_stems
@@ -122,7 +122,11 @@ class Word:
         if self.is_reserved:
             return Category.RESERVED
         if self.is_dictionary_word:
-            is_name = self.uninflected_name or self.is_inflected_name
+            is_name = (
+                self.uninflected_name
+                or self.is_inflected_name
+                or (self.language == "en" and not self.place and has_proper_homograph(self.text))
+            )
             return Category.AMBIGUOUS if is_name else Category.ORDINARY
         if self.place >= Prevalence.MAJOR or (self.place and not self.name):
             return Category.PLACE

@@ -1,12 +1,8 @@
-"""Writes the word index to the path in the first argument.
-
-It runs as a process of its own, because the source packages take over 100 MB once imported.
-"""
+"""Collects names, places and word frequencies in one trie."""
 
 import importlib
 import pkgutil
 import re
-import sys
 from collections import defaultdict
 from collections.abc import Callable, Iterable, Iterator
 
@@ -151,7 +147,3 @@ def build_index() -> BytesTrie:
     add_cities(entries)
     add_regions(entries)
     return BytesTrie((key, orjson.dumps(entry)) for key, entry in entries.items())
-
-
-if __name__ == "__main__":
-    build_index().save(sys.argv[1])
