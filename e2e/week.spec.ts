@@ -74,11 +74,7 @@ test.describe('with one channel on Monday and Wednesday', () => {
     expect(sentText).not.toMatch(/Anna|Schneider|4,000/);
   });
 
-  test('Try again writes the draft that failed', async ({
-    page,
-    api,
-    openApp,
-  }) => {
+  test('Try again fills the slot that failed', async ({page, api, openApp}) => {
     const text = 'We moved the retrospective to the morning.';
     await api.post('/ideas', {text});
     await refuseLlmRequest(text);

@@ -54,7 +54,7 @@ export const screens: Screenshot[] = [
     path: getNextWeekPath(),
     prepare: async context => {
       await getButton(context, 'week:selection.start').click();
-      await context.page.getByRole('checkbox').nth(1).click();
+      await context.page.getByRole('checkbox').first().click();
     },
   },
   {name: 'week-empty', account: 'new', path: createPlanningAccount},

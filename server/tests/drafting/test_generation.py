@@ -54,6 +54,15 @@ def test_draft_starts_with_the_first_of_three_opening_lines(client, channel):
     assert post.text.splitlines()[0] == post.opening_lines[0]
 
 
+def test_youtube_draft_has_its_opening_line_as_the_title(client, brand):
+    channel = ChannelFactory(brand=brand, network=Network.YOUTUBE)
+
+    generate_week(client)
+
+    post = channel.posts.first()
+    assert post.network_options == {"title": post.opening_lines[0]}
+
+
 def test_generation_keeps_an_existing_post(client, channel):
     PostFactory(channel=channel, scheduled_at=MONDAY_SLOT + timedelta(hours=9), text="Mine")
 

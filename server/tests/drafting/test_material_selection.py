@@ -71,6 +71,16 @@ def test_resumed_job_gives_the_idea_to_the_channel_that_failed(client, channel, 
     assert list_post_values(channel, "source_idea") == [idea.id, None]
 
 
+def test_material_that_the_model_refused_does_not_block_its_slot(client, channel, standins):
+    event = create_event(channel.brand)
+    standins.get(LlmStandIn).failure_counts[event.title] = 100
+    generate_week(client)
+
+    generate_week(client)
+
+    assert list_post_values(channel, "material_kind") == ["topic", "topic"]
+
+
 @pytest.mark.parametrize("field_name", ["brand", "suggested_brand"])
 def test_idea_feeds_only_its_own_brand(client, workspace, channel, field_name):
     ChannelFactory(brand__workspace=workspace)

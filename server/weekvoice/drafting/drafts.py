@@ -10,15 +10,18 @@ from weekvoice.accounts.models import User
 from weekvoice.brands.models import Channel, Network
 from weekvoice.core.text import count_utf16_units
 from weekvoice.core.time_zones import get_week_start
+from weekvoice.drafting.checks import get_opening_line
 from weekvoice.drafting.context import build_draft_context
 from weekvoice.drafting.material import Material, build_material_label
 from weekvoice.drafting.prompt_records import save_prompt_records
 from weekvoice.drafting.writing import Draft, DraftOutput, write_checked_draft
 from weekvoice.llm.prompts import Prompt
+from weekvoice.masking.placeholders import find_placeholders
 from weekvoice.posts.models import Post
 from weekvoice.posts.revisions import PostContent
 from weekvoice.posts.selectors import list_posts_between
 from weekvoice.posts.services import PostOrigin, PostTime, create_post
+from weekvoice.uploads.network_options import MAX_YOUTUBE_TITLE_LENGTH
 from weekvoice.voice.context import VoiceContext
 
 DRAFT_PROMPT = Prompt(
@@ -87,6 +90,14 @@ def join_known_facts(channel: Channel, material: Material) -> str:
     return "\n".join([material.excerpt, date_text, brand.name, brand.audience, *brand.topics])
 
 
+def build_network_options(draft: Draft, channel: Channel) -> dict[str, str]:
+    title = get_opening_line(draft.text)
+    is_usable = count_utf16_units(title) <= MAX_YOUTUBE_TITLE_LENGTH and not find_placeholders(
+        title
+    )
+    return {"title": title} if channel.network == Network.YOUTUBE and is_usable else {}
+
+
 @transaction.atomic
 def save_draft(
     draft: Draft, material: Material, channel: Channel, time: PostTime, *, author: User | None
@@ -99,7 +110,9 @@ def save_draft(
         topic=draft.topic,
         opening_lines=draft.opening_lines,
     )
-    content = PostContent(channel=channel, text=draft.text)
+    content = PostContent(
+        channel=channel, text=draft.text, network_options=build_network_options(draft, channel)
+    )
     post = create_post(content, time, author=author, origin=origin, is_generated=True)
     save_prompt_records(post, draft.completions, join_known_facts(channel, material))
     return post

@@ -67,7 +67,7 @@ def summarize_slots(job: GenerationJob, slots: Collection[JobSlot]) -> JobReport
 
 
 def build_job_report(job: GenerationJob) -> JobReport:
-    return summarize_slots(job, job.slots.order_by("created_at"))
+    return summarize_slots(job, list(job.slots.order_by("created_at")))
 
 
 def find_week_report(week_start: date, channel_ids: Collection[UUID]) -> JobReport | None:
@@ -79,4 +79,6 @@ def find_week_report(week_start: date, channel_ids: Collection[UUID]) -> JobRepo
         return None
     unfinished_slots = slots.filter(status__in=UNFINISHED_STATUSES)
     job_ids = {latest_slot.job_id, *unfinished_slots.values_list("job", flat=True)}
-    return summarize_slots(latest_slot.job, slots.filter(job__in=job_ids).order_by("created_at"))
+    return summarize_slots(
+        latest_slot.job, list(slots.filter(job__in=job_ids).order_by("created_at"))
+    )

@@ -15,6 +15,7 @@ from weekvoice.drafting.material import build_material_label
 from weekvoice.drafting.models import UNFINISHED_STATUSES, GenerationJob, JobSlot, JobSlotStatus
 from weekvoice.ideas.models import Idea, IdeaStatus
 from weekvoice.ideas.selectors import list_usable_ideas
+from weekvoice.llm.errors import LlmRefusedError
 from weekvoice.posts.models import Post
 from weekvoice.scheduling.slots import Slot
 from weekvoice.sources.models import SourceEvent, SourceEventKind
@@ -59,7 +60,7 @@ class ChannelHistory:
 
 
 def load_histories(channels: Collection[Channel]) -> dict[UUID, ChannelHistory]:
-    """Job slots add the drafts that are being written and those that the user deleted."""
+    """Job slots add the drafts that are being written, were deleted, or the model refused."""
     histories = {channel.id: ChannelHistory() for channel in channels}
     posts = Post.objects.filter(
         Q(scheduled_at__gte=timezone.now() - HISTORY_PERIOD) | Q(source_idea__isnull=False),
@@ -71,7 +72,9 @@ def load_histories(channels: Collection[Channel]) -> dict[UUID, ChannelHistory]:
         history.labels.add(post["material_label"])
         history.topic_counts[post["topic"]] += 1
     job_slots = JobSlot.objects.filter(
-        channel__in=channels, status__in=(*UNFINISHED_STATUSES, JobSlotStatus.CREATED)
+        Q(status__in=(*UNFINISHED_STATUSES, JobSlotStatus.CREATED))
+        | Q(reason=LlmRefusedError.code),
+        channel__in=channels,
     )
     for slot in job_slots.values("channel", "source_idea", "source_event"):
         histories[slot["channel"]].material_ids |= {slot["source_idea"], slot["source_event"]}

@@ -15,7 +15,8 @@ import {useGenerateAction} from './useGenerateAction';
 interface EmptyWeekProps {
   overview: WeekOverview;
   currentWeekStart: string;
-  onShowWeek: (weekStart: string) => void;
+  /** Undefined stands for the week that the server chooses. */
+  onShowWeek: (weekStart: string | undefined) => void;
 }
 
 const EmptyWeek: React.FC<EmptyWeekProps> = ({

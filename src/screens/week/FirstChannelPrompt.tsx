@@ -22,7 +22,8 @@ interface FirstChannelPromptProps {
   brand: Brand;
   weekStart: string;
   secondaryAction: ButtonProps;
-  onShowWeek: (weekStart: string) => void;
+  /** Undefined stands for the week that the server chooses. */
+  onShowWeek: (weekStart: string | undefined) => void;
 }
 
 /** The empty state of a brand without a channel: Generate week asks for a network first. */
@@ -52,9 +53,11 @@ const FirstChannelPrompt: React.FC<FirstChannelPromptProps> = ({
         {forceRefetch: true, subscribe: false},
       ),
     ).unwrap();
-    const targetWeekStart =
-      openingWeek.weekStart > weekStart ? openingWeek.weekStart : weekStart;
-    onShowWeek(targetWeekStart);
+    const hasPassed = openingWeek.weekStart > weekStart;
+    if (hasPassed) {
+      onShowWeek(undefined);
+    }
+    const targetWeekStart = hasPassed ? openingWeek.weekStart : weekStart;
     await generateWeek({
       weekSelectionRequest: {weekStart: targetWeekStart, brandId},
     }).unwrap();

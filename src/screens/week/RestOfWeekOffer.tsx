@@ -1,7 +1,9 @@
 import {faCalendarPlus} from '@fortawesome/free-solid-svg-icons/faCalendarPlus';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import Notice from '../../components/ui/Notice';
+import {View} from 'react-native';
+import AppText from '../../components/ui/AppText';
+import Button from '../../components/ui/Button';
 import {useGetWeekOverviewQuery} from '../../lib/api/generatedApi';
 import {useBrandFilter} from '../../lib/hooks/useBrandFilter';
 import {useGenerateAction} from './useGenerateAction';
@@ -32,16 +34,19 @@ const RestOfWeekOffer: React.FC<RestOfWeekOfferProps> = ({
     onShowWeek(currentWeekStart);
   };
   return (
-    <Notice
-      tone="neutral"
-      icon={faCalendarPlus}
-      message={t('restOfWeek.message', {count: slotCount})}
-      action={{
-        label: t('restOfWeek.action'),
-        isDisabled: generateAction.isDisabled,
-        onPress: handlePress,
-      }}
-    />
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <Button
+        variant="link"
+        isCompact
+        icon={faCalendarPlus}
+        label={t('restOfWeek.action')}
+        isDisabled={generateAction.isDisabled}
+        onPress={handlePress}
+      />
+      <AppText variant="caption" color="textMuted">
+        {t('restOfWeek.slotCount', {count: slotCount})}
+      </AppText>
+    </View>
   );
 };
 

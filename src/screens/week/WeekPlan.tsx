@@ -31,7 +31,8 @@ interface WeekPlanProps {
   weekStart: string;
   today: string;
   isOpeningWeek: boolean;
-  onShowWeek: (weekStart: string) => void;
+  /** Undefined stands for the week that the server chooses. */
+  onShowWeek: (weekStart: string | undefined) => void;
 }
 
 const WeekPlan: React.FC<WeekPlanProps> = ({

@@ -38,7 +38,8 @@ const WeekScreen: React.FC<TabRouteProps<'Week'>> = ({route, navigation}) => {
     parseWeekStart(route.params?.weekStart) ??
     openingQuery.data?.weekStart ??
     fallbackWeekStart;
-  const showWeek = (date: string) => navigation.setParams({weekStart: date});
+  const showWeek = (date: string | undefined) =>
+    navigation.setParams({weekStart: date});
 
   useEffect(
     () =>

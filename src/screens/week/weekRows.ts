@@ -29,14 +29,12 @@ const buildDayRows = (
         !dayPosts.some(post => post.channelId === slot.channelId),
     );
     const rows: WeekRow[] = [
-      ...overview.unavailableDays
-        .filter(isOnDate)
-        .map((day): WeekRow => ({
-          type: 'unavailable',
-          key: `${date}:${day.kind}:${day.name}`,
-          date,
-          day,
-        })),
+      ...overview.unavailableDays.filter(isOnDate).map((day): WeekRow => ({
+        type: 'unavailable',
+        key: `${date}:${day.kind}:${day.name}`,
+        date,
+        day,
+      })),
       ...dayPosts.map((post): WeekRow => ({
         type: 'post',
         key: post.id,
