@@ -1,6 +1,5 @@
 import type {Page} from '@playwright/test';
 import type {Post} from '../src/lib/api/generatedApi';
-import {getVisibleText} from './support/app';
 import {giveConsent} from './support/consent';
 import {expect, test} from './support/fixtures';
 

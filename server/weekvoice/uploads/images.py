@@ -88,7 +88,7 @@ def load_image(file: "File[bytes]", max_side: int = MAX_IMAGE_SIDE) -> Image.Ima
         ) from None
     except UnidentifiedImageError:
         raise UnsupportedMediaError(f"content is none of IMAGE_FORMATS={IMAGE_FORMATS}") from None
-    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+    except (OSError, ValueError, SyntaxError, EOFError, IndexError, RuntimeError) as error:
         raise UnreadableImageError(f"decoding failed with {type(error).__name__}") from None
 
 
