@@ -65,3 +65,11 @@ def test_news_without_topic_ranks_newest_first():
     titles = ["Rain again", "Wind and the sun"]
 
     assert rank_titles(titles, ["Strategy and the team"]) == titles
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-16"])
+def test_long_entity_is_refused(encoding):
+    document = f'<!DOCTYPE rss [\n<!ENTITY long "{"a" * 1000}">]><rss version="2.0">&long;</rss>'
+
+    with pytest.raises(PermanentError, match="long entity"):
+        parse_document(document.encode(encoding))

@@ -9,6 +9,7 @@ from typing import Any
 
 import feedparser
 import httpx
+from feedparser.encodings import convert_to_utf8
 
 from weekvoice.integrations.errors import PermanentError
 from weekvoice.integrations.http import check_status
@@ -27,6 +28,8 @@ MAX_URL_LENGTH = 2000
 FEED_MEDIA_TYPES = ("application/atom+xml", "application/rss+xml")
 ACCEPT_HEADER = {"Accept": ", ".join([*FEED_MEDIA_TYPES, "*/*;q=0.5"])}
 TAG_PATTERN = re.compile(r"</?[A-Za-z][^<>]*>")
+# feedparser expands each reference to an entity, so a long one could exhaust the memory.
+LONG_ENTITY_PATTERN = re.compile(rb"<!ENTITY[^>]{80}")
 LINK_PATTERN = re.compile(r"https?://[^\s\x00]+")
 
 
@@ -38,6 +41,8 @@ class Feed:
 
 def parse_document(content: bytes, response_headers: dict[str, str] | None = None) -> Any:
     try:
+        if LONG_ENTITY_PATTERN.search(convert_to_utf8(response_headers or {}, content, {})):
+            raise PermanentError("the document declares a long entity", reason="response_too_large")
         # Given bytes instead of a stream, feedparser would try them as a file name.
         return feedparser.parse(
             BytesIO(content),
@@ -45,8 +50,8 @@ def parse_document(content: bytes, response_headers: dict[str, str] | None = Non
             sanitize_html=False,
             resolve_relative_uris=False,
         )
-    # feedparser lets these escape for a character reference outside Unicode.
-    except (ValueError, OverflowError):
+    # feedparser lets these escape for invalid character references and malformed markup.
+    except (ValueError, OverflowError, LookupError, AssertionError):
         raise PermanentError("the document cannot be parsed", reason="not_a_feed") from None
 
 

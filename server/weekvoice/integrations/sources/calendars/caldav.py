@@ -4,6 +4,7 @@ The server chooses the URLs of each next step, so every request goes through `pu
 """
 
 from collections.abc import Iterator
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC
 from urllib.parse import urljoin, urlsplit
@@ -52,13 +53,24 @@ class Resource:
 
     def find_urls(self, path: str) -> list[str]:
         hrefs = (element.text for element in self.find_elements(f"{path}/d:href"))
-        return [urljoin(self.base_url, href.strip()) for href in hrefs if href]
+        try:
+            return [urljoin(self.base_url, href.strip()) for href in hrefs if href]
+        except ValueError:
+            raise PermanentError("an href is not a valid URL", reason="not_caldav") from None
 
 
 @dataclass(frozen=True)
 class Principal:
     addresses: list[str]
     calendar_urls: list[str]
+
+
+def parse_xml(text: str) -> ElementTree.Element:
+    """Refuses entity declarations, which could expand far beyond the response size limit."""
+    if "<!ENTITY" not in text:
+        with suppress(ElementTree.ParseError):
+            return ElementTree.fromstring(text)
+    raise RetryableError("the response is not plain XML", reason="malformed_response")
 
 
 def list_urls(resources: list[Resource], property_name: str) -> list[str]:
@@ -101,12 +113,7 @@ class CalDavAdapter(SourceAdapter):
             message = f"{method} answered status={response.status_code} instead of 207"
             raise PermanentError(message, reason="not_caldav")
         check_status(response)
-        try:
-            root = ElementTree.fromstring(response.content)
-        except ElementTree.ParseError:
-            message = f"the response to {method} is not XML"
-            raise RetryableError(message, reason="malformed_response") from None
-        elements = root.findall("d:response", NAMESPACES)
+        elements = parse_xml(response.text).findall("d:response", NAMESPACES)
         return [Resource(element, str(response.url)) for element in elements]
 
     def find_properties(self, url: str, *names: str, depth: int = 0) -> list[Resource]:
