@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import {createAccount, generateEmail} from './support/api';
 import {
   getVisibleText,
@@ -7,7 +8,6 @@ import {
 } from './support/app';
 import {expect, test} from './support/fixtures';
 import {runManagementCommand} from './support/management';
-import type {Page} from '@playwright/test';
 
 test.beforeEach(({api}) => api.createBrand());
 

@@ -83,6 +83,19 @@ test('going back edits the brand instead of creating a second one', async ({
   ]);
 });
 
+test('lets the user skip the brand once another device has added one', async ({
+  page,
+  api,
+  openApp,
+}) => {
+  await openApp();
+
+  await api.createBrand();
+  await pressButton(page, 'Skip');
+
+  await expect(page.getByRole('tab', {name: 'Week'})).toBeVisible();
+});
+
 test('an invited editor skips onboarding although the workspace has no brand', async ({
   page,
   api,

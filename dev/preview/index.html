@@ -57,6 +57,8 @@
           width: 24px !important;
           height: 24px !important;
           margin: 0 !important;
+          position: absolute;
+          top: 3px;
           left: 3px;
           background: white !important;
         }

@@ -11,13 +11,12 @@ const Tab = createBottomTabNavigator();
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
-const TabNavigator: React.FC = () =>
-  TABS.length > 0 && (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
-      {TABS.map(({name, component}) => (
-        <Tab.Screen key={name} name={name} component={component as React.FC} />
-      ))}
-    </Tab.Navigator>
-  );
+const TabNavigator: React.FC = () => (
+  <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+    {TABS.map(({name, component}) => (
+      <Tab.Screen key={name} name={name} component={component as React.FC} />
+    ))}
+  </Tab.Navigator>
+);
 
 export default TabNavigator;

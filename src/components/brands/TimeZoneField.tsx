@@ -26,11 +26,22 @@ const TimeZoneField: React.FC<BrandFieldProps> = ({control, isDisabled}) => {
     const listedNames = (data?.timeZones ?? [])
       .map(zone => zone.name)
       .filter(name => LISTED_ZONE_PATTERN.test(name) && bundledNames.has(name));
+    const countryNames = new Map(
+      data?.holidayCountries.map(({code, name}) => [code, name]),
+    );
+    const countryNamesByZone = new Map(
+      data?.timeZones.map(({name, holidayCountry}) => [
+        name,
+        countryNames.get(holidayCountry),
+      ]),
+    );
     return [...new Set([field.value, deviceTimeZone, ...listedNames])].map(
       name => ({
         value: name,
         label: getTimeZoneCity(name),
-        description: name.replaceAll('_', ' '),
+        description: [countryNamesByZone.get(name), name]
+          .filter(Boolean)
+          .join(' · '),
       }),
     );
   }, [data, deviceTimeZone, field.value]);

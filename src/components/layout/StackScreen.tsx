@@ -1,5 +1,5 @@
 import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
-import React from 'react';
+import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
@@ -26,30 +26,38 @@ const StackScreen: React.FC<StackScreenProps> = ({
 }) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const [leftWidth, setLeftWidth] = useState(0);
+  const [rightWidth, setRightWidth] = useState(0);
+  // Sides of equal width keep the title centred.
+  const sideStyle = {minWidth: Math.max(leftWidth, rightWidth)};
 
   const header = (
     <>
       <View className="min-h-14 flex-row items-center gap-1 px-1">
-        <View className="min-w-11 grow flex-row items-center">
-          {headerLeft ? (
-            <View className="pl-3">{headerLeft}</View>
-          ) : (
-            <IconButton
-              icon={faChevronLeft}
-              label={t('actions.back')}
-              onPress={navigation.goBack}
-            />
-          )}
+        <View className="items-start" style={sideStyle}>
+          <View
+            className={headerLeft ? 'pl-3' : 'pl-0'}
+            onLayout={event => setLeftWidth(event.nativeEvent.layout.width)}>
+            {headerLeft || (
+              <IconButton
+                icon={faChevronLeft}
+                label={t('actions.back')}
+                onPress={navigation.goBack}
+              />
+            )}
+          </View>
         </View>
         <AppText
           role="heading"
           variant="heading"
           numberOfLines={2}
-          className="shrink text-center">
+          className="flex-1 text-center">
           {title}
         </AppText>
-        <View className="grow flex-row items-center justify-end">
-          <View className="min-w-11 flex-row items-center justify-end">
+        <View className="items-end" style={sideStyle}>
+          <View
+            className="min-w-11 flex-row items-center justify-end"
+            onLayout={event => setRightWidth(event.nativeEvent.layout.width)}>
             {headerRight}
           </View>
         </View>

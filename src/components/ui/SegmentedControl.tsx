@@ -38,8 +38,10 @@ const SegmentedControl = <Value,>({
           className="min-h-11 flex-1 p-[3px] active:opacity-70">
           <View
             className={joinClasses(
-              'grow items-center justify-center rounded-[9px] p-1',
-              isSelected ? 'bg-surface' : 'bg-surface-muted',
+              'grow items-center justify-center rounded-[9px] border p-1',
+              isSelected
+                ? 'border-border bg-surface'
+                : 'border-surface-muted bg-surface-muted',
             )}>
             <AppText
               variant="label"

@@ -1,3 +1,4 @@
+import {AxiosError} from 'axios';
 import {
   ErrorResponse,
   type FakeRequest,
@@ -9,7 +10,6 @@ import {
 } from '../../../dev/testing/startTestRuntime';
 import {clearSession, switchWorkspace} from '../services/session';
 import {selectIsOnline} from '../store/connectivitySlice';
-import {AxiosError} from 'axios';
 
 const RENEWED_TOKENS = {access: 'access-2', refresh: 'refresh-2'};
 const UNAUTHORIZED = new ErrorResponse(401, 'not_authenticated');

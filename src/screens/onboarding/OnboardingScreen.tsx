@@ -2,6 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import React, {useCallback, useState} from 'react';
 import {BackHandler} from 'react-native';
 import {useNewBrand} from '../../components/brands/useNewBrand';
+import {useBrands} from '../../lib/hooks/useBrands';
 import type {StackRouteProps} from '../../types/navigation';
 import BrandStep from './BrandStep';
 import ChannelsStep from './ChannelsStep';
@@ -15,6 +16,7 @@ const STEP_COUNT = OPTIONAL_STEPS.length + 1;
 const OnboardingScreen: React.FC<StackRouteProps<'Onboarding'>> = ({
   navigation,
 }) => {
+  const {brands} = useBrands();
   const newBrand = useNewBrand();
   const [stepIndex, setStepIndex] = useState(0);
 
@@ -32,18 +34,27 @@ const OnboardingScreen: React.FC<StackRouteProps<'Onboarding'>> = ({
   );
 
   const finishOnboarding = () => navigation.replace('Tabs');
+  const goForward =
+    stepIndex + 1 < STEP_COUNT
+      ? () => setStepIndex(stepIndex + 1)
+      : finishOnboarding;
   const step: StepNavigation = {
     index: stepIndex,
     count: STEP_COUNT,
     goBack: () => setStepIndex(stepIndex - 1),
-    goForward:
-      stepIndex + 1 < STEP_COUNT
-        ? () => setStepIndex(stepIndex + 1)
-        : finishOnboarding,
+    goForward,
+    skipStep: goForward,
   };
 
   if (stepIndex === 0 || newBrand.brand === undefined) {
-    return <BrandStep step={step} newBrand={newBrand} />;
+    // A teammate, or the user through Settings, can add a brand while this step is open.
+    const hasOtherBrand = newBrand.brand === undefined && brands.length > 0;
+    return (
+      <BrandStep
+        step={{...step, skipStep: hasOtherBrand ? finishOnboarding : undefined}}
+        newBrand={newBrand}
+      />
+    );
   }
   const OptionalStep = OPTIONAL_STEPS[stepIndex - 1];
   return <OptionalStep step={step} brandId={newBrand.brand.id} />;

@@ -17,6 +17,8 @@ export interface StepNavigation {
   count: number;
   goBack: () => void;
   goForward: () => void;
+  /** Undefined for a required step. */
+  skipStep: (() => void) | undefined;
 }
 
 export interface OptionalStepProps {
@@ -42,12 +44,11 @@ const StepLayout: React.FC<StepLayoutProps> = ({
 }) => {
   const {t} = useTranslation(['brands', 'common']);
   const navigation = useAppNavigation();
-  const isFirstStep = step.index === 0;
 
   const header = (
     <>
       <View className="min-h-14 flex-row items-center gap-3 px-4">
-        {!isFirstStep && (
+        {step.index > 0 && (
           <IconButton
             icon={faChevronLeft}
             label={t('common:actions.back')}
@@ -65,7 +66,7 @@ const StepLayout: React.FC<StepLayoutProps> = ({
             })}
           />
         </View>
-        {isFirstStep ? (
+        {step.skipStep === undefined ? (
           <IconButton
             icon={faGear}
             label={t('common:navigation.settings')}
@@ -77,7 +78,7 @@ const StepLayout: React.FC<StepLayoutProps> = ({
             variant="link"
             isCompact
             label={t('onboarding.skip')}
-            onPress={step.goForward}
+            onPress={step.skipStep}
           />
         )}
       </View>

@@ -3,6 +3,7 @@ import {faBriefcase} from '@fortawesome/free-solid-svg-icons/faBriefcase';
 import {faCreditCard} from '@fortawesome/free-solid-svg-icons/faCreditCard';
 import {faFeather} from '@fortawesome/free-solid-svg-icons/faFeather';
 import {faFileLines} from '@fortawesome/free-solid-svg-icons/faFileLines';
+import {faImages} from '@fortawesome/free-solid-svg-icons/faImages';
 import {faLink} from '@fortawesome/free-solid-svg-icons/faLink';
 import {faLocationDot} from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import {faPalette} from '@fortawesome/free-solid-svg-icons/faPalette';
@@ -67,6 +68,12 @@ const SettingsScreen: React.FC<StackRouteProps<'Settings'>> = ({
           }
           subtitleColor={brokenChannelCount > 0 ? 'danger' : 'textMuted'}
           onPress={() => navigate('Connections')}
+        />
+        <ListRow
+          icon={faImages}
+          title={t('settings.designs')}
+          subtitle={t('settings.designsHint')}
+          onPress={() => navigate('CanvaDesigns')}
         />
         <ListRow
           icon={faLocationDot}
