@@ -149,3 +149,51 @@ test('an editor submits a post and sees the change request arrive', async ({
   ).toBeVisible();
   await expect(getButton(page, 'Approve')).toBeHidden();
 });
+
+test('a selection on the week is approved together', async ({
+  page,
+  api,
+  linkedInChannel,
+  openApp,
+}) => {
+  const posts = await Promise.all(
+    ['First', 'Second', 'Third'].map((name, index) =>
+      createDraft(api, linkedInChannel.id, `${name} lesson`, index),
+    ),
+  );
+  await openApp(`week?weekStart=${REVIEW_WEEK_START}`);
+
+  await page.getByRole('button', {name: 'First lesson'}).hover();
+  await page.mouse.down();
+  await expect(getButton(page, 'Approve')).toBeVisible();
+  await page.mouse.up();
+  await getVisibleText(page, 'Second lesson').click();
+  await getButton(page, 'Approve').click();
+
+  await expect(getVisibleText(page, '2 posts approved')).toBeVisible();
+  const statuses = await Promise.all(
+    posts.map(post => getPostStatus(api, post)),
+  );
+  expect(statuses).toEqual(['approved', 'approved', 'draft']);
+});
+
+test('a change request in the review flow moves on to the next post', async ({
+  page,
+  api,
+  linkedInChannel,
+  openApp,
+}) => {
+  const post = await createDraft(api, linkedInChannel.id, 'First lesson');
+  await createDraft(api, linkedInChannel.id, 'Second lesson', 2);
+  await api.post(`/posts/${post.id}/submit`, {revision: 1});
+  await openApp(`review/${REVIEW_WEEK_START}`);
+
+  await getButton(page, 'Request changes').click();
+  await page
+    .getByRole('textbox', {name: 'What should change?'})
+    .fill('Open with the result.');
+  await getButton(page, 'Send request').click();
+
+  await expect(getVisibleText(page, 'Second lesson')).toBeVisible();
+  expect(await getPostStatus(api, post)).toBe('changes_requested');
+});

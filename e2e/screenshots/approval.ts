@@ -96,6 +96,20 @@ export const screens: Screenshot[] = [
         .scrollIntoViewIfNeeded();
     },
   },
+  {
+    name: 'review-actions',
+    account: 'new',
+    path: async api => {
+      const channel = await api.createChannel((await api.createBrand()).id);
+      const post = await createDraft(
+        api,
+        channel.id,
+        'What [CLIENT] taught us about pricing.',
+      );
+      await api.post(`/posts/${post.id}/submit`, {revision: 1});
+      return `posts/${post.id}`;
+    },
+  },
   {name: 'review-links', path: 'review-links'},
   {name: 'team', path: 'team'},
   {

@@ -161,10 +161,14 @@ def test_unknown_expired_and_revoked_tokens_get_the_same_page(clock, browser, cl
     assert "<h1>Link no longer valid</h1>" in page
 
 
-def test_invalid_link_page_follows_accept_language(browser):
-    response = browser.get("/review/unknown", headers={"Accept-Language": "fr, de-AT;q=0.8"})
+@pytest.mark.parametrize(
+    ("header", "expected"),
+    [("fr, de-AT;q=0.8", "Link nicht mehr gültig"), ("hu", "A link már nem érvényes")],
+)
+def test_invalid_link_page_follows_accept_language(browser, header, expected):
+    response = browser.get("/review/unknown", headers={"Accept-Language": header})
 
-    assert "Link nicht mehr gültig" in response.text
+    assert expected in response.text
 
 
 def test_page_without_branding_names_the_product(browser, link):

@@ -26,13 +26,15 @@ const ActionRow: React.FC<ActionRowProps> = ({primaryAction, otherActions}) => {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const secondaryCount = primaryAction ? 1 : 2;
   const menuActions = otherActions.slice(secondaryCount);
+  const hasMenu = menuActions.length > 0;
 
   return (
-    <View className="flex-row items-center gap-2">
-      {menuActions.length > 0 && (
+    <View className="flex-row gap-2">
+      {hasMenu && (
         <IconButton
           icon={faEllipsis}
           variant="outlined"
+          className="self-center"
           label={t('actions.more')}
           onPress={() => setIsMenuVisible(true)}
         />
@@ -46,7 +48,13 @@ const ActionRow: React.FC<ActionRowProps> = ({primaryAction, otherActions}) => {
           className="shrink grow"
         />
       ))}
-      {primaryAction && <Button {...primaryAction} className="grow" />}
+      {primaryAction && (
+        <Button
+          {...primaryAction}
+          icon={hasMenu ? undefined : primaryAction.icon}
+          className="grow"
+        />
+      )}
       <ActionSheet
         isVisible={isMenuVisible}
         title={t('actions.more')}
