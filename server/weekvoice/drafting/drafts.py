@@ -40,12 +40,12 @@ class Angle(StrEnum):
 
 
 def choose_angle(channel: Channel, post_date: date) -> Angle:
-    """Differs on each day of a channel's week, on each network of a day, and from week to week.
+    """Differs on each day of a channel's week, on each channel of a day, and from week to week.
 
     The drafts of a week are written concurrently, so they cannot take their cue from each other.
     """
-    network_index = Network.values.index(channel.network)
-    index = post_date.weekday() + post_date.isocalendar().week + network_index
+    channel_index = channel.brand.channels.filter(created_at__lt=channel.created_at).count()
+    index = post_date.weekday() + post_date.isocalendar().week + channel_index
     return list(Angle)[index % len(Angle)]
 
 

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
 import React from 'react';
 import {buildBrand} from '../../../dev/testing/builders';
 import {renderScreen} from '../../../dev/testing/renderScreen';
@@ -47,8 +47,14 @@ it('names the source without its placeholders', async () => {
   ).toBeOnTheScreen();
 });
 
-it('says which media is missing', async () => {
-  await renderCard({network: 'instagram', missingMedia: 'image'});
+it('adds a text card to a post that needs an image', async () => {
+  const route = 'POST /posts/post-1/text-card';
+  const {server} = await renderCard(
+    {network: 'instagram', missingMedia: 'image'},
+    {routes: {[route]: null}},
+  );
 
-  expect(screen.getByText('Needs image')).toBeOnTheScreen();
+  await userEvent.press(screen.getByRole('button', {name: 'Make a text card'}));
+
+  expect(server.listRequests(route)).toMatchObject([{body: {revision: 1}}]);
 });

@@ -1,5 +1,4 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
-import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
 import {faLink} from '@fortawesome/free-solid-svg-icons/faLink';
 import {faVideo} from '@fortawesome/free-solid-svg-icons/faVideo';
 import React, {memo} from 'react';
@@ -18,8 +17,7 @@ import Footnote from '../ui/Footnote';
 import Icon from '../ui/Icon';
 import PostSource from './PostSource';
 import StatusChip from './StatusChip';
-
-const MEDIA_ICONS = {image: faImage, video: faVideo};
+import TextCardOffer from './TextCardOffer';
 
 interface PostCardProps {
   post: PostSummary;
@@ -64,14 +62,14 @@ const PostCard: React.FC<PostCardProps> = ({
   ];
 
   return (
-    <Pressable
-      role={isSelectable ? 'checkbox' : 'button'}
-      aria-checked={isSelected}
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => onPress(post.id)}
-      onLongPress={onLongPress && (() => onLongPress(post.id))}
-      className="active:opacity-70">
-      <Card isSelected={isSelected} className="gap-2">
+    <Card hasPadding={false} isSelected={isSelected}>
+      <Pressable
+        role={isSelectable ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        onPress={() => onPress(post.id)}
+        onLongPress={onLongPress && (() => onLongPress(post.id))}
+        className="gap-2 p-3.5 active:opacity-70">
         <View className="flex-row items-center gap-2.5">
           {isSelectable && (
             <View
@@ -113,13 +111,14 @@ const PostCard: React.FC<PostCardProps> = ({
         {post.isWithClient && (
           <Footnote icon={faLink}>{t('filters.withClient')}</Footnote>
         )}
-        {post.missingMedia && (
-          <Footnote icon={MEDIA_ICONS[post.missingMedia]} color="warning">
+        {post.missingMedia === 'video' && (
+          <Footnote icon={faVideo} color="warning">
             {missingMediaText}
           </Footnote>
         )}
-      </Card>
-    </Pressable>
+      </Pressable>
+      {post.missingMedia === 'image' && <TextCardOffer post={post} />}
+    </Card>
   );
 };
 

@@ -5,11 +5,11 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import EmptyState from '../../components/ui/EmptyState';
 import type {WeekOverview} from '../../lib/api/generatedApi';
-import {addDays} from '../../lib/helpers/dates';
+import {addDays, getWeekday} from '../../lib/helpers/dates';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
 import {useBrandFilter} from '../../lib/hooks/useBrandFilter';
+import {useFormatters} from '../../lib/hooks/useFormatters';
 import FirstChannelPrompt from './FirstChannelPrompt';
-import {useFreeSlotsText} from './useFreeSlotsText';
 import {useGenerateAction} from './useGenerateAction';
 
 interface EmptyWeekProps {
@@ -27,7 +27,7 @@ const EmptyWeek: React.FC<EmptyWeekProps> = ({
   const {t} = useTranslation('week');
   const navigation = useAppNavigation();
   const generateAction = useGenerateAction(weekStart);
-  const freeSlotsText = useFreeSlotsText(freeSlots);
+  const {formatList, formatWeekday} = useFormatters();
   const activeBrand = useBrandFilter().filteredBrands.find(
     brand => !brand.isPaused,
   );
@@ -76,11 +76,15 @@ const EmptyWeek: React.FC<EmptyWeekProps> = ({
       />
     );
   }
+  const freeDates = [...new Set(freeSlots.map(slot => slot.localDate))].sort();
+  const days = formatList(
+    freeDates.map(date => formatWeekday(getWeekday(date))),
+  );
   return (
     <EmptyState
       icon={faWandMagicSparkles}
       title={t('empty.title')}
-      message={freeSlotsText}
+      message={t('freeSlots', {count: freeSlots.length, days})}
       action={generateAction}
       secondaryAction={addIdeaAction}
     />

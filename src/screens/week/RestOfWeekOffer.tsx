@@ -1,11 +1,9 @@
 import {faCalendarPlus} from '@fortawesome/free-solid-svg-icons/faCalendarPlus';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import AppText from '../../components/ui/AppText';
-import Button from '../../components/ui/Button';
 import {useGetWeekOverviewQuery} from '../../lib/api/generatedApi';
 import {useBrandFilter} from '../../lib/hooks/useBrandFilter';
+import FreeSlotsRow from './FreeSlotsRow';
 import {useGenerateAction} from './useGenerateAction';
 
 interface RestOfWeekOfferProps {
@@ -34,19 +32,15 @@ const RestOfWeekOffer: React.FC<RestOfWeekOfferProps> = ({
     onShowWeek(currentWeekStart);
   };
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-      <Button
-        variant="link"
-        isCompact
-        icon={faCalendarPlus}
-        label={t('restOfWeek.action')}
-        isDisabled={generateAction.isDisabled}
-        onPress={handlePress}
-      />
-      <AppText variant="caption" color="textMuted">
-        {t('restOfWeek.slotCount', {count: slotCount})}
-      </AppText>
-    </View>
+    <FreeSlotsRow
+      slotCount={slotCount}
+      action={{
+        ...generateAction,
+        icon: faCalendarPlus,
+        label: t('fillRestOfWeek'),
+        onPress: handlePress,
+      }}
+    />
   );
 };
 

@@ -1,12 +1,11 @@
-import {faCalendarPlus} from '@fortawesome/free-solid-svg-icons/faCalendarPlus';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import Notice from '../../components/ui/Notice';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
+import FreeSlotsRow from './FreeSlotsRow';
 import GenerationFailure from './GenerationFailure';
 import {isApproved} from './postFilters';
 import ProgressCard from './ProgressCard';
-import {useFreeSlotsText} from './useFreeSlotsText';
 import {useGenerateAction} from './useGenerateAction';
 import type {WeekData} from './useWeekData';
 
@@ -24,7 +23,6 @@ const WeekStatus: React.FC<WeekStatusProps> = ({
   const navigation = useAppNavigation();
   const {weekStart, job, freeSlots} = overview;
   const generateAction = useGenerateAction(weekStart);
-  const freeSlotsText = useFreeSlotsText(freeSlots);
 
   if (job?.status === 'running') {
     const {createdCount, failedCount, pendingSlots} = job;
@@ -74,12 +72,7 @@ const WeekStatus: React.FC<WeekStatusProps> = ({
         />
       )}
       {posts.length > 0 && hasFreeSlots && !failedJob && (
-        <Notice
-          tone="neutral"
-          icon={faCalendarPlus}
-          message={freeSlotsText}
-          action={{...generateAction, icon: undefined}}
-        />
+        <FreeSlotsRow slotCount={freeSlots.length} action={generateAction} />
       )}
     </>
   );

@@ -57,7 +57,7 @@ def choose_topic(data: Data, slot_index: int) -> str:
     text = material["text"].lower()
     return max(
         rotate_items(topics, slot_index),
-        key=lambda topic: sum(word[:STEM_LENGTH] in text for word in topic.lower().split()),
+        key=lambda topic: sum(text.count(word[:STEM_LENGTH]) for word in topic.lower().split()),
     )
 
 
@@ -96,7 +96,9 @@ def compose_reply(data: Data) -> Data:
     paragraphs = [angle["paragraphs"][index] for index in PARAGRAPH_INDEXES[data["network"]]]
 
     if quotation := quote_material(data):
-        opening_lines = rotate_items(phrases["openings"], slot_index)
+        prefixes = rotate_items(phrases["opening_prefixes"], variant)
+        hooks = rotate_items(phrases["opening_hooks"], slot_index)
+        opening_lines = [f"{prefix} {hook}" for prefix, hook in zip(prefixes, hooks, strict=True)]
     else:
         lowercase_topic = topic if topic[:2].isupper() else topic[0].lower() + topic[1:]
         opening_lines = [

@@ -31,7 +31,9 @@ REPLACEMENTS = {
         (rf"{HUNGARIAN_CLIENT}t[óő]l\b", "egy ügyféltől"),
         (rf"{HUNGARIAN_CLIENT}\w{{0,2}}[ae]l\b", "egy ügyféllel"),
         (rf"{HUNGARIAN_CLIENT}\w?t\b", "egy ügyfelet"),
-        (rf"{HUNGARIAN_CLIENT}\w*", "egy ügyfél"),
+        (rf"(?:^|(?<=[.!?,] )){HUNGARIAN_CLIENT}\w*", "egy ügyfél"),
+        # Masking can hide the suffix too. Inside a sentence, "with" is the likeliest one.
+        (rf"{HUNGARIAN_CLIENT}\w*", "egy ügyféllel"),
         (rf"\s*[,:–(]?\s*{AMOUNT}-?\w*\)?(?: értékben)?", ""),
     ],
 }
