@@ -1,6 +1,5 @@
 from collections.abc import Iterable, Iterator, Sequence
 from functools import lru_cache
-from itertools import chain
 
 from weekvoice.masking.detectors.addresses import find_address_spans
 from weekvoice.masking.detectors.amounts import find_amount_spans
@@ -69,8 +68,15 @@ class Masker:
             if split_term(text[span.start : span.end]) not in self._allowed_phrases:
                 yield span
 
+    def _find_allowed_tokens(self, tokens: Sequence[Token]) -> Iterator[Token]:
+        """An ending must not turn an allowed term into somebody's name: Mart, but not Márton."""
+        for match in self._allowed_terms.find_matches(tokens):
+            is_exact = tuple(token.key for token in match) in self._allowed_phrases
+            if is_exact or not match[-1].word.uninflected_name:
+                yield from match
+
     def _find_name_spans(self, tokens: Sequence[Token]) -> list[Span]:
-        for token in chain.from_iterable(self._allowed_terms.find_matches(tokens)):
+        for token in self._find_allowed_tokens(tokens):
             token.is_protected = True
         names = set(self._known_names.find_tokens(tokens))
         for token in find_compound_place_tokens(tokens):

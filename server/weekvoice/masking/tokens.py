@@ -21,7 +21,7 @@ WORD_PATTERN = re.compile(
     re.IGNORECASE,
 )
 TAG_PART_PATTERN = regex.compile(r"\p{Lu}?\p{Ll}+|\p{Lu}+(?!\p{Ll})|\p{L}+|\d+")
-SENTENCE_BREAK_PATTERN = re.compile(r"[^\w \u00a0,;&/()'’+%€$£#@.-]|\.\W|\s-\s")
+SENTENCE_BREAK_PATTERN = re.compile(r"[^\w \u00a0,;&/()'’+%€$£#@.-]|\.\W|\s[-/]\s")
 MAX_ACRONYM_LENGTH = 4
 MIN_TITLE_CASE_SHARE = 0.9
 TITLE_CASE_MINOR_WORDS = {

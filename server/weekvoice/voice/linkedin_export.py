@@ -8,7 +8,7 @@ import zlib
 from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from itertools import islice
 
 from weekvoice.voice.errors import (
@@ -35,10 +35,13 @@ SHARES_PATH_PATTERN = re.compile(r"(?:^|/)shares(?:_\w+)?\.csv$", re.IGNORECASE)
 DELIMITERS = ",;\t|"
 TEXT_COLUMN = "sharecommentary"
 DATE_COLUMN = "date"
-DATE_PATTERN = re.compile(r"\d{1,4}[-./] ?\d{1,2}[-./] ?\d{1,4}")
+DATE_PATTERN = re.compile(r"\d{1,4}[-./ ] ?(?:\d\d?|[A-Za-z]{3})[-./ ] ?\d{1,4}")
+# A date cell without a date format holds the number of days since the spreadsheet's epoch.
+SERIAL_DATE_PATTERN = re.compile(r" *(\d{5})(?:[.,]\d+)? *")
+SERIAL_DATE_EPOCH = date(1899, 12, 30)
 DATE_FORMATS = (
     *("%Y-%m-%d", "%Y.%m.%d", "%Y/%m/%d", "%d.%m.%Y", "%d.%m.%y"),
-    *("%d/%m/%Y", "%m/%d/%Y", "%d/%m/%y", "%m/%d/%y"),
+    *("%d/%m/%Y", "%m/%d/%Y", "%d/%m/%y", "%m/%d/%y", "%d-%b-%Y", "%d-%b-%y", "%d%b%Y"),
 )
 
 
@@ -115,6 +118,8 @@ def unquote_commentary(commentary: str) -> str:
 
 
 def parse_date(value: str, date_format: str) -> date | None:
+    if serial_match := SERIAL_DATE_PATTERN.fullmatch(value):
+        return SERIAL_DATE_EPOCH + timedelta(days=int(serial_match[1]))
     match = DATE_PATTERN.search(value)
     if match is None:
         return None

@@ -1,13 +1,20 @@
+import json
 import sys
 from functools import lru_cache
 from typing import Any
 
-import orjson
 from django.core.management.base import BaseCommand, CommandError
+from pydantic import BaseModel
 
-from weekvoice.masking.lexicon.vocabulary import LANGUAGES
+from weekvoice.core.models import Language
 from weekvoice.masking.masker import Masker
 from weekvoice.masking.session import MaskingSession
+
+
+class MaskingRequest(BaseModel):
+    text: str
+    language: Language
+    known_names: tuple[str, ...] = ()
 
 
 @lru_cache(maxsize=4)
@@ -16,11 +23,9 @@ def build_masker(known_names: tuple[str, ...]) -> Masker:
 
 
 def mask_line(line: bytes) -> str:
-    match orjson.loads(line):
-        case {"text": str(text), "language": str(language), **fields} if language in LANGUAGES:
-            masker = build_masker(tuple(map(str, fields.get("known_names") or ())))
-            return MaskingSession(masker, language).mask_text(text)
-    raise ValueError(f"expected an object with a string text and a language in {LANGUAGES}")
+    request = MaskingRequest.model_validate_json(line)
+    masker = build_masker(request.known_names)
+    return MaskingSession(masker, request.language).mask_text(request.text)
 
 
 class Command(BaseCommand):
@@ -32,7 +37,7 @@ class Command(BaseCommand):
             if not line.strip():
                 continue
             try:
-                self.stdout.write(orjson.dumps({"text": mask_line(line)}).decode())
+                self.stdout.write(json.dumps({"text": mask_line(line)}))
             except ValueError as error:
                 raise CommandError(f"line_number={line_number}: {error}") from None
             self.stdout.flush()

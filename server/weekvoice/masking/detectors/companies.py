@@ -3,14 +3,14 @@
 from collections.abc import Iterator, Sequence
 from itertools import takewhile
 
-from weekvoice.masking.detectors.name_groups import continues_name
-from weekvoice.masking.detectors.names import (
+from weekvoice.masking.detectors.cues import (
     ENGLISH_CLIENT_PREPOSITIONS,
     has_determiner,
     has_person_cue,
     is_cue,
     is_subject,
 )
+from weekvoice.masking.detectors.name_parts import continues_name
 from weekvoice.masking.lexicon.entries import Prevalence
 from weekvoice.masking.lexicon.words import RARE_FREQUENCY, UNCOMMON_FREQUENCY, Category
 from weekvoice.masking.tokens import Casing, Token, list_following_tokens, list_preceding_tokens

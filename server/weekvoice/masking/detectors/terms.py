@@ -3,16 +3,27 @@
 import re
 from collections.abc import Iterable, Iterator, Sequence
 
+from weekvoice.masking.detectors.cues import has_person_cue
 from weekvoice.masking.folding import fold_word, normalize_text
 from weekvoice.masking.lexicon.index import get_entry
 from weekvoice.masking.lexicon.inflection import list_stems
 from weekvoice.masking.lexicon.vocabulary import LANGUAGES, load_vocabulary
-from weekvoice.masking.lexicon.words import COMMON_FREQUENCY, RARE_FREQUENCY, Category
+from weekvoice.masking.lexicon.words import (
+    COMMON_FREQUENCY,
+    RARE_FREQUENCY,
+    UNCOMMON_FREQUENCY,
+    Category,
+)
 from weekvoice.masking.tokens import Casing, Token, find_word_ranges
 
 Phrase = tuple[str, ...]
 
 UMLAUT_DIGRAPH_PATTERN = re.compile(r"(?<=[aou])e")
+MAX_DISTINCTIVE_FREQUENCIES = {
+    Casing.LOWER: RARE_FREQUENCY,
+    Casing.CASELESS: UNCOMMON_FREQUENCY,
+    Casing.EXPECTED_CAPITAL: COMMON_FREQUENCY,
+}
 
 
 def reduce_umlauts(key: str) -> str:
@@ -81,7 +92,9 @@ def is_distinctive(token: Token) -> bool:
         return False
     if not word.is_ordinary or token.casing in (Casing.MARKED_CAPITAL, Casing.ACRONYM):
         return True
-    return word.frequency < (RARE_FREQUENCY if token.casing is Casing.LOWER else COMMON_FREQUENCY)
+    if token.casing is not Casing.LOWER and has_person_cue(token):
+        return True
+    return word.frequency < MAX_DISTINCTIVE_FREQUENCIES[token.casing]
 
 
 class KnownNameIndex:

@@ -17,10 +17,11 @@ from weekvoice.masking.lexicon.vocabulary import load_vocabulary
 
 MIN_LONG_COMPOUND_LENGTH = 15
 SHORT_COMPOUND_TAILS = {
-    "de": ("amt", "art", "bau", "job", "ort", "rat", "tag", "weg", "zug"),
+    "de": ("amt", "app", "art", "bau", "box", "job", "mix", "ort", "rat", "ruf", "tag", "weg"),
     "hu": ("dij", "ido", "nap", "ora"),
 }
-MIN_PART_LENGTH = 3
+MIN_HEAD_LENGTHS = {"de": 3, "hu": 2}
+MIN_TAIL_LENGTH = 3
 MIN_RARE_PART_LENGTH = 5
 MIN_SHORT_PART_FREQUENCY = 3.7
 MIN_BASE_FORM_LENGTH = 5
@@ -108,12 +109,14 @@ def is_compound_head(word: str, language: str) -> bool:
         forms = (word, word.removesuffix("s"), f"{word}e", f"{word}en", f"zu{word}")
         if any(is_in_dictionary(form, language) for form in forms):
             return True
+    if fold_word(word) in load_vocabulary(language).function_words:
+        return False
     return is_compound_part(word, language) or is_compound(word, language)
 
 
 def is_compound_tail(word: str, language: str) -> bool:
     """Most words of three letters also end names by chance."""
-    if len(word) == MIN_PART_LENGTH:
+    if len(word) == MIN_TAIL_LENGTH:
         return fold_word(word) in SHORT_COMPOUND_TAILS[language]
     return is_compound_part(word, language)
 
@@ -125,7 +128,7 @@ def is_compound(word: str, language: str) -> bool:
     return any(
         is_compound_tail(word[index:], language)
         and (is_long or is_compound_head(word[:index], language))
-        for index in range(MIN_PART_LENGTH, len(word) - MIN_PART_LENGTH + 1)
+        for index in range(MIN_HEAD_LENGTHS[language], len(word) - MIN_TAIL_LENGTH + 1)
     )
 
 

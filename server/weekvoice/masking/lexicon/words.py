@@ -27,6 +27,15 @@ MAX_LANGUAGE_FREQUENCY_GAP = 0.55
 
 ENGLISH_ENDINGS = ("s", "es", "ed", "ing")
 HUNGARIAN_PERSON_ENDING_PATTERN = re.compile(r"(?:[ae]l|n[ae]k|tol|h[oe]z|ne|ek)$")
+SURNAME_ENDING_PATTERNS = {
+    "en": re.compile(r".{3}(?:son|ton|ley|worth)$"),
+    "de": re.compile(
+        r"(?:bach|bauer|berg(?:er)?|brink|dorf|feld|hausen|hof(?:er)?|huber|kamp|mann|me[iy]er"
+        r"|muller|schmidt|stein|wald)$"
+    ),
+    # Excludes infinitives and the adjectives of abstract nouns, such as árazási.
+    "hu": re.compile(r"(?<![ae]s|[ae]g|gy|ia|.n)i$|(?<![gln])y$"),
+}
 # Derive an adjective or an inhabitant from a place: Kenyan, Berliner, debreceni.
 PLACE_ENDING_PATTERNS = {
     "en": re.compile(r"(?:ian|(?<=a)n|i)s?$"),
@@ -71,6 +80,11 @@ class Word:
         if self.language == "hu":
             return bool(HUNGARIAN_PERSON_ENDING_PATTERN.search(self.key)) or not self.frequency
         return self.language == "de"
+
+    @property
+    def has_surname_ending(self) -> bool:
+        is_rare = self.frequency < RARE_FREQUENCY
+        return is_rare and bool(SURNAME_ENDING_PATTERNS[self.language].search(self.key))
 
     @property
     def is_abstract(self) -> bool:
@@ -163,9 +177,9 @@ class Word:
 
     @property
     def is_international(self) -> bool:
-        """A given name is about as frequent in German as in English; an ordinary word is not."""
+        """A name is about as frequent in German as in English; an ordinary word is not."""
         gap = self.frequency - get_frequency(self.key, "de")
-        return self.entry.given_name == Prevalence.MAJOR and abs(gap) <= MAX_LANGUAGE_FREQUENCY_GAP
+        return self.uninflected_name == Prevalence.MAJOR and abs(gap) <= MAX_LANGUAGE_FREQUENCY_GAP
 
 
 @lru_cache(maxsize=MAX_CACHED_WORD_COUNT)

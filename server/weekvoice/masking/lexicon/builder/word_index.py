@@ -126,8 +126,8 @@ def add_regions(entries: Entries) -> None:
         hu_HU.Provider.counties,
     ):
         add_places(entries, names, Prevalence.DOMINANT)
-    for names in (de_AT.Provider.cities, de_CH.Provider.cities, en_GB.Provider.counties):
-        add_places(entries, names, Prevalence.MINOR)
+    minor_places = (*de_AT.Provider.cities, *de_CH.Provider.cities, *en_GB.Provider.counties)
+    add_places(entries, minor_places, Prevalence.MINOR)
 
 
 def add_frequencies(entries: Entries) -> None:

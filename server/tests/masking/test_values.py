@@ -1,0 +1,109 @@
+import pytest
+
+from tests.masking.support import mark_detected_spans, mask_text
+
+
+@pytest.mark.parametrize(
+    "amount",
+    [
+        *("€4,000", "4.000,- €", "CHF 4'000.50", "US$1.2M", "1\u00a0500\u00a0000 Ft", "31 T€"),
+        *("12.5k", "20-25k", "2,3 Mio. Euro", "850e Ft", "1½ million", "half a million dollars"),
+        *("two and a half grand", "eight thousand two hundred", "neuneinhalbtausend Euro"),
+        *("anderthalb Millionen", "két és fél milliót", "százötvenezret", "húszezer forinttal"),
+    ],
+)
+def test_masks_amount(amount):
+    assert mask_text(f"OK: {amount}!") == "OK: [AMOUNT]!"
+
+
+@pytest.mark.parametrize(
+    ("language", "expected"),
+    [
+        ("en", "I charged {300} for my first logo"),
+        ("en", "3 more reels at {450} each"),
+        ("de", "Stundensatz von {90} auf {120} angehoben"),
+        ("hu", "Az óradíjam {15000} lett"),
+    ],
+)
+def test_masks_amount_without_currency(language, expected):
+    assert mark_detected_spans(expected, language) == expected
+
+
+@pytest.mark.parametrize(
+    ("language", "text"),
+    [
+        ("en", "The post reached 12,000 people and 5k followers, up 40%."),
+        ("en", "Budget 2027: 3 workshops for a team of 12 on 2027-03-14 at 09:30"),
+        ("de", "Preisgestaltung nach 200 Verkaufsgesprächen, am 04.05.2027 um 08.30 Uhr"),
+        ("hu", "A webináriumon 1200 résztvevő volt 2026. 05. 14-én"),
+    ],
+)
+def test_keeps_counts_dates_and_percentages(language, text):
+    assert mask_text(text, language) == text
+
+
+@pytest.mark.parametrize(
+    "phone_number",
+    [
+        *("+1 (202) 555-0188", "07700 900123", "+49 (0)152 28817386", "(089) 99998-123"),
+        *("06-1-555-0210", "30/555-0142", "oh seven seven double oh nine hundred one two three"),
+        "null eins sieben eins drei neun zwo null null vier fünf",
+        "nulla hat harminc ötszázötvenöt nulla egy negyvenkettő",
+    ],
+)
+def test_masks_phone_number(phone_number):
+    assert mask_text(f"OK: {phone_number}!") == "OK: [PHONE]!"
+
+
+@pytest.mark.parametrize(
+    "address",
+    [
+        "j.smith+work@mail.example.org",
+        "JÜRGEN@EXAMPLE.COM",
+        "oliver dot grant at example dot com",
+        "max (at) example (punkt) org",
+        "kiss pont anna kukac example pont com",
+    ],
+)
+def test_masks_email_address(address):
+    assert mask_text(f"OK: {address}!") == "OK: [EMAIL]!"
+
+
+@pytest.mark.parametrize(
+    "account_number",
+    ["NL91 ABNA 0417 1643 00", "at611904300234573201", "10918001-00000062-38740004"],
+)
+def test_masks_account_number(account_number):
+    assert mask_text(f"Send it to {account_number} next week") == "Send it to [IBAN] next week"
+
+
+@pytest.mark.parametrize(
+    ("language", "text", "expected"),
+    [
+        ("en", "Dinner at 14 Elm Close, Leeds LS6 2AB", "Dinner at [ADDRESS], Leeds [ADDRESS_2]"),
+        ("en", "ship it to 221b baker street today", "ship it to [ADDRESS] today"),
+        ("de", "Münchner Straße 16, 60329 Frankfurt", "[ADDRESS], [ADDRESS_2] Frankfurt"),
+        ("hu", "1061 Budapest, Andrássy út 16.", "[ADDRESS] Budapest, [ADDRESS_2]."),
+    ],
+)
+def test_masks_street_address_and_keeps_city(language, text, expected):
+    assert mask_text(text, language) == expected
+
+
+@pytest.mark.parametrize(
+    ("language", "text", "expected"),
+    [
+        ("en", "She was born on 4 July 1989", "She was born on [BIRTH_DATE]"),
+        ("de", "Sie ist am 14.03.1991 geboren", "Sie ist am [BIRTH_DATE] geboren"),
+        ("hu", "Ő 1975. május 3-án született", "Ő [BIRTH_DATE] született"),
+    ],
+)
+def test_masks_birth_date(language, text, expected):
+    assert mask_text(text, language) == expected
+
+
+@pytest.mark.parametrize(
+    "expected", ["Thanks to {@jane_designs}!", "See https://www.linkedin.com/in/{jdoe-123}"]
+)
+def test_masks_profile_name(expected):
+    assert mark_detected_spans(expected) == expected
