@@ -6943,7 +6943,6 @@ components:
           items:
             type: string
             format: uuid
-          readOnly: true
         status:
           enum:
           - connected
@@ -6972,7 +6971,6 @@ components:
           type: string
           x-spec-enum-id: d3ff5c80864939d0
           nullable: true
-          readOnly: true
         lastSyncAt:
           type: string
           format: date-time
@@ -6987,10 +6985,8 @@ components:
           type: string
         isOwn:
           type: boolean
-          readOnly: true
         canManage:
           type: boolean
-          readOnly: true
       required:
       - accountName
       - brandIds

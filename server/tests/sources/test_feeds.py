@@ -69,7 +69,8 @@ def test_news_without_topic_ranks_newest_first():
 
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-16"])
 def test_long_entity_is_refused(encoding):
+    declaration = f'<?xml version="1.0" encoding="{encoding}"?>'
     document = f'<!DOCTYPE rss [\n<!ENTITY long "{"a" * 1000}">]><rss version="2.0">&long;</rss>'
 
     with pytest.raises(PermanentError, match="long entity"):
-        parse_document(document.encode(encoding))
+        parse_document((declaration + document).encode(encoding))

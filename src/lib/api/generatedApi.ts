@@ -1663,9 +1663,9 @@ export type StartSourceAuthorizationApiArg = {
 export type ListSourceProvidersApiResponse =
   /** status 200  */ SourceProviderList;
 export type ListSourceProvidersApiArg = void;
-export type ListSourcesApiResponse = /** status 200  */ SourceListRead;
+export type ListSourcesApiResponse = /** status 200  */ SourceList;
 export type ListSourcesApiArg = void;
-export type ConnectSourceApiResponse = /** status 201  */ SourceRead;
+export type ConnectSourceApiResponse = /** status 201  */ Source;
 export type ConnectSourceApiArg = {
   newSourceRequest: NewSourceRequest;
 };
@@ -3115,29 +3115,6 @@ export type Source = {
     | 'feed';
   kind: 'mail' | 'calendar' | 'crm' | 'notes' | 'news';
   accountName: string;
-  status: 'connected' | 'expired' | 'error';
-  lastSyncAt: string | null;
-  isSyncing: boolean;
-  isPartial: boolean;
-  eventCount: number;
-  connectedBy: string;
-};
-export type SourceRead = {
-  id: string;
-  provider:
-    | 'google_calendar'
-    | 'microsoft_calendar'
-    | 'caldav'
-    | 'ics'
-    | 'gmail'
-    | 'microsoft_mail'
-    | 'imap'
-    | 'hubspot'
-    | 'pipedrive'
-    | 'notion'
-    | 'feed';
-  kind: 'mail' | 'calendar' | 'crm' | 'notes' | 'news';
-  accountName: string;
   brandIds: string[];
   status: 'connected' | 'expired' | 'error';
   failureReason:
@@ -3170,9 +3147,6 @@ export type SourceRead = {
 };
 export type SourceList = {
   results: Source[];
-};
-export type SourceListRead = {
-  results: SourceRead[];
 };
 export type NewSourceRequest = {
   provider:

@@ -1,6 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import StackScreen from '../../components/layout/StackScreen';
+import CanvaSection from '../../components/media/CanvaSection';
 import ChannelsSection from '../../components/publishing/ChannelsSection';
 import SourcesSection from '../../components/sources/SourcesSection';
 import {api} from '../../lib/api/generatedApi';
@@ -22,6 +23,7 @@ const ConnectionsScreen: React.FC<StackRouteProps<'Connections'>> = ({
     <StackScreen title={t('title')} onRefresh={handleRefresh}>
       <ChannelsSection focusedChannelId={route.params?.channelId} />
       <SourcesSection />
+      <CanvaSection />
     </StackScreen>
   );
 };

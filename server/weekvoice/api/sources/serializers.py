@@ -1,15 +1,14 @@
 import re
 from typing import Any
-from uuid import UUID
 
 from django.core.validators import URLValidator
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from weekvoice.api.common.serializers import Serializer
 from weekvoice.sources.errors import FailureReason
 from weekvoice.sources.models import Source, SourceKind, SourceProvider, SourceStatus
 from weekvoice.sources.selectors import can_manage_source
+from weekvoice.workspaces.models import Membership
 
 IMAP_TLS_PORT = 993
 MAX_BRAND_ID_COUNT = 500
@@ -78,29 +77,16 @@ class SourceSerializer(Serializer):
     provider = serializers.ChoiceField(SourceProvider.choices)
     kind = serializers.ChoiceField(SourceKind.choices)
     account_name = serializers.CharField()
-    brand_ids = serializers.SerializerMethodField()
+    brand_ids = serializers.ListField(child=serializers.UUIDField())
     status = serializers.ChoiceField(SourceStatus.choices)
-    failure_reason = serializers.SerializerMethodField()
+    failure_reason = serializers.ChoiceField(FailureReason.choices, allow_null=True)
     last_sync_at = serializers.DateTimeField(allow_null=True)
     is_syncing = serializers.BooleanField()
     is_partial = serializers.BooleanField()
     event_count = serializers.IntegerField()
-    connected_by = serializers.CharField(source="user.display_name")
-    is_own = serializers.SerializerMethodField()
-    can_manage = serializers.SerializerMethodField()
-
-    def get_brand_ids(self, source: Source) -> list[UUID]:
-        return [brand.id for brand in source.brands.all()]
-
-    @extend_schema_field(serializers.ChoiceField(FailureReason.choices, allow_null=True))
-    def get_failure_reason(self, source: Source) -> str | None:
-        return source.failure_reason or None
-
-    def get_is_own(self, source: Source) -> bool:
-        return bool(source.user_id == self.context["membership"].user_id)
-
-    def get_can_manage(self, source: Source) -> bool:
-        return can_manage_source(self.context["membership"], source)
+    connected_by = serializers.CharField()
+    is_own = serializers.BooleanField()
+    can_manage = serializers.BooleanField()
 
 
 class SourceListSerializer(Serializer):
@@ -116,3 +102,16 @@ class SourceEventSerializer(Serializer):
 class SourceDetailsSerializer(Serializer):
     login = SourceLoginSerializer(help_text="The form's values other than its secret.")
     events = SourceEventSerializer(many=True, help_text="The stored events nearest to now.")
+
+
+def build_source_data(source: Source, membership: Membership) -> dict[str, Any]:
+    """Returns the input of `SourceSerializer` for a row of `list_sources`."""
+    return {
+        **vars(source),
+        "brand_ids": [brand.id for brand in source.brands.all()],
+        "failure_reason": source.failure_reason or None,
+        "is_syncing": source.is_syncing,
+        "connected_by": source.user.display_name,
+        "is_own": source.user_id == membership.user_id,
+        "can_manage": can_manage_source(membership, source),
+    }

@@ -15,6 +15,7 @@ from weekvoice.api.sources.serializers import (
     SourceListSerializer,
     SourceProviderListSerializer,
     SourceSerializer,
+    build_source_data,
 )
 from weekvoice.sources import services
 from weekvoice.sources.credentials import start_source_authorization
@@ -57,8 +58,9 @@ class SourceAuthorizationView(WorkspaceView):
 class SourceListView(WorkspaceView):
     @extend_schema(operation_id="listSources", tags=["sources"], responses=SourceListSerializer)
     def get(self, request: Request) -> Response:
-        sources = {"results": list_sources(self.membership)}
-        return Response(SourceListSerializer(sources, context={"membership": self.membership}).data)
+        sources = list_sources(self.membership)
+        results = [build_source_data(source, self.membership) for source in sources]
+        return Response(SourceListSerializer({"results": results}).data)
 
     @extend_schema(
         operation_id="connectSource",
@@ -71,9 +73,8 @@ class SourceListView(WorkspaceView):
         source_id = services.connect_source(
             self.membership, provider=body["provider"], brand_ids=body["brand_ids"], fields=body
         ).id
-        source = get_source(self.membership, source_id)
-        serializer = SourceSerializer(source, context={"membership": self.membership})
-        return Response(serializer.data, status=201)
+        data = build_source_data(get_source(self.membership, source_id), self.membership)
+        return Response(SourceSerializer(data).data, status=201)
 
 
 class SourceView(WorkspaceView):

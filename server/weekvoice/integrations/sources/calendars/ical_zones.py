@@ -64,7 +64,7 @@ def build_defined_zone(definition: str) -> tzinfo | None:
     # Parsed without its TZID, the definition stays out of icalendar's process-wide cache.
     component = cast(Timezone, Timezone.from_ical(TZID_PATTERN.sub("", definition).encode()))
     component["TZID"] = "Custom"
-    return component.to_tz(lookup_tzid=False)
+    return cast(tzinfo, component.to_tz(lookup_tzid=False))
 
 
 class ZoneResolver:
