@@ -21,6 +21,12 @@ const getButton = (page: Page, name: string) =>
 const createPost = (api: Api, channel: Channel, text = TEXT) =>
   api.post<Post>('/posts', {channelId: channel.id, text});
 
+const createDraftFromIdea = async (api: Api) => {
+  const idea = await api.post<{id: string}>('/ideas', {text: TEXT});
+  const drafts = await api.post<IdeaDraftList>(`/ideas/${idea.id}/accept`, {});
+  return api.get<Post>(`/posts/${drafts.results[0].id}`);
+};
+
 const readText = async (api: Api, post: Post) =>
   (await api.get<Post>(`/posts/${post.id}`)).text;
 
@@ -51,9 +57,7 @@ test('replaces only the first line of the typed text with the chosen opening', a
   linkedInChannel: _channel,
   openApp,
 }) => {
-  const idea = await api.post<{id: string}>('/ideas', {text: TEXT});
-  const drafts = await api.post<IdeaDraftList>(`/ideas/${idea.id}/accept`, {});
-  const post = await api.get<Post>(`/posts/${drafts.results[0].id}`);
+  const post = await createDraftFromIdea(api);
   await openApp(`posts/${post.id}`);
 
   await getTextField(page).fill('My first line\n\nMy own body');
@@ -62,6 +66,25 @@ test('replaces only the first line of the typed text with the chosen opening', a
   await expect(getTextField(page)).toHaveValue(
     `${post.openingLines[2]}\n\nMy own body`,
   );
+});
+
+test('removes a draft whose source is not to be used', async ({
+  page,
+  api,
+  linkedInChannel: _channel,
+  openApp,
+}) => {
+  const post = await createDraftFromIdea(api);
+  await openApp(`posts/${post.id}`);
+
+  await getButton(page, 'Don’t use this').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: 'Don’t use this'})
+    .click();
+
+  await expect(getTextField(page)).toHaveCount(0);
+  expect((await api.sendRequest('GET', `/posts/${post.id}`)).status).toBe(404);
 });
 
 test('lets the user choose when another device saved first', async ({

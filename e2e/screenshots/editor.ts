@@ -53,6 +53,37 @@ export const screens: Screenshot[] = [
     },
   },
   {name: 'editor-blocked', account: 'new', path: createBlockedDraftPath},
+  {
+    name: 'editor-instruction',
+    path: findDraftPath,
+    prepare: context => pressButton(context, 'editor:rewrite.custom'),
+  },
+  {
+    name: 'editor-conflict',
+    account: 'new',
+    path: createBlockedDraftPath,
+    prepare: async ({page, api, translate}) => {
+      await page.route(
+        '**/revisions',
+        async route => {
+          const path = route
+            .request()
+            .url()
+            .replace(/^.*\/api\/v1/, '');
+          await api.post(path, {
+            baseRevision: 1,
+            text: 'Three sketches. One made it.',
+          });
+          await route.continue();
+        },
+        {times: 1},
+      );
+      await page
+        .getByRole('textbox', {name: translate('editor:text.label')})
+        .fill('Three sketches, one survivor. Here is how we chose.');
+      await page.getByText(translate('editor:conflict.title')).waitFor();
+    },
+  },
   {name: 'ideas', path: 'ideas'},
   {
     name: 'ideas-change',

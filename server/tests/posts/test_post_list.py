@@ -46,6 +46,13 @@ def test_list_posts_names_missing_media(client, brand):
     assert [row["missingMedia"] for row in list_week(client)] == [None, "image", "video"]
 
 
+def test_list_posts_names_missing_media_of_network_behind_scheduler(client, brand):
+    details = {"service": "instagram"}
+    PostFactory(channel=ChannelFactory(brand=brand, network="scheduler", external_details=details))
+
+    assert list_week(client)[0]["missingMedia"] == "image"
+
+
 def test_list_posts_links_thumbnail_of_first_media(client, channel, workspace):
     media_ids = [MediaFactory(workspace=workspace).id for _ in range(2)]
     PostFactory(channel=channel, media_ids=media_ids)

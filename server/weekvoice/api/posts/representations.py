@@ -1,10 +1,16 @@
 from typing import Any
 
 from django.db.models import F, QuerySet
+from django.db.models.fields.json import KT
 from django.db.models.functions import Substr
 
 from weekvoice.api.posts.serializers import PostSerializer
-from weekvoice.brands.limits import NETWORK_LIMITS, RequiredMedia, get_channel_limits
+from weekvoice.brands.limits import (
+    NETWORK_LIMITS,
+    SCHEDULER_SERVICE_LIMITS,
+    RequiredMedia,
+    get_channel_limits,
+)
 from weekvoice.core.time_zones import get_local_date
 from weekvoice.drafting.prompt_records import list_unsupported_figures
 from weekvoice.posts.blockers import list_content_blockers
@@ -19,7 +25,7 @@ from weekvoice.uploads.models import MediaKind
 from weekvoice.uploads.selectors import list_media
 from weekvoice.workspaces.models import Membership
 
-EXCERPT_LENGTH = 140
+EXCERPT_LENGTH = 120
 SUMMARY_LABEL_LENGTH = 60
 SUMMARY_FIELD_NAMES = (
     "id",
@@ -48,6 +54,7 @@ def list_post_summaries(posts: QuerySet[Post], membership: Membership) -> list[d
             "created_by_id",
             local_date=LOCAL_DATE,
             network=F("channel__network"),
+            service=KT("channel__external_details__service"),
             excerpt=Substr("text", 1, EXCERPT_LENGTH),
             media_id=F("media_ids__0"),
         )
@@ -60,9 +67,9 @@ def list_post_summaries(posts: QuerySet[Post], membership: Membership) -> list[d
             membership, state, status=row["status"], author_id=row.pop("created_by_id")
         )
         media_id = row.pop("media_id")
-        required_kind = REQUIRED_MEDIA_KINDS[NETWORK_LIMITS[row["network"]].required_media]
+        limits = SCHEDULER_SERVICE_LIMITS.get(row.pop("service"), NETWORK_LIMITS[row["network"]])
         row["thumbnail_url"] = build_thumbnail_url(media_id) if media_id else None
-        row["missing_media"] = None if media_id else required_kind
+        row["missing_media"] = None if media_id else REQUIRED_MEDIA_KINDS[limits.required_media]
         row["material_label"] = row["material_label"][:SUMMARY_LABEL_LENGTH]
     return rows
 
