@@ -14,7 +14,7 @@ from tests.drafting.generation_support import (
 from tests.factories import BrandFactory, ChannelFactory, IdeaFactory, PostFactory
 from tests.support import create_client, run_concurrently
 from weekvoice.brands.models import Network
-from weekvoice.drafting.job_runner import draft_slot
+from weekvoice.drafting.job_runner import claim_slot, draft_slot
 from weekvoice.drafting.models import JobSlot, JobSlotStatus
 from weekvoice.drafting.tasks import recover_generation_jobs
 from weekvoice.posts.models import Post
@@ -201,7 +201,28 @@ def test_large_job_leaves_the_queue_open_for_another_workspace(client, workspace
     assert [slot.channel for slot in queued_slots] == [large_channel] * 2 + [small_channel] * 2
 
 
-def test_job_of_a_killed_worker_is_reported_as_interrupted(client, channel, clock):
+def test_job_behind_a_long_queue_keeps_waiting(client, channel, clock):
+    other_channel = ChannelFactory()
+    start_generation(create_client(other_channel.brand.workspace.memberships.get()))
+    job_id = start_generation(client).json()["id"]
+
+    clock.shift(timedelta(minutes=3))
+    claim_slot(JobSlot.objects.filter(channel=other_channel).first().id)
+
+    assert get_job(client, job_id)["status"] == "running"
+
+
+def test_job_of_a_killed_worker_fails(client, channel, clock):
+    job_id = start_generation(client).json()["id"]
+    for job_slot in JobSlot.objects.all():
+        claim_slot(job_slot.id)
+
+    clock.shift(timedelta(minutes=3))
+
+    assert get_job(client, job_id)["status"] == "failed"
+
+
+def test_job_that_no_worker_takes_is_reported_as_interrupted(client, channel, clock):
     job_id = start_generation(client).json()["id"]
 
     clock.shift(timedelta(minutes=3))

@@ -12,6 +12,7 @@ from uuid import UUID
 from celery import shared_task
 from django.conf import settings
 from django.db import transaction
+from django.db.models import Exists, OuterRef, Q
 from django.utils import timezone
 
 from weekvoice.brands.models import Brand
@@ -51,7 +52,7 @@ def dispatch_slots(workspace_id: UUID) -> None:
     pending_slots = slots.filter(status=JobSlotStatus.PENDING).order_by("created_at")
     slot_ids = list(pending_slots.values_list("id", flat=True)[:capacity])
     JobSlot.objects.filter(id__in=slot_ids).update(
-        status=JobSlotStatus.RUNNING, started_at=timezone.now()
+        status=JobSlotStatus.RUNNING, queued_at=timezone.now()
     )
     for slot_id in slot_ids:
         transaction.on_commit(partial(draft_slot.delay, str(slot_id)))
@@ -78,7 +79,7 @@ def write_slot_draft(job_slot: JobSlot, material: Material) -> Draft:
 
 
 def finish_slot(job_slot: JobSlot, status: JobSlotStatus, reason: str = "") -> bool:
-    """Returns False if the slot has already ended, as after a timeout or a second delivery."""
+    """Returns False if the slot has already ended, as after a timeout."""
     running_slots = JobSlot.objects.filter(id=job_slot.id, status=JobSlotStatus.RUNNING)
     return running_slots.update(status=status, reason=reason) == 1
 
@@ -103,13 +104,18 @@ def fill_slot(job_slot: JobSlot, draft: Draft, material: Material) -> None:
             mark_idea_used(job_slot.source_idea)
 
 
+def claim_slot(job_slot_id: str) -> JobSlot | None:
+    """Returns None for a slot that has ended or that another worker has taken."""
+    slots = JobSlot.objects.filter(id=job_slot_id, status=JobSlotStatus.RUNNING)
+    if not slots.filter(started_at=None).update(started_at=timezone.now()):
+        return None
+    related_names = ("job__requested_by", "channel__brand", "source_idea", "source_event")
+    return slots.select_related(*related_names).first()
+
+
 @shared_task
 def draft_slot(job_slot_id: str) -> None:
-    job_slot = (
-        JobSlot.objects.filter(id=job_slot_id, status=JobSlotStatus.RUNNING)
-        .select_related("job__requested_by", "channel__brand", "source_idea", "source_event")
-        .first()
-    )
+    job_slot = claim_slot(job_slot_id)
     if job_slot is None:
         return
     try:
@@ -129,8 +135,15 @@ def draft_slot(job_slot_id: str) -> None:
 def fail_stalled_jobs(workspace_id: UUID) -> None:
     """Ends each job that has a slot whose worker died, so that it can be generated again."""
     deadline = timezone.now() - timedelta(seconds=2 * settings.LLM_TIMEOUT_SECONDS)
+    # A long wait in the queue is no fault while the tasks ahead of it are still being taken.
+    is_queue_advancing = Exists(
+        JobSlot.objects.filter(queued_at__lte=OuterRef("queued_at"), started_at__gte=deadline)
+    )
+    is_never_taken = Q(~is_queue_advancing, started_at=None, queued_at__lt=deadline)
     stalled_slots = JobSlot.objects.filter(
-        job__workspace_id=workspace_id, status=JobSlotStatus.RUNNING, started_at__lt=deadline
+        Q(started_at__lt=deadline) | is_never_taken,
+        job__workspace_id=workspace_id,
+        status=JobSlotStatus.RUNNING,
     )
     for job in {slot.job for slot in stalled_slots.select_related("job")}:
         with transaction.atomic():

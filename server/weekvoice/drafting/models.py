@@ -43,6 +43,8 @@ class JobSlot(BaseModel):
     local_date = models.DateField()
     status = models.CharField(max_length=10, choices=JobSlotStatus, db_index=True)
     reason = models.CharField(max_length=50, blank=True)
+    # A running slot has `queued_at`, and `started_at` once a worker has taken its task.
+    queued_at = models.DateTimeField(null=True)
     started_at = models.DateTimeField(null=True)
 
     # With neither an idea nor an event, the draft is about `topic`.
