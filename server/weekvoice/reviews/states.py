@@ -1,13 +1,14 @@
 """Whose turn it is, for many posts at once.
 
-Flat queries over the few posts in review cost less than subqueries on a whole list of posts.
+A flat query over the few posts in review costs less than subqueries on a whole list of posts.
 """
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass, field
 from uuid import UUID
 
+from django.db.models import Value
 from django.utils import timezone
 
 from weekvoice.posts.models import PostStatus
@@ -30,10 +31,26 @@ class ReviewState:
         return self.is_sent and CLIENT_KEY not in self.approver_keys
 
 
+def list_review_rows(
+    pending_ids: Collection[UUID], approved_ids: Collection[UUID]
+) -> Iterable[tuple[UUID, int, str]]:
+    """Returns post id, revision and `reviewer_key`, which is empty for a revision on a link."""
+    rows = Submission.objects.filter(
+        post_id__in=pending_ids,
+        is_for_client=True,
+        post__review_links__revoked=False,
+        post__review_links__expires_at__gt=timezone.now(),
+    ).values_list("post_id", "revision", Value(""))
+    if not approved_ids:
+        return rows
+    approvals = Approval.objects.filter(IS_VALID_APPROVAL, post_id__in=approved_ids)
+    return rows.union(approvals.values_list("post_id", "revision", "reviewer_key"), all=True)
+
+
 def load_review_states(posts: Iterable[tuple[UUID, int, str]]) -> defaultdict[UUID, ReviewState]:
     """Takes each post's id, revision and status. A post that is not in review has an empty state.
 
-    Makes no query without a post in review, and a second one only for a first approval.
+    Makes one query, or none without a post in review.
     """
     revisions: dict[UUID, int] = {}
     approved_ids: list[UUID] = []
@@ -43,20 +60,15 @@ def load_review_states(posts: Iterable[tuple[UUID, int, str]]) -> defaultdict[UU
         if status == PostStatus.APPROVED_1:
             approved_ids.append(post_id)
     states: defaultdict[UUID, ReviewState] = defaultdict(ReviewState)
-    if revisions:
-        submissions = Submission.objects.filter(
-            post_id__in=revisions,
-            is_for_client=True,
-            post__review_links__revoked=False,
-            post__review_links__expires_at__gt=timezone.now(),
-        )
-        for post_id, revision in submissions.values_list("post_id", "revision"):
-            states[post_id].is_sent |= revision == revisions[post_id]
-    if approved_ids:
-        approvals = Approval.objects.filter(IS_VALID_APPROVAL, post_id__in=approved_ids)
-        for post_id, revision, key in approvals.values_list("post_id", "revision", "reviewer_key"):
-            if revision == revisions[post_id]:
-                states[post_id].approver_keys.add(key)
+    if not revisions:
+        return states
+    for post_id, revision, reviewer_key in list_review_rows(revisions, approved_ids):
+        if revision != revisions[post_id]:
+            continue
+        if reviewer_key:
+            states[post_id].approver_keys.add(reviewer_key)
+        else:
+            states[post_id].is_sent = True
     return states
 
 
