@@ -28,6 +28,7 @@ def build_quick_post_call(scenario):
 
 
 RULES = [
+    Rule("GET /media/{media_id}/{variant}/{expiry_timestamp}/{signature}", Audience.PUBLIC),
     Rule("GET /media-limits", Audience.SIGNED_IN),
     Rule("POST /media", MEMBERS, build_upload_call),
     Rule(
