@@ -1,7 +1,7 @@
 from typing import Any
 
 from django.db.models import F, QuerySet
-from django.db.models.fields.json import KT
+from django.db.models.fields.json import KeyTextTransform
 from django.db.models.functions import Substr
 
 from weekvoice.api.posts.serializers import PostSerializer
@@ -54,7 +54,7 @@ def list_post_summaries(posts: QuerySet[Post], membership: Membership) -> list[d
             "created_by_id",
             local_date=LOCAL_DATE,
             network=F("channel__network"),
-            service=KT("channel__external_details__service"),
+            service=KeyTextTransform("service", "channel__external_details"),
             excerpt=Substr("text", 1, EXCERPT_LENGTH),
             media_id=F("media_ids__0"),
         )
