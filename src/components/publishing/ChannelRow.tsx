@@ -42,6 +42,10 @@ const ChannelRow: React.FC<ChannelRowProps> = ({
     network === 'linkedin_page' && t('channels.page'),
     brands.length > 1 && brandName !== name && brandName,
   ].filter(Boolean);
+  const subtitle =
+    context.length > 0
+      ? [...context, summary.shortText ?? summary.text].join(' · ')
+      : summary.text;
 
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-2 px-3.5">
@@ -54,7 +58,7 @@ const ChannelRow: React.FC<ChannelRowProps> = ({
         <View className="flex-1">
           <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="caption" color={summary.color}>
-            {[...context, summary.text].join(' · ')}
+            {subtitle}
           </AppText>
         </View>
         {isHealthy && (

@@ -6,6 +6,8 @@ import {isBroken} from './channelState';
 
 interface ChannelSummary {
   text: string;
+  /** Replaces `text` where other words share its line. */
+  shortText?: string;
   color: TextColor;
 }
 
@@ -31,7 +33,11 @@ export const useChannelSummary = (
   }
   if (status === 'connected' && lastSyncAt) {
     const time = formatRelativeTime(lastSyncAt);
-    return {text: t('channels.synced', {time}), color: 'textMuted'};
+    return {
+      text: t('channels.synced', {time}),
+      shortText: time,
+      color: 'textMuted',
+    };
   }
   return {text: statusLabel, color: 'textMuted'};
 };
