@@ -36,7 +36,7 @@ interface PublicationNoticeProps {
 
 const PublicationNotice: React.FC<PublicationNoticeProps> = ({
   post,
-  publication: {phase, reason, retryAt},
+  publication: {phase, reason, retryAt, actions},
   children,
 }) => {
   const {t} = useTranslation('publishing');
@@ -62,7 +62,9 @@ const PublicationNotice: React.FC<PublicationNoticeProps> = ({
           time: formatTime(retryAt ?? post.scheduledAt, post.timezone),
         });
       case 'failed':
-        return t(`reasons.${reason ?? 'provider_rejected'}`, {service});
+        return reason === 'credential_expired' && actions.includes('retry')
+          ? t('phases.failed.reconnected', {service})
+          : t(`reasons.${reason ?? 'provider_rejected'}`, {service});
       case 'outcome_unknown':
         return t('reasons.outcome_unknown', {service});
       default:
