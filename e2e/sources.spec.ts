@@ -4,7 +4,12 @@ import {getVisibleText, openLink} from './support/app';
 import {giveConsent} from './support/consent';
 import {STANDIN_URL} from './support/environment';
 import {expect, test} from './support/fixtures';
-import {connectCalendarByLink, generateFeedUrl} from './support/sources';
+import {
+  connectCalendarByLink,
+  connectRevokedCalendar,
+  generateCalendarUrl,
+  generateFeedUrl,
+} from './support/sources';
 import {listLlmRequests} from './support/standIns';
 import {getNextWeekPath} from './support/weeks';
 
@@ -107,4 +112,26 @@ test('disconnecting removes the source', async ({
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(getButton(page, /^Calendar.*Connect$/)).toBeVisible();
+});
+
+test('Sync now finds a revoked link, and Reconnect replaces it', async ({
+  page,
+  api,
+  brand,
+  openApp,
+}) => {
+  await connectRevokedCalendar(api, brand.id);
+  await openApp('connections');
+  await getButton(page, /^Work/).click();
+
+  await getButton(page, 'Sync now').click();
+  await expect(page.getByRole('alert')).toContainText('Copy a new one');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: 'Reconnect'})
+    .click();
+  await page.getByRole('textbox').fill(generateCalendarUrl());
+  await getButton(page, 'Connect').click();
+
+  await expect(getButton(page, /^Work.*3 events.*Connected$/)).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import type {Screenshot, ScreenshotContext} from '../support/screenshotTypes';
+import {connectRevokedCalendar} from '../support/sources';
 
 const pressButton = ({page, translate}: ScreenshotContext, key: string) =>
   page.getByRole('button', {name: translate(`connections:${key}`)}).click();
@@ -23,5 +24,18 @@ export const screens: Screenshot[] = [
     name: 'source-details',
     path: 'connections',
     prepare: context => pressButton(context, 'providers.google_calendar'),
+  },
+  {
+    name: 'source-expired',
+    account: 'new',
+    path: async api => {
+      const brand = await api.createBrand();
+      await api.post(
+        `/sources/${await connectRevokedCalendar(api, brand.id)}/sync`,
+      );
+      return 'connections';
+    },
+    prepare: ({page, translate}) =>
+      page.getByText(translate('common:channelStatus.expired')).waitFor(),
   },
 ];

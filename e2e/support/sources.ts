@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {expect} from '@playwright/test';
-import type {SourceList} from '../../src/lib/api/generatedApi';
+import type {Source, SourceList} from '../../src/lib/api/generatedApi';
 import type {Api} from './api';
 import {STANDIN_URL} from './environment';
 
@@ -14,10 +14,11 @@ export const generateFeedUrl = (): string =>
 export const connectCalendarByLink = async (
   api: Api,
   brandId: string,
-): Promise<void> => {
-  await api.post('/sources', {
+  url = generateCalendarUrl(),
+): Promise<string> => {
+  const {id} = await api.post<Source>('/sources', {
     provider: 'ics',
-    url: generateCalendarUrl(),
+    url,
     brandIds: [brandId],
   });
   const hasSynced = async () =>
@@ -25,4 +26,19 @@ export const connectCalendarByLink = async (
       source => source.lastSyncAt !== null,
     );
   await expect.poll(hasSynced).toBe(true);
+  return id;
+};
+
+/** Connects a calendar whose next sync finds its link revoked, and returns the source's id. */
+export const connectRevokedCalendar = async (
+  api: Api,
+  brandId: string,
+): Promise<string> => {
+  const url = generateCalendarUrl();
+  const sourceId = await connectCalendarByLink(api, brandId, url);
+  await fetch(`${STANDIN_URL}/control/faults`, {
+    method: 'POST',
+    body: JSON.stringify({path_part: new URL(url).pathname, status: 404}),
+  });
+  return sourceId;
 };

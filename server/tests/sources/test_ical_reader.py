@@ -134,6 +134,13 @@ def test_event_declined_by_somebody_else_is_material():
     assert read_titles(f"{MEETING}|ATTENDEE;PARTSTAT=DECLINED:mailto:x@example.com") == ["Workshop"]
 
 
+def test_event_declined_under_another_address_of_owner_is_not_material():
+    attendance = MEETING + "|ATTENDEE;PARTSTAT={}:mailto:mara@work.example"
+    events = map(attendance.format, ["ACCEPTED", "ACCEPTED", "DECLINED"])
+
+    assert len(read_titles(*events)) == 2
+
+
 def test_moved_occurrence_of_private_series_stays_private():
     series = f"UID:a|{MEETING}|RRULE:FREQ=DAILY;COUNT=2|CLASS:PRIVATE"
     override = "UID:a|SUMMARY:Therapy|RECURRENCE-ID:20270112T090000Z|DTSTART:20270113T090000Z"

@@ -39,6 +39,9 @@ const renderSection = (overrides: Partial<Source>, routes: FakeRoutes = {}) =>
 const pressText = async (text: string) =>
   fireEvent.press((await screen.findAllByText(text)).at(-1)!);
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('says that a provider is not configured', async () => {
   await renderSection({});
 

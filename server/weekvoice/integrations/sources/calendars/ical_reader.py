@@ -1,7 +1,8 @@
 """Reads the occurrences of iCalendar data (RFC 5545) within a window."""
 
+import re
 import time
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Iterable, Iterator
 from datetime import datetime, timedelta
 
@@ -24,6 +25,9 @@ from weekvoice.integrations.sources.people import Person, list_other_names
 
 MAX_CALENDAR_BYTE_COUNT = 20 * 1024 * 1024
 MAX_CPU_SECONDS = 30
+MIN_OWNER_MEETING_COUNT = 3
+MIN_OWNER_MEETING_SHARE = 0.8
+ADDRESS_PATTERN = re.compile(r":mailto:(\S+)")
 RECURRENCE_PROPERTY_NAMES = ("RRULE", "RDATE", "RECURRENCE-ID")
 # What icalendar, zoneinfo, dateutil and recurring_ical_events raise for malformed values.
 MALFORMED_EVENT_ERRORS = (ValueError, TypeError, LookupError, OverflowError, OSError)
@@ -31,6 +35,15 @@ MALFORMED_EVENT_ERRORS = (ValueError, TypeError, LookupError, OverflowError, OSE
 
 def read_address(attendee: object) -> str:
     return str(attendee).lower().removeprefix("mailto:")
+
+
+def infer_owner_addresses(document: CalendarDocument) -> set[str]:
+    """An ICS file does not name its owner, but the owner takes part in nearly all its meetings."""
+    addresses_by_event = (set(ADDRESS_PATTERN.findall(text.lower())) for text in document.events)
+    meetings = list(filter(None, addresses_by_event))
+    counts = Counter(address for addresses in meetings for address in addresses)
+    min_count = max(MIN_OWNER_MEETING_COUNT, MIN_OWNER_MEETING_SHARE * len(meetings))
+    return {address for address, count in counts.items() if count >= min_count}
 
 
 def is_cancelled_or_declined(event: Event, own_addresses: set[str]) -> bool:
@@ -81,10 +94,12 @@ class CalendarReader:
 
     def iterate_entries(self, document: CalendarDocument) -> Iterator[CalendarEntry]:
         zones = ZoneResolver(document, self.window.zone)
+        # An inferred address only decides what is declined; its name is still masked.
+        owner_addresses = self.own_addresses | infer_owner_addresses(document)
         for uid, events in self.group_events(document, zones).items():
             self.check_cpu_time()
             try:
-                yield from self.read_series(uid, events, zones)
+                yield from self.read_series(uid, events, zones, owner_addresses)
             except MALFORMED_EVENT_ERRORS:
                 self.skipped_count += 1
 
@@ -107,13 +122,13 @@ class CalendarReader:
         return events_by_uid
 
     def read_series(
-        self, uid: str, events: list[Event], zones: ZoneResolver
+        self, uid: str, events: list[Event], zones: ZoneResolver, owner_addresses: set[str]
     ) -> Iterator[CalendarEntry]:
         series_id = uid if any(map(is_recurring, events)) else ""
         if series_id or len(events) > 1:
             events = self.expand_series(uid, events, zones)
         for event in events:
-            if is_cancelled_or_declined(event, self.own_addresses):
+            if is_cancelled_or_declined(event, owner_addresses):
                 continue
             entry = self.build_entry(event, uid, series_id)
             has_ended = entry.start < self.window.start and entry.end <= self.window.start
