@@ -50,6 +50,16 @@ export const screens: Screenshot[] = [
     prepare: context => getButton(context, 'week:filters.open').click(),
   },
   {
+    name: 'week-needs-attention',
+    path: getNextWeekPath(),
+    prepare: async context => {
+      const name = context.translate('week:filters.needsAttention');
+      await getButton(context, 'week:filters.open').click();
+      await context.page.getByRole('radio', {name}).click();
+      await context.page.getByRole('button', {name}).waitFor();
+    },
+  },
+  {
     name: 'week-selection',
     path: getNextWeekPath(),
     prepare: async context => {
