@@ -106,9 +106,10 @@ class LinkedInClient:
         return parse_response(self.send_request("GET", path), model)
 
     def iterate_elements(self, path: str, model: type[Collection[ModelT]]) -> Iterator[ModelT]:
+        prefix = f"{path}&" if "?" in path else f"{path}?"
         start = 0
         while True:
-            page = self.fetch_entity(f"{path}&start={start}&count={PAGE_SIZE}", model)
+            page = self.fetch_entity(f"{prefix}start={start}&count={PAGE_SIZE}", model)
             yield from page.elements
             start += len(page.elements)
             if not page.elements or (page.paging.total is not None and start >= page.paging.total):
