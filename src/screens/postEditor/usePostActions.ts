@@ -38,8 +38,8 @@ export const usePostActions = (
     const {error, conflict} = autosave.getState();
     if (error) {
       showError(error);
-    } else if (savedPost === null && conflict === null) {
-      showToast(t('errors.revision_conflict'));
+    } else if (savedPost === null) {
+      showToast(t(conflict ? 'conflict.title' : 'errors.revision_conflict'));
     }
     return savedPost;
   };
