@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {ErrorResponse, type FakeRoutes} from '../../../dev/testing/fakeServer';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import type {Source} from '../../lib/api/generatedApi';
@@ -37,7 +37,7 @@ const renderSection = (overrides: Partial<Source>, routes: FakeRoutes = {}) =>
   });
 
 const pressText = async (text: string) =>
-  fireEvent.press((await screen.findAllByText(text)).at(-1)!);
+  userEvent.press((await screen.findAllByText(text)).at(-1)!);
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -56,7 +56,7 @@ it('asks only for the password when reconnecting', async () => {
 
   await pressText('Reconnect');
   await screen.findByDisplayValue('imap.example.com');
-  fireEvent.changeText(screen.getByLabelText('App password'), 'secret');
+  await userEvent.paste(screen.getByLabelText('App password'), 'secret');
   await pressText('Connect');
 
   await waitFor(() =>
@@ -72,9 +72,9 @@ it('asks only for the password when reconnecting', async () => {
 it('asks before discarding a typed address', async () => {
   await renderSection({});
   await pressText('Industry news');
-  fireEvent.changeText(screen.getByLabelText(/feed address/), 'example.com');
+  await userEvent.paste(screen.getByLabelText(/feed address/), 'example.com');
 
-  fireEvent.press(await screen.findByLabelText('Close'));
+  await userEvent.press(await screen.findByLabelText('Close'));
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -86,7 +86,7 @@ it('reverts a brand assignment that fails', async () => {
   );
   await pressText('IMAP mailbox');
 
-  fireEvent.press(screen.getByRole('checkbox'));
+  await userEvent.press(screen.getByRole('checkbox'));
 
   await screen.findAllByText(/Too many attempts/);
   expect(screen.getByRole('checkbox')).not.toBeChecked();
