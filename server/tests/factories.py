@@ -9,6 +9,7 @@ from weekvoice.brands.models import Brand, Channel, Network
 from weekvoice.ideas.models import Idea
 from weekvoice.posts.models import Post, PostRevision, PostStatus
 from weekvoice.sources.models import Source, SourceEvent, SourceEventKind, SourceKind
+from weekvoice.stats.collection import get_copied_fields
 from weekvoice.stats.models import PostStat
 from weekvoice.uploads.models import Media, MediaKind
 from weekvoice.workspaces.models import Membership, Role, Workspace
@@ -145,6 +146,9 @@ class PostStatFactory(DjangoModelFactory):
         model = PostStat
 
     post = factory.SubFactory(PublishedPostFactory)
+    channel = factory.SelfAttribute("post.channel")
+    local_date = factory.LazyAttribute(lambda stat: get_copied_fields(stat.post)["local_date"])
+    topic = factory.SelfAttribute("post.topic")
     reach = 1000
     reactions = 40
     comments = 5

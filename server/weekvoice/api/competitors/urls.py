@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from weekvoice.api.competitors import views
+
+urlpatterns = [
+    path("competitors", views.CompetitorListView.as_view()),
+    path("competitors/<uuid:competitor_id>", views.CompetitorView.as_view()),
+]

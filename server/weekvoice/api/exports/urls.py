@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from weekvoice.api.exports import views
+
+urlpatterns = [
+    path("notion-export", views.NotionExportView.as_view()),
+    path("notion-export/authorization", views.NotionAuthorizationView.as_view()),
+    path("notion-export/pages", views.NotionPageListView.as_view()),
+    path("notion-export/runs", views.NotionRunView.as_view()),
+]

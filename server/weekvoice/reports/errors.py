@@ -1,0 +1,6 @@
+from weekvoice.core.errors import ApplicationError
+
+
+class NotionNotConnectedError(ApplicationError):
+    code = "notion_not_connected"
+    status_code = 409
