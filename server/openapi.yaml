@@ -70,6 +70,78 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /analytics-authorizations:
+    post:
+      operationId: startAnalyticsAuthorization
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - authorizations
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthorizationUrl'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /analytics-authorizations/properties:
+    post:
+      operationId: listAnalyticsProperties
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - authorizations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AuthorizationResultRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AnalyticsPropertyList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /analytics-connections:
+    get:
+      operationId: listAnalyticsConnections
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - analytics
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AnalyticsConnectionList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /approvals:
     post:
       operationId: approvePosts
@@ -334,6 +406,61 @@ paths:
               schema:
                 $ref: '#/components/schemas/Brand'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /brands/{brandId}/analytics-connection:
+    put:
+      operationId: connectAnalytics
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - analytics
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnalyticsChoiceRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: disconnectAnalytics
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - analytics
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -841,6 +968,80 @@ paths:
               schema:
                 $ref: '#/components/schemas/TikTokCreator'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /competitors:
+    get:
+      operationId: listCompetitors
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - competitors
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CompetitorList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: addCompetitor
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - competitors
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewCompetitorRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Competitor'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /competitors/{competitorId}:
+    delete:
+      operationId: removeCompetitor
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: competitorId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - competitors
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -1435,6 +1636,217 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /inbox:
+    get:
+      operationId: listInboxComments
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: query
+        name: beforeId
+        schema:
+          type: string
+          format: uuid
+        description: '`id` of the same comment.'
+      - in: query
+        name: beforeTime
+        schema:
+          type: string
+          format: date-time
+        description: '`receivedAt` of the previous page''s last comment.'
+      - in: query
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          enum:
+          - new
+          - replied
+          - dismissed
+          type: string
+          x-spec-enum-id: c1c602d1704e85f5
+          default: new
+          minLength: 1
+      tags:
+      - inbox
+      - channels
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InboxPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /inbox/{commentId}/dismissal:
+    put:
+      operationId: dismissInboxComment
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: commentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inbox
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: restoreInboxComment
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: commentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inbox
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /inbox/{commentId}/draft:
+    put:
+      operationId: saveReplyDraft
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: commentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inbox
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReplyDraftRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /inbox/{commentId}/reply:
+    post:
+      operationId: sendReply
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: commentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inbox
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReplyRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /inbox/{commentId}/suggestion:
+    post:
+      operationId: suggestReply
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: commentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inbox
+      security:
+      - bearerAuth: []
+      responses:
+        '202':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /inbox/summary:
+    get:
+      operationId: getInboxSummary
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - inbox
+      - channels
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InboxSummary'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /invitations:
     get:
       operationId: listInvitations
@@ -1956,6 +2368,136 @@ paths:
               schema:
                 $ref: '#/components/schemas/NotificationList'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notion-export:
+    get:
+      operationId: getNotionExport
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - notionExport
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotionExportState'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    put:
+      operationId: connectNotionExport
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - notionExport
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotionPageChoiceRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: disconnectNotionExport
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - notionExport
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notion-export/authorization:
+    post:
+      operationId: startNotionExportAuthorization
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - authorizations
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthorizationUrl'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notion-export/pages:
+    post:
+      operationId: listNotionPages
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - authorizations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AuthorizationResultRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotionPageList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notion-export/runs:
+    post:
+      operationId: runNotionExport
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - notionExport
+      security:
+      - bearerAuth: []
+      responses:
+        '202':
+          description: No response body
         default:
           description: Error
           content:
@@ -2768,6 +3310,111 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /report-files/{reportId}:
+    get:
+      operationId: downloadReport
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: reportId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reports:
+    get:
+      operationId: listReports
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reports/{month}:
+    get:
+      operationId: listMonthReports
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: month
+        schema:
+          type: string
+          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: buildReports
+      description: Builds the month's reports, or builds them again with the latest
+        figures and branding.
+      parameters:
+      - in: path
+        name: month
+        schema:
+          type: string
+          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '202':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /review-links:
     get:
       operationId: listReviewLinks
@@ -3346,6 +3993,110 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /stats:
+    get:
+      operationId: getStats
+      description: Covers the posts of the last `dayCount` days, compared with as
+        many days before.
+      parameters:
+      - in: query
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: dayCount
+        schema:
+          type: integer
+          maximum: 366
+          minimum: 1
+          default: 30
+      tags:
+      - stats
+      - channels
+      - analytics
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Stats'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /stats/posts:
+    get:
+      operationId: listPostResults
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: query
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: channelId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: dayCount
+        schema:
+          type: integer
+          maximum: 366
+          minimum: 1
+          default: 30
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 100000
+          minimum: 0
+          default: 0
+      - in: query
+        name: ordering
+        schema:
+          enum:
+          - newest
+          - reach
+          - reactions
+          - comments
+          - web_visits
+          type: string
+          x-spec-enum-id: 9e82ea952ff24514
+          default: newest
+          minLength: 1
+      tags:
+      - stats
+      - channels
+      - analytics
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostResultPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /submissions:
     post:
       operationId: submitPosts
@@ -3621,6 +4372,79 @@ components:
           maxLength: 1000
       required:
       - altText
+    AnalyticsChoiceRequest:
+      type: object
+      properties:
+        resultId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        propertyId:
+          type: string
+          minLength: 1
+          maxLength: 50
+      required:
+      - propertyId
+      - resultId
+    AnalyticsConnection:
+      type: object
+      properties:
+        brandId:
+          type: string
+          format: uuid
+        propertyName:
+          type: string
+        status:
+          enum:
+          - connected
+          - expired
+          - error
+          type: string
+          x-spec-enum-id: c6ccc7daefc680d2
+        lastSyncAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - brandId
+      - lastSyncAt
+      - propertyName
+      - status
+    AnalyticsConnectionList:
+      type: object
+      properties:
+        isAvailable:
+          type: boolean
+          description: False without a Google OAuth client.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnalyticsConnection'
+      required:
+      - isAvailable
+      - results
+    AnalyticsProperty:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        accountName:
+          type: string
+      required:
+      - accountName
+      - id
+      - name
+    AnalyticsPropertyList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnalyticsProperty'
+      required:
+      - results
     AuthorizationResultRequest:
       type: object
       properties:
@@ -4080,6 +4904,38 @@ components:
       required:
       - connectableNetworks
       - results
+    ChannelGap:
+      type: object
+      properties:
+        channelId:
+          type: string
+          format: uuid
+        network:
+          enum:
+          - linkedin_profile
+          - linkedin_page
+          - fb_page
+          - instagram
+          - tiktok
+          - youtube
+          - scheduler
+          type: string
+          x-spec-enum-id: ba04508e90259862
+        reason:
+          enum:
+          - not_provided
+          - not_connected
+          - not_linked
+          - withheld
+          - pending
+          - no_analytics
+          - no_tracked_link
+          type: string
+          x-spec-enum-id: ae4b4b252dfcb6b0
+      required:
+      - channelId
+      - network
+      - reason
     ChannelList:
       type: object
       properties:
@@ -4265,6 +5121,49 @@ components:
       - whiteLabelColor
       - whiteLabelLogoUrl
       - workspaceName
+    Competitor:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        brandId:
+          type: string
+          format: uuid
+        handle:
+          type: string
+        isOwn:
+          type: boolean
+        followers:
+          type: integer
+          nullable: true
+        avgEngagement:
+          type: number
+          format: double
+          nullable: true
+        sampleCount:
+          type: integer
+      required:
+      - avgEngagement
+      - brandId
+      - followers
+      - handle
+      - id
+      - isOwn
+      - sampleCount
+    CompetitorList:
+      type: object
+      properties:
+        maxCount:
+          type: integer
+          description: Per brand, without its own account.
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Competitor'
+      required:
+      - maxCount
+      - results
     CreatedReviewLink:
       type: object
       properties:
@@ -4829,6 +5728,97 @@ components:
           description: At most 200000 characters.
       required:
       - text
+    InboxComment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        channelId:
+          type: string
+          format: uuid
+        network:
+          enum:
+          - linkedin_profile
+          - linkedin_page
+          - fb_page
+          - instagram
+          - tiktok
+          - youtube
+          - scheduler
+          type: string
+          x-spec-enum-id: ba04508e90259862
+        postId:
+          type: string
+          format: uuid
+        postOpeningLine:
+          type: string
+        postUrl:
+          type: string
+        externalPostId:
+          type: string
+        author:
+          type: string
+        text:
+          type: string
+        receivedAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - new
+          - replied
+          - dismissed
+          type: string
+          x-spec-enum-id: c1c602d1704e85f5
+        suggestedReply:
+          type: string
+        draftState:
+          enum:
+          - missing
+          - pending
+          - failed
+          - suggested
+          - edited
+          type: string
+          x-spec-enum-id: a5eead1653636d5d
+        isUnconfirmed:
+          type: boolean
+          description: An earlier reply may have been sent.
+      required:
+      - author
+      - channelId
+      - draftState
+      - externalPostId
+      - id
+      - isUnconfirmed
+      - network
+      - postId
+      - postOpeningLine
+      - postUrl
+      - receivedAt
+      - status
+      - suggestedReply
+      - text
+    InboxPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/InboxComment'
+        hasMore:
+          type: boolean
+      required:
+      - hasMore
+      - results
+    InboxSummary:
+      type: object
+      properties:
+        newCount:
+          type: integer
+      required:
+      - newCount
     Invitation:
       type: object
       properties:
@@ -5108,6 +6098,46 @@ components:
           x-spec-enum-id: ca4ae91d175d7d8b
       required:
       - role
+    MetricSummary:
+      type: object
+      properties:
+        metric:
+          enum:
+          - reach
+          - reactions
+          - comments
+          - followers
+          - web_visits
+          type: string
+          x-spec-enum-id: bc61bbc1aa12836a
+        value:
+          type: integer
+          nullable: true
+        previousValue:
+          type: integer
+          nullable: true
+        dailyValues:
+          type: array
+          items:
+            type: integer
+            nullable: true
+        previousDailyValues:
+          type: array
+          items:
+            type: integer
+            nullable: true
+        gaps:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChannelGap'
+          description: The channels that `value` does not cover.
+      required:
+      - dailyValues
+      - gaps
+      - metric
+      - previousDailyValues
+      - previousValue
+      - value
     MyWorkspace:
       type: object
       description: A workspace of the user. Its plan is the owner's, which governs
@@ -5404,6 +6434,20 @@ components:
       required:
       - postId
       - text
+    NewCompetitorRequest:
+      type: object
+      properties:
+        brandId:
+          type: string
+          format: uuid
+        handle:
+          type: string
+          minLength: 1
+          description: '`name`, `@name` or a profile URL.'
+          maxLength: 500
+      required:
+      - brandId
+      - handle
     NewIdeaRequest:
       type: object
       properties:
@@ -5632,6 +6676,90 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Notification'
+      required:
+      - results
+    NotionExport:
+      type: object
+      properties:
+        pageTitle:
+          type: string
+        databaseUrl:
+          type: string
+        status:
+          enum:
+          - idle
+          - running
+          - waiting
+          - failed
+          type: string
+          x-spec-enum-id: b5029d6c8140ea37
+        failureReason:
+          enum:
+          - access_expired
+          - page_missing
+          - refused
+          - unavailable
+          - interrupted
+          - ''
+          type: string
+          x-spec-enum-id: 6e5ec93e8f1727e2
+        exportedAt:
+          type: string
+          format: date-time
+          nullable: true
+        rowCount:
+          type: integer
+      required:
+      - databaseUrl
+      - exportedAt
+      - failureReason
+      - pageTitle
+      - rowCount
+      - status
+    NotionExportState:
+      type: object
+      properties:
+        isAvailable:
+          type: boolean
+          description: False without the export's OAuth client.
+        connection:
+          allOf:
+          - $ref: '#/components/schemas/NotionExport'
+          nullable: true
+      required:
+      - connection
+      - isAvailable
+    NotionPage:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+      required:
+      - id
+      - title
+    NotionPageChoiceRequest:
+      type: object
+      properties:
+        resultId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        pageId:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - pageId
+      - resultId
+    NotionPageList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/NotionPage'
       required:
       - results
     OpeningLineChoiceRequest:
@@ -6069,6 +7197,38 @@ components:
           description: LinkedIn's ZIP or its Shares.csv.
       required:
       - file
+    PostFigure:
+      type: object
+      properties:
+        metric:
+          enum:
+          - reach
+          - reactions
+          - comments
+          - followers
+          - web_visits
+          type: string
+          x-spec-enum-id: bc61bbc1aa12836a
+        value:
+          type: integer
+          nullable: true
+        gapReason:
+          enum:
+          - not_provided
+          - not_connected
+          - not_linked
+          - withheld
+          - pending
+          - no_analytics
+          - no_tracked_link
+          - null
+          type: string
+          x-spec-enum-id: ae4b4b252dfcb6b0
+          nullable: true
+      required:
+      - gapReason
+      - metric
+      - value
     PostHiddenCount:
       type: object
       properties:
@@ -6096,6 +7256,58 @@ components:
           items:
             $ref: '#/components/schemas/PostSummary'
       required:
+      - results
+    PostResult:
+      type: object
+      properties:
+        postId:
+          type: string
+          format: uuid
+        network:
+          enum:
+          - linkedin_profile
+          - linkedin_page
+          - fb_page
+          - instagram
+          - tiktok
+          - youtube
+          - scheduler
+          type: string
+          x-spec-enum-id: ba04508e90259862
+        brandName:
+          type: string
+        openingLine:
+          type: string
+        localDate:
+          type: string
+          format: date
+        views:
+          type: integer
+          nullable: true
+        figures:
+          type: array
+          items:
+            $ref: '#/components/schemas/PostFigure'
+      required:
+      - brandName
+      - figures
+      - localDate
+      - network
+      - openingLine
+      - postId
+      - views
+    PostResultPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PostResult'
+        nextOffset:
+          type: integer
+          nullable: true
+      required:
+      - nextOffset
       - results
     PostRetryRequest:
       type: object
@@ -6436,6 +7648,59 @@ components:
           $ref: '#/components/schemas/NetworkOptionsRequest'
       required:
       - channelId
+    RankedOpeningLine:
+      type: object
+      properties:
+        postId:
+          type: string
+          format: uuid
+        text:
+          type: string
+        reactionRate:
+          type: number
+          format: double
+        reach:
+          type: integer
+        webVisits:
+          type: integer
+          nullable: true
+      required:
+      - postId
+      - reach
+      - reactionRate
+      - text
+      - webVisits
+    RankedTopic:
+      type: object
+      properties:
+        topic:
+          type: string
+        reactionRate:
+          type: number
+          format: double
+        sampleCount:
+          type: integer
+      required:
+      - reactionRate
+      - sampleCount
+      - topic
+    Rankings:
+      type: object
+      properties:
+        sampleCount:
+          type: integer
+        topics:
+          type: array
+          items:
+            $ref: '#/components/schemas/RankedTopic'
+        openingLines:
+          type: array
+          items:
+            $ref: '#/components/schemas/RankedOpeningLine'
+      required:
+      - openingLines
+      - sampleCount
+      - topics
     RatioPreset:
       type: object
       properties:
@@ -6535,6 +7800,75 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Region'
+      required:
+      - results
+    ReplyDraftRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          maxLength: 10000
+      required:
+      - text
+    ReplyRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        isResendConfirmed:
+          type: boolean
+          default: false
+      required:
+      - text
+    Report:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        month:
+          type: string
+        brandId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for the whole workspace.
+        status:
+          enum:
+          - building
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: 203ede150db434fb
+        builtAt:
+          type: string
+          format: date-time
+          nullable: true
+        fileName:
+          type: string
+          readOnly: true
+        pdfUrl:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Requires the bearer token.
+      required:
+      - brandId
+      - builtAt
+      - fileName
+      - id
+      - month
+      - pdfUrl
+      - status
+    ReportList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Report'
       required:
       - results
     ReviewBatch:
@@ -7161,6 +8495,29 @@ components:
             $ref: '#/components/schemas/SourceProvider'
       required:
       - results
+    Stats:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        postCount:
+          type: integer
+        metrics:
+          type: array
+          items:
+            $ref: '#/components/schemas/MetricSummary'
+        rankings:
+          $ref: '#/components/schemas/Rankings'
+      required:
+      - endDate
+      - metrics
+      - postCount
+      - rankings
+      - startDate
     TextCardRequest:
       type: object
       properties:
@@ -7454,7 +8811,12 @@ components:
           - channel_unavailable
           - code_expired
           - code_incorrect
+          - comment_closed
           - comment_required
+          - competitor_exists
+          - competitor_handle_invalid
+          - competitor_limit_reached
+          - competitor_not_found
           - consent_denied
           - consent_incomplete
           - design_approval_required
@@ -7468,6 +8830,7 @@ components:
           - idea_needs_text
           - idea_not_splittable
           - idea_too_long
+          - instagram_required
           - invalid_input
           - invalid_transition
           - link_not_valid
@@ -7491,6 +8854,7 @@ components:
           - not_found
           - nothing_to_rewrite
           - nothing_to_undo
+          - notion_not_connected
           - outcome_check_required
           - owner_membership
           - ownership_transfer_required
@@ -7511,6 +8875,11 @@ components:
           - quick_post_blocked
           - rate_limited
           - reconnect_required
+          - reply_has_placeholder
+          - reply_in_progress
+          - reply_outcome_unknown
+          - reply_refused
+          - reply_too_long
           - request_too_large
           - revision_conflict
           - revision_not_sent

@@ -19,6 +19,7 @@ from weekvoice.llm.errors import LlmRefusedError
 from weekvoice.posts.models import Post
 from weekvoice.scheduling.slots import Slot
 from weekvoice.sources.models import SourceEvent, SourceEventKind
+from weekvoice.stats.rankings import compute_topic_weights
 
 HISTORY_PERIOD = timedelta(days=60)
 
@@ -30,6 +31,7 @@ class ChannelHistory:
     material_ids: set[UUID | None] = field(default_factory=set)
     labels: set[str] = field(default_factory=set)
     topic_counts: Counter[str] = field(default_factory=Counter)
+    topic_weights: dict[str, float] = field(default_factory=dict)
 
     def take_idea_id(self, idea_ids: list[UUID]) -> UUID | None:
         for idea_id in idea_ids:
@@ -50,10 +52,13 @@ class ChannelHistory:
         return None
 
     def take_topic(self, topics: list[str], day_topic_counts: Counter[str]) -> str:
-        """Takes the least used topic; among equals, one that other channels lack on that day."""
-        topic = min(
-            topics, key=lambda name: (self.topic_counts[name], day_topic_counts[name]), default=""
-        )
+        """Uses topics in proportion to their weights; among equals, one that the day lacks."""
+
+        def get_sort_key(name: str) -> tuple[float, int]:
+            weighted_count = (self.topic_counts[name] + 1) / self.topic_weights.get(name, 1)
+            return weighted_count, day_topic_counts[name]
+
+        topic = min(topics, key=get_sort_key, default="")
         self.topic_counts[topic] += 1
         day_topic_counts[topic] += 1
         return topic
@@ -61,7 +66,10 @@ class ChannelHistory:
 
 def load_histories(channels: Collection[Channel]) -> dict[UUID, ChannelHistory]:
     """Job slots add the drafts that are being written, were deleted, or the model refused."""
-    histories = {channel.id: ChannelHistory() for channel in channels}
+    histories = {
+        channel_id: ChannelHistory(topic_weights=weights)
+        for channel_id, weights in compute_topic_weights(channels).items()
+    }
     posts = Post.objects.filter(
         Q(scheduled_at__gte=timezone.now() - HISTORY_PERIOD) | Q(source_idea__isnull=False),
         channel__in=channels,

@@ -30,6 +30,7 @@ class ChannelTotals:
     values: dict[Metric, int | None]
     has_linked_post: bool
     has_requested_post: bool
+    has_requested_followers: bool
 
     def explain_gap(self, metric: Metric) -> GapReason | None:
         """Returns None if the figure is there, or if there was nothing to measure."""
@@ -39,8 +40,9 @@ class ChannelTotals:
         if metric == Metric.FOLLOWERS:
             if channel.is_archived:
                 return None
-            was_requested = hasattr(channel, "follower_check")
-            return explain_network_gap(channel, metric, is_linked=True, was_requested=was_requested)
+            return explain_network_gap(
+                channel, metric, is_linked=True, was_requested=self.has_requested_followers
+            )
         if not self.post_count:
             return None
         if metric == Metric.WEB_VISITS:
@@ -93,6 +95,10 @@ def get_follower_counts(channels: Sequence[Channel], day: date) -> dict[UUID, in
     )
 
 
+def was_checked_by(channel: Channel, day: date) -> bool:
+    return hasattr(channel, "follower_check") and channel.follower_check.created_at.date() <= day
+
+
 def sum_by_channel(channels: Sequence[Channel], period: Period) -> list[ChannelTotals]:
     stats = list_post_stats(channels, period).values("channel_id")
     posts = list_published_posts(channels, period).values("channel_id")
@@ -112,6 +118,7 @@ def sum_by_channel(channels: Sequence[Channel], period: Period) -> list[ChannelT
             values={metric: row.get(f"{metric}_sum") for metric in Metric},
             has_linked_post=bool(row.get("linked_count")),
             has_requested_post=bool(row.get("requested_count")),
+            has_requested_followers=was_checked_by(channel, period.end_date),
         )
         for channel, row in zip(channels, rows.values(), strict=True)
     ]

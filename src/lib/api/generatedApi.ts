@@ -1,6 +1,8 @@
 import {baseApi as api} from './baseApi';
 export const addTagTypes = [
   'account',
+  'authorizations',
+  'analytics',
   'posts',
   'auth',
   'me',
@@ -8,8 +10,8 @@ export const addTagTypes = [
   'options',
   'brands',
   'voice',
-  'authorizations',
   'channels',
+  'competitors',
   'designConnection',
   'designs',
   'media',
@@ -18,18 +20,22 @@ export const addTagTypes = [
   'weeks',
   'health',
   'ideas',
+  'inbox',
   'invitations',
   'masking',
   'members',
   'notifications',
+  'notionExport',
   'workspaces',
   'reviews',
   'quickPostChecks',
+  'reports',
   'reviewLinks',
   'clientReview',
   'sourceAuthorizations',
   'sourceProviders',
   'sources',
+  'stats',
   'workspace',
 ] as const;
 const injectedRtkApi = api
@@ -60,6 +66,31 @@ const injectedRtkApi = api
           url: `/account/exports/${encodeURIComponent(String(queryArg.token))}`,
         }),
         providesTags: ['account'],
+      }),
+      startAnalyticsAuthorization: build.mutation<
+        StartAnalyticsAuthorizationApiResponse,
+        StartAnalyticsAuthorizationApiArg
+      >({
+        query: () => ({url: `/analytics-authorizations`, method: 'POST'}),
+        invalidatesTags: ['authorizations'],
+      }),
+      listAnalyticsProperties: build.mutation<
+        ListAnalyticsPropertiesApiResponse,
+        ListAnalyticsPropertiesApiArg
+      >({
+        query: queryArg => ({
+          url: `/analytics-authorizations/properties`,
+          method: 'POST',
+          body: queryArg.authorizationResultRequest,
+        }),
+        invalidatesTags: ['authorizations'],
+      }),
+      listAnalyticsConnections: build.query<
+        ListAnalyticsConnectionsApiResponse,
+        ListAnalyticsConnectionsApiArg
+      >({
+        query: () => ({url: `/analytics-connections`}),
+        providesTags: ['analytics'],
       }),
       approvePosts: build.mutation<ApprovePostsApiResponse, ApprovePostsApiArg>(
         {
@@ -146,6 +177,27 @@ const injectedRtkApi = api
           body: queryArg.patchedBrandSettingsRequest,
         }),
         invalidatesTags: ['brands'],
+      }),
+      connectAnalytics: build.mutation<
+        ConnectAnalyticsApiResponse,
+        ConnectAnalyticsApiArg
+      >({
+        query: queryArg => ({
+          url: `/brands/${encodeURIComponent(String(queryArg.brandId))}/analytics-connection`,
+          method: 'PUT',
+          body: queryArg.analyticsChoiceRequest,
+        }),
+        invalidatesTags: ['analytics'],
+      }),
+      disconnectAnalytics: build.mutation<
+        DisconnectAnalyticsApiResponse,
+        DisconnectAnalyticsApiArg
+      >({
+        query: queryArg => ({
+          url: `/brands/${encodeURIComponent(String(queryArg.brandId))}/analytics-connection`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['analytics'],
       }),
       getVoiceProfile: build.query<
         GetVoiceProfileApiResponse,
@@ -321,6 +373,34 @@ const injectedRtkApi = api
           url: `/channels/${encodeURIComponent(String(queryArg.channelId))}/tiktok-creator`,
         }),
         providesTags: ['channels'],
+      }),
+      listCompetitors: build.query<
+        ListCompetitorsApiResponse,
+        ListCompetitorsApiArg
+      >({
+        query: () => ({url: `/competitors`}),
+        providesTags: ['competitors'],
+      }),
+      addCompetitor: build.mutation<
+        AddCompetitorApiResponse,
+        AddCompetitorApiArg
+      >({
+        query: queryArg => ({
+          url: `/competitors`,
+          method: 'POST',
+          body: queryArg.newCompetitorRequest,
+        }),
+        invalidatesTags: ['competitors'],
+      }),
+      removeCompetitor: build.mutation<
+        RemoveCompetitorApiResponse,
+        RemoveCompetitorApiArg
+      >({
+        query: queryArg => ({
+          url: `/competitors/${encodeURIComponent(String(queryArg.competitorId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['competitors'],
       }),
       getDesignConnection: build.query<
         GetDesignConnectionApiResponse,
@@ -504,6 +584,76 @@ const injectedRtkApi = api
           invalidatesTags: ['ideas'],
         },
       ),
+      listInboxComments: build.query<
+        ListInboxCommentsApiResponse,
+        ListInboxCommentsApiArg
+      >({
+        query: queryArg => ({
+          url: `/inbox`,
+          params: {
+            beforeId: queryArg.beforeId,
+            beforeTime: queryArg.beforeTime,
+            channelId: queryArg.channelId,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ['inbox', 'channels'],
+      }),
+      dismissInboxComment: build.mutation<
+        DismissInboxCommentApiResponse,
+        DismissInboxCommentApiArg
+      >({
+        query: queryArg => ({
+          url: `/inbox/${encodeURIComponent(String(queryArg.commentId))}/dismissal`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['inbox'],
+      }),
+      restoreInboxComment: build.mutation<
+        RestoreInboxCommentApiResponse,
+        RestoreInboxCommentApiArg
+      >({
+        query: queryArg => ({
+          url: `/inbox/${encodeURIComponent(String(queryArg.commentId))}/dismissal`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['inbox'],
+      }),
+      saveReplyDraft: build.mutation<
+        SaveReplyDraftApiResponse,
+        SaveReplyDraftApiArg
+      >({
+        query: queryArg => ({
+          url: `/inbox/${encodeURIComponent(String(queryArg.commentId))}/draft`,
+          method: 'PUT',
+          body: queryArg.replyDraftRequest,
+        }),
+        invalidatesTags: ['inbox'],
+      }),
+      sendReply: build.mutation<SendReplyApiResponse, SendReplyApiArg>({
+        query: queryArg => ({
+          url: `/inbox/${encodeURIComponent(String(queryArg.commentId))}/reply`,
+          method: 'POST',
+          body: queryArg.replyRequest,
+        }),
+        invalidatesTags: ['inbox'],
+      }),
+      suggestReply: build.mutation<SuggestReplyApiResponse, SuggestReplyApiArg>(
+        {
+          query: queryArg => ({
+            url: `/inbox/${encodeURIComponent(String(queryArg.commentId))}/suggestion`,
+            method: 'POST',
+          }),
+          invalidatesTags: ['inbox'],
+        },
+      ),
+      getInboxSummary: build.query<
+        GetInboxSummaryApiResponse,
+        GetInboxSummaryApiArg
+      >({
+        query: () => ({url: `/inbox/summary`}),
+        providesTags: ['inbox', 'channels'],
+      }),
       listInvitations: build.query<
         ListInvitationsApiResponse,
         ListInvitationsApiArg
@@ -677,6 +827,56 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['notifications'],
+      }),
+      getNotionExport: build.query<
+        GetNotionExportApiResponse,
+        GetNotionExportApiArg
+      >({
+        query: () => ({url: `/notion-export`}),
+        providesTags: ['notionExport'],
+      }),
+      connectNotionExport: build.mutation<
+        ConnectNotionExportApiResponse,
+        ConnectNotionExportApiArg
+      >({
+        query: queryArg => ({
+          url: `/notion-export`,
+          method: 'PUT',
+          body: queryArg.notionPageChoiceRequest,
+        }),
+        invalidatesTags: ['notionExport'],
+      }),
+      disconnectNotionExport: build.mutation<
+        DisconnectNotionExportApiResponse,
+        DisconnectNotionExportApiArg
+      >({
+        query: () => ({url: `/notion-export`, method: 'DELETE'}),
+        invalidatesTags: ['notionExport'],
+      }),
+      startNotionExportAuthorization: build.mutation<
+        StartNotionExportAuthorizationApiResponse,
+        StartNotionExportAuthorizationApiArg
+      >({
+        query: () => ({url: `/notion-export/authorization`, method: 'POST'}),
+        invalidatesTags: ['authorizations'],
+      }),
+      listNotionPages: build.mutation<
+        ListNotionPagesApiResponse,
+        ListNotionPagesApiArg
+      >({
+        query: queryArg => ({
+          url: `/notion-export/pages`,
+          method: 'POST',
+          body: queryArg.authorizationResultRequest,
+        }),
+        invalidatesTags: ['authorizations'],
+      }),
+      runNotionExport: build.mutation<
+        RunNotionExportApiResponse,
+        RunNotionExportApiArg
+      >({
+        query: () => ({url: `/notion-export/runs`, method: 'POST'}),
+        invalidatesTags: ['notionExport'],
       }),
       listPosts: build.query<ListPostsApiResponse, ListPostsApiArg>({
         query: queryArg => ({
@@ -918,6 +1118,37 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['quickPostChecks'],
       }),
+      downloadReport: build.query<
+        DownloadReportApiResponse,
+        DownloadReportApiArg
+      >({
+        query: queryArg => ({
+          url: `/report-files/${encodeURIComponent(String(queryArg.reportId))}`,
+        }),
+        providesTags: ['reports'],
+      }),
+      listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
+        query: () => ({url: `/reports`}),
+        providesTags: ['reports'],
+      }),
+      listMonthReports: build.query<
+        ListMonthReportsApiResponse,
+        ListMonthReportsApiArg
+      >({
+        query: queryArg => ({
+          url: `/reports/${encodeURIComponent(String(queryArg.month))}`,
+        }),
+        providesTags: ['reports'],
+      }),
+      buildReports: build.mutation<BuildReportsApiResponse, BuildReportsApiArg>(
+        {
+          query: queryArg => ({
+            url: `/reports/${encodeURIComponent(String(queryArg.month))}`,
+            method: 'POST',
+          }),
+          invalidatesTags: ['reports'],
+        },
+      ),
       listReviewLinks: build.query<
         ListReviewLinksApiResponse,
         ListReviewLinksApiArg
@@ -1121,6 +1352,33 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['sources'],
       }),
+      getStats: build.query<GetStatsApiResponse, GetStatsApiArg>({
+        query: queryArg => ({
+          url: `/stats`,
+          params: {
+            brandId: queryArg.brandId,
+            channelId: queryArg.channelId,
+            dayCount: queryArg.dayCount,
+          },
+        }),
+        providesTags: ['stats', 'channels', 'analytics'],
+      }),
+      listPostResults: build.query<
+        ListPostResultsApiResponse,
+        ListPostResultsApiArg
+      >({
+        query: queryArg => ({
+          url: `/stats/posts`,
+          params: {
+            brandId: queryArg.brandId,
+            channelId: queryArg.channelId,
+            dayCount: queryArg.dayCount,
+            offset: queryArg.offset,
+            ordering: queryArg.ordering,
+          },
+        }),
+        providesTags: ['stats', 'channels', 'analytics'],
+      }),
       submitPosts: build.mutation<SubmitPostsApiResponse, SubmitPostsApiArg>({
         query: queryArg => ({
           url: `/submissions`,
@@ -1216,6 +1474,17 @@ export type DownloadExportApiResponse = /** status 200  */ {
 export type DownloadExportApiArg = {
   token: string;
 };
+export type StartAnalyticsAuthorizationApiResponse =
+  /** status 200  */ AuthorizationUrl;
+export type StartAnalyticsAuthorizationApiArg = void;
+export type ListAnalyticsPropertiesApiResponse =
+  /** status 200  */ AnalyticsPropertyList;
+export type ListAnalyticsPropertiesApiArg = {
+  authorizationResultRequest: AuthorizationResultRequest;
+};
+export type ListAnalyticsConnectionsApiResponse =
+  /** status 200  */ AnalyticsConnectionList;
+export type ListAnalyticsConnectionsApiArg = void;
 export type ApprovePostsApiResponse = /** status 200  */ ReviewBatch;
 export type ApprovePostsApiArg = {
   revisionReferenceListRequest: RevisionReferenceListRequest;
@@ -1252,6 +1521,15 @@ export type UpdateBrandApiResponse = /** status 200  */ Brand;
 export type UpdateBrandApiArg = {
   brandId: string;
   patchedBrandSettingsRequest: PatchedBrandSettingsRequest;
+};
+export type ConnectAnalyticsApiResponse = unknown;
+export type ConnectAnalyticsApiArg = {
+  brandId: string;
+  analyticsChoiceRequest: AnalyticsChoiceRequest;
+};
+export type DisconnectAnalyticsApiResponse = unknown;
+export type DisconnectAnalyticsApiArg = {
+  brandId: string;
 };
 export type GetVoiceProfileApiResponse = /** status 200  */ VoiceProfile;
 export type GetVoiceProfileApiArg = {
@@ -1328,6 +1606,16 @@ export type ImportChannelHistoryApiArg = {
 export type GetTikTokCreatorApiResponse = /** status 200  */ TikTokCreator;
 export type GetTikTokCreatorApiArg = {
   channelId: string;
+};
+export type ListCompetitorsApiResponse = /** status 200  */ CompetitorList;
+export type ListCompetitorsApiArg = void;
+export type AddCompetitorApiResponse = /** status 201  */ Competitor;
+export type AddCompetitorApiArg = {
+  newCompetitorRequest: NewCompetitorRequest;
+};
+export type RemoveCompetitorApiResponse = unknown;
+export type RemoveCompetitorApiArg = {
+  competitorId: string;
 };
 export type GetDesignConnectionApiResponse =
   /** status 200  */ DesignConnection;
@@ -1413,6 +1701,39 @@ export type EditIdeaTextApiArg = {
   ideaId: string;
   ideaTextRequest: IdeaTextRequest;
 };
+export type ListInboxCommentsApiResponse = /** status 200  */ InboxPage;
+export type ListInboxCommentsApiArg = {
+  /** `id` of the same comment. */
+  beforeId?: string;
+  /** `receivedAt` of the previous page's last comment. */
+  beforeTime?: string;
+  channelId?: string;
+  status?: 'new' | 'replied' | 'dismissed';
+};
+export type DismissInboxCommentApiResponse = unknown;
+export type DismissInboxCommentApiArg = {
+  commentId: string;
+};
+export type RestoreInboxCommentApiResponse = unknown;
+export type RestoreInboxCommentApiArg = {
+  commentId: string;
+};
+export type SaveReplyDraftApiResponse = unknown;
+export type SaveReplyDraftApiArg = {
+  commentId: string;
+  replyDraftRequest: ReplyDraftRequest;
+};
+export type SendReplyApiResponse = unknown;
+export type SendReplyApiArg = {
+  commentId: string;
+  replyRequest: ReplyRequest;
+};
+export type SuggestReplyApiResponse = unknown;
+export type SuggestReplyApiArg = {
+  commentId: string;
+};
+export type GetInboxSummaryApiResponse = /** status 200  */ InboxSummary;
+export type GetInboxSummaryApiArg = void;
 export type ListInvitationsApiResponse = /** status 200  */ InvitationList;
 export type ListInvitationsApiArg = void;
 export type InviteMemberApiResponse = /** status 201  */ Invitation;
@@ -1485,6 +1806,23 @@ export type ListNotificationsApiResponse = /** status 200  */ NotificationList;
 export type ListNotificationsApiArg = {
   createdAfter?: string;
 };
+export type GetNotionExportApiResponse = /** status 200  */ NotionExportState;
+export type GetNotionExportApiArg = void;
+export type ConnectNotionExportApiResponse = unknown;
+export type ConnectNotionExportApiArg = {
+  notionPageChoiceRequest: NotionPageChoiceRequest;
+};
+export type DisconnectNotionExportApiResponse = unknown;
+export type DisconnectNotionExportApiArg = void;
+export type StartNotionExportAuthorizationApiResponse =
+  /** status 200  */ AuthorizationUrl;
+export type StartNotionExportAuthorizationApiArg = void;
+export type ListNotionPagesApiResponse = /** status 200  */ NotionPageList;
+export type ListNotionPagesApiArg = {
+  authorizationResultRequest: AuthorizationResultRequest;
+};
+export type RunNotionExportApiResponse = unknown;
+export type RunNotionExportApiArg = void;
 export type ListPostsApiResponse = /** status 200  */ PostList;
 export type ListPostsApiArg = {
   /** Inclusive, in each brand's time zone. */
@@ -1603,6 +1941,20 @@ export type CheckQuickPostApiResponse = /** status 200  */ QuickPostCheck;
 export type CheckQuickPostApiArg = {
   quickPostContentRequest: QuickPostContentRequest;
 };
+export type DownloadReportApiResponse = /** status 200  */ Blob;
+export type DownloadReportApiArg = {
+  reportId: string;
+};
+export type ListReportsApiResponse = /** status 200  */ ReportListRead;
+export type ListReportsApiArg = void;
+export type ListMonthReportsApiResponse = /** status 200  */ ReportListRead;
+export type ListMonthReportsApiArg = {
+  month: string;
+};
+export type BuildReportsApiResponse = unknown;
+export type BuildReportsApiArg = {
+  month: string;
+};
 export type ListReviewLinksApiResponse = /** status 200  */ ReviewLinkListRead;
 export type ListReviewLinksApiArg = void;
 export type CreateReviewLinkApiResponse =
@@ -1691,6 +2043,20 @@ export type SyncSourceApiResponse = unknown;
 export type SyncSourceApiArg = {
   sourceId: string;
 };
+export type GetStatsApiResponse = /** status 200  */ Stats;
+export type GetStatsApiArg = {
+  brandId?: string;
+  channelId?: string;
+  dayCount?: number;
+};
+export type ListPostResultsApiResponse = /** status 200  */ PostResultPage;
+export type ListPostResultsApiArg = {
+  brandId?: string;
+  channelId?: string;
+  dayCount?: number;
+  offset?: number;
+  ordering?: 'newest' | 'reach' | 'reactions' | 'comments' | 'web_visits';
+};
 export type SubmitPostsApiResponse = /** status 200  */ ReviewBatch;
 export type SubmitPostsApiArg = {
   revisionReferenceListRequest: RevisionReferenceListRequest;
@@ -1740,7 +2106,12 @@ export type ErrorBody = {
     | 'channel_unavailable'
     | 'code_expired'
     | 'code_incorrect'
+    | 'comment_closed'
     | 'comment_required'
+    | 'competitor_exists'
+    | 'competitor_handle_invalid'
+    | 'competitor_limit_reached'
+    | 'competitor_not_found'
     | 'consent_denied'
     | 'consent_incomplete'
     | 'design_approval_required'
@@ -1754,6 +2125,7 @@ export type ErrorBody = {
     | 'idea_needs_text'
     | 'idea_not_splittable'
     | 'idea_too_long'
+    | 'instagram_required'
     | 'invalid_input'
     | 'invalid_transition'
     | 'link_not_valid'
@@ -1777,6 +2149,7 @@ export type ErrorBody = {
     | 'not_found'
     | 'nothing_to_rewrite'
     | 'nothing_to_undo'
+    | 'notion_not_connected'
     | 'outcome_check_required'
     | 'owner_membership'
     | 'ownership_transfer_required'
@@ -1797,6 +2170,11 @@ export type ErrorBody = {
     | 'quick_post_blocked'
     | 'rate_limited'
     | 'reconnect_required'
+    | 'reply_has_placeholder'
+    | 'reply_in_progress'
+    | 'reply_outcome_unknown'
+    | 'reply_refused'
+    | 'reply_too_long'
     | 'request_too_large'
     | 'revision_conflict'
     | 'revision_not_sent'
@@ -1835,6 +2213,31 @@ export type ErrorBody = {
 };
 export type ExportLink = {
   url: string;
+};
+export type AuthorizationUrl = {
+  authorizationUrl: string;
+};
+export type AnalyticsProperty = {
+  id: string;
+  name: string;
+  accountName: string;
+};
+export type AnalyticsPropertyList = {
+  results: AnalyticsProperty[];
+};
+export type AuthorizationResultRequest = {
+  resultId: string;
+};
+export type AnalyticsConnection = {
+  brandId: string;
+  propertyName: string;
+  status: 'connected' | 'expired' | 'error';
+  lastSyncAt: string | null;
+};
+export type AnalyticsConnectionList = {
+  /** False without a Google OAuth client. */
+  isAvailable: boolean;
+  results: AnalyticsConnection[];
 };
 export type ReviewResult = {
   id: string;
@@ -2012,6 +2415,10 @@ export type PatchedBrandSettingsRequest = {
   followedUserId?: string | null;
   postsOnTravelDays?: boolean;
 };
+export type AnalyticsChoiceRequest = {
+  resultId: string;
+  propertyId: string;
+};
 export type MeasuredStyle = {
   wordsPerPost: number;
   wordsPerSentence: number;
@@ -2087,9 +2494,6 @@ export type PastedPostsRequest = {
   /** Posts separated by a line of `---` or by two blank lines. */
   text: string;
 };
-export type AuthorizationUrl = {
-  authorizationUrl: string;
-};
 export type ChannelAuthorizationRequest = {
   brandId: string;
   network:
@@ -2111,9 +2515,6 @@ export type AuthorizedAccount = {
 };
 export type AuthorizedAccountList = {
   results: AuthorizedAccount[];
-};
-export type AuthorizationResultRequest = {
-  resultId: string;
 };
 export type ChannelConnection = {
   brandId: string;
@@ -2193,6 +2594,25 @@ export type TikTokCreator = {
   isDuetDisabled: boolean;
   isStitchDisabled: boolean;
   maxVideoSeconds: number;
+};
+export type Competitor = {
+  id: string;
+  brandId: string;
+  handle: string;
+  isOwn: boolean;
+  followers: number | null;
+  avgEngagement: number | null;
+  sampleCount: number;
+};
+export type CompetitorList = {
+  /** Per brand, without its own account. */
+  maxCount: number;
+  results: Competitor[];
+};
+export type NewCompetitorRequest = {
+  brandId: string;
+  /** `name`, `@name` or a profile URL. */
+  handle: string;
 };
 export type DesignConnection = {
   status: 'unavailable' | 'disconnected' | 'connected' | 'expired';
@@ -2348,6 +2768,44 @@ export type IdeaTextRequest = {
   /** At most 200000 characters. */
   text: string;
 };
+export type InboxComment = {
+  id: string;
+  channelId: string;
+  network:
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler';
+  postId: string;
+  postOpeningLine: string;
+  postUrl: string;
+  externalPostId: string;
+  author: string;
+  text: string;
+  receivedAt: string;
+  status: 'new' | 'replied' | 'dismissed';
+  suggestedReply: string;
+  draftState: 'missing' | 'pending' | 'failed' | 'suggested' | 'edited';
+  /** An earlier reply may have been sent. */
+  isUnconfirmed: boolean;
+};
+export type InboxPage = {
+  results: InboxComment[];
+  hasMore: boolean;
+};
+export type ReplyDraftRequest = {
+  text: string;
+};
+export type ReplyRequest = {
+  text: string;
+  isResendConfirmed?: boolean;
+};
+export type InboxSummary = {
+  newCount: number;
+};
 export type Invitation = {
   role: 'admin' | 'approver' | 'editor';
   id: string;
@@ -2488,6 +2946,36 @@ export type Notification = {
 };
 export type NotificationList = {
   results: Notification[];
+};
+export type NotionExport = {
+  pageTitle: string;
+  databaseUrl: string;
+  status: 'idle' | 'running' | 'waiting' | 'failed';
+  failureReason:
+    | 'access_expired'
+    | 'page_missing'
+    | 'refused'
+    | 'unavailable'
+    | 'interrupted'
+    | '';
+  exportedAt: string | null;
+  rowCount: number;
+};
+export type NotionExportState = {
+  /** False without the export's OAuth client. */
+  isAvailable: boolean;
+  connection: NotionExport | null;
+};
+export type NotionPageChoiceRequest = {
+  resultId: string;
+  pageId: string;
+};
+export type NotionPage = {
+  id: string;
+  title: string;
+};
+export type NotionPageList = {
+  results: NotionPage[];
 };
 export type PostSummary = {
   id: string;
@@ -2857,6 +3345,31 @@ export type QuickPostContentRequest = {
   mediaIds: string[];
   scheduledAt?: string;
 };
+export type Report = {
+  id: string;
+  month: string;
+  /** Null for the whole workspace. */
+  brandId: string | null;
+  status: 'building' | 'ready' | 'failed';
+  builtAt: string | null;
+};
+export type ReportRead = {
+  id: string;
+  month: string;
+  /** Null for the whole workspace. */
+  brandId: string | null;
+  status: 'building' | 'ready' | 'failed';
+  builtAt: string | null;
+  fileName: string;
+  /** Requires the bearer token. */
+  pdfUrl: string | null;
+};
+export type ReportList = {
+  results: Report[];
+};
+export type ReportListRead = {
+  results: ReportRead[];
+};
 export type ReviewLink = {
   id: string;
   token: string;
@@ -3209,6 +3722,94 @@ export type SourceDetails = {
   /** The stored events nearest to now. */
   events: SourceEvent[];
 };
+export type ChannelGap = {
+  channelId: string;
+  network:
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler';
+  reason:
+    | 'not_provided'
+    | 'not_connected'
+    | 'not_linked'
+    | 'withheld'
+    | 'pending'
+    | 'no_analytics'
+    | 'no_tracked_link';
+};
+export type MetricSummary = {
+  metric: 'reach' | 'reactions' | 'comments' | 'followers' | 'web_visits';
+  value: number | null;
+  previousValue: number | null;
+  dailyValues: (number | null)[];
+  previousDailyValues: (number | null)[];
+  /** The channels that `value` does not cover. */
+  gaps: ChannelGap[];
+};
+export type RankedTopic = {
+  topic: string;
+  reactionRate: number;
+  sampleCount: number;
+};
+export type RankedOpeningLine = {
+  postId: string;
+  text: string;
+  reactionRate: number;
+  reach: number;
+  webVisits: number | null;
+};
+export type Rankings = {
+  sampleCount: number;
+  topics: RankedTopic[];
+  openingLines: RankedOpeningLine[];
+};
+export type Stats = {
+  startDate: string;
+  endDate: string;
+  postCount: number;
+  metrics: MetricSummary[];
+  rankings: Rankings;
+};
+export type PostFigure = {
+  metric: 'reach' | 'reactions' | 'comments' | 'followers' | 'web_visits';
+  value: number | null;
+  gapReason:
+    | (
+        | 'not_provided'
+        | 'not_connected'
+        | 'not_linked'
+        | 'withheld'
+        | 'pending'
+        | 'no_analytics'
+        | 'no_tracked_link'
+        | null
+      )
+    | null;
+};
+export type PostResult = {
+  postId: string;
+  network:
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler';
+  brandName: string;
+  openingLine: string;
+  localDate: string;
+  views: number | null;
+  figures: PostFigure[];
+};
+export type PostResultPage = {
+  results: PostResult[];
+  nextOffset: number | null;
+};
 export type WeekSelectionRequest = {
   /** Without it, every brand. */
   brandId?: string;
@@ -3260,6 +3861,10 @@ export const {
   useCreateExportLinkMutation,
   useDownloadExportQuery,
   useLazyDownloadExportQuery,
+  useStartAnalyticsAuthorizationMutation,
+  useListAnalyticsPropertiesMutation,
+  useListAnalyticsConnectionsQuery,
+  useLazyListAnalyticsConnectionsQuery,
   useApprovePostsMutation,
   useRequestCodeMutation,
   useRefreshTokensMutation,
@@ -3274,6 +3879,8 @@ export const {
   useLazyListBrandsQuery,
   useCreateBrandMutation,
   useUpdateBrandMutation,
+  useConnectAnalyticsMutation,
+  useDisconnectAnalyticsMutation,
   useGetVoiceProfileQuery,
   useLazyGetVoiceProfileQuery,
   useUpdateVoiceProfileMutation,
@@ -3297,6 +3904,10 @@ export const {
   useImportChannelHistoryMutation,
   useGetTikTokCreatorQuery,
   useLazyGetTikTokCreatorQuery,
+  useListCompetitorsQuery,
+  useLazyListCompetitorsQuery,
+  useAddCompetitorMutation,
+  useRemoveCompetitorMutation,
   useGetDesignConnectionQuery,
   useLazyGetDesignConnectionQuery,
   useConnectDesignToolMutation,
@@ -3326,6 +3937,15 @@ export const {
   useRestoreIdeaMutation,
   useSplitIdeaMutation,
   useEditIdeaTextMutation,
+  useListInboxCommentsQuery,
+  useLazyListInboxCommentsQuery,
+  useDismissInboxCommentMutation,
+  useRestoreInboxCommentMutation,
+  useSaveReplyDraftMutation,
+  useSendReplyMutation,
+  useSuggestReplyMutation,
+  useGetInboxSummaryQuery,
+  useLazyGetInboxSummaryQuery,
   useListInvitationsQuery,
   useLazyListInvitationsQuery,
   useInviteMemberMutation,
@@ -3354,6 +3974,13 @@ export const {
   useLazyListNetworkLimitsQuery,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
+  useGetNotionExportQuery,
+  useLazyGetNotionExportQuery,
+  useConnectNotionExportMutation,
+  useDisconnectNotionExportMutation,
+  useStartNotionExportAuthorizationMutation,
+  useListNotionPagesMutation,
+  useRunNotionExportMutation,
   useListPostsQuery,
   useLazyListPostsQuery,
   useCreatePostMutation,
@@ -3384,6 +4011,13 @@ export const {
   useUndoPostRevisionMutation,
   useSendQuickPostMutation,
   useCheckQuickPostMutation,
+  useDownloadReportQuery,
+  useLazyDownloadReportQuery,
+  useListReportsQuery,
+  useLazyListReportsQuery,
+  useListMonthReportsQuery,
+  useLazyListMonthReportsQuery,
+  useBuildReportsMutation,
   useListReviewLinksQuery,
   useLazyListReviewLinksQuery,
   useCreateReviewLinkMutation,
@@ -3412,6 +4046,10 @@ export const {
   useGetSourceDetailsQuery,
   useLazyGetSourceDetailsQuery,
   useSyncSourceMutation,
+  useGetStatsQuery,
+  useLazyGetStatsQuery,
+  useListPostResultsQuery,
+  useLazyListPostResultsQuery,
   useSubmitPostsMutation,
   useGenerateWeekMutation,
   useGetOpeningWeekQuery,

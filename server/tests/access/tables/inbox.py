@@ -5,7 +5,7 @@ from weekvoice.inbox.collection import collect_post_comments
 
 def create_comment_id(scenario):
     channel = connect_channel(scenario.brand, "fb_page")
-    post = create_published_post(channel, external_post_id="post-comments-fb_page")
+    post = create_published_post(channel, external_post_id=f"{channel.id}-comments-fb_page")
     return collect_post_comments(channel, post)[0]
 
 

@@ -12,8 +12,8 @@ from weekvoice.stats.gaps import POST_METRICS, GapReason, Metric
 ROW_HEIGHT = 12
 HEADER_HEIGHT = 6
 FIGURE_WIDTH = 24
-COLUMN_GAP = 10
-COLUMN_WIDTH = (CONTENT_WIDTH - COLUMN_GAP) / 2
+OPENING_LINE_WIDTH = 108
+TOPIC_WIDTH = 58
 RANK_WIDTH = 6
 MAX_RANKING_HEIGHT = 46
 CHANNEL_METRICS = (Metric.REACH, Metric.REACTIONS, Metric.COMMENTS, Metric.FOLLOWERS)
@@ -86,17 +86,19 @@ def draw_top_posts(canvas: Canvas) -> None:
         draw_table(canvas, [translate(f"metric_{metric}") for metric in POST_METRICS], rows)
 
 
-def draw_ranking(canvas: Canvas, title: str, rows: Sequence[Row], x: float, y: float) -> float:
+def draw_ranking(
+    canvas: Canvas, title: str, rows: Sequence[Row], *, x: float, y: float, width: float
+) -> float:
     """Returns the position of the bottom edge."""
-    canvas.draw_line_of_text(title, CAPTION, x=x, y=y, width=COLUMN_WIDTH)
+    canvas.draw_line_of_text(title, CAPTION, x=x, y=y, width=width)
     top = y + HEADER_HEIGHT
-    text_x, width = x + RANK_WIDTH, COLUMN_WIDTH - RANK_WIDTH
+    text_x, text_width = x + RANK_WIDTH, width - RANK_WIDTH
     rank_style = replace(STRONG, color=canvas.accent_color)
     for rank, row in enumerate(rows, start=1):
-        canvas.draw_rule(top, x=x, width=COLUMN_WIDTH)
+        canvas.draw_rule(top, x=x, width=width)
         canvas.draw_line_of_text(str(rank), rank_style, x=x, y=top + 1.6, width=RANK_WIDTH)
-        canvas.draw_line_of_text(row.title, STRONG, x=text_x, y=top + 1.6, width=width)
-        canvas.draw_line_of_text(row.caption, CAPTION, x=text_x, y=top + 6.3, width=width)
+        canvas.draw_line_of_text(row.title, STRONG, x=text_x, y=top + 1.6, width=text_width)
+        canvas.draw_line_of_text(row.caption, CAPTION, x=text_x, y=top + 6.3, width=text_width)
         top += ROW_HEIGHT
     return top
 
@@ -130,10 +132,15 @@ def draw_rankings(canvas: Canvas) -> None:
     caption = translate("rankings_caption", count=rankings.sample_count)
     canvas.start_block(translate("rankings"), caption, MAX_RANKING_HEIGHT)
     top = canvas.y
-    bottom = draw_ranking(canvas, translate("opening_lines"), line_rows, MARGIN, top)
+    bottom = draw_ranking(
+        canvas, translate("opening_lines"), line_rows, x=MARGIN, y=top, width=OPENING_LINE_WIDTH
+    )
     if topic_rows:
-        x = MARGIN + COLUMN_WIDTH + COLUMN_GAP
-        bottom = max(bottom, draw_ranking(canvas, translate("topics"), topic_rows, x, top))
+        x = MARGIN + CONTENT_WIDTH - TOPIC_WIDTH
+        topic_bottom = draw_ranking(
+            canvas, translate("topics"), topic_rows, x=x, y=top, width=TOPIC_WIDTH
+        )
+        bottom = max(bottom, topic_bottom)
     canvas.set_y(bottom)
 
 

@@ -14,11 +14,12 @@ def render_report(content: ReportContent) -> bytes:
     overview.draw_sender(canvas)
     overview.draw_title(canvas)
     overview.draw_headline_figures(canvas)
-    if not content.totals.post_count:
-        overview.draw_empty_month(canvas)
     overview.draw_charts(canvas)
-    details.draw_channels(canvas)
-    details.draw_top_posts(canvas)
-    details.draw_rankings(canvas)
+    if content.totals.post_count:
+        details.draw_channels(canvas)
+        details.draw_top_posts(canvas)
+        details.draw_rankings(canvas)
+    else:
+        overview.draw_empty_month(canvas)
     details.draw_notes(canvas)
     return bytes(canvas.output())

@@ -70,7 +70,7 @@ def draw_title(canvas: Canvas) -> None:
     color = max((WHITE, BLACK), key=lambda option: compute_contrast_ratio(option, content.color))
     canvas.set_fill_color(content.color)
     canvas.rect(0, top, PAGE_WIDTH, TITLE_HEIGHT, "F")
-    canvas.draw_line_of_text(canvas.wording.translate("title"), TextStyle(10, color), y=top + 7.5)
+    canvas.draw_line_of_text(canvas.wording.translate("title"), TextStyle(10, color), y=top + 6.5)
     canvas.draw_line_of_text(content.subject_name, TextStyle(27, color, is_bold=True), y=top + 13)
     month = format_month(content.month, content.language)
     canvas.draw_line_of_text(month, TextStyle(14, color), y=top + 27.5)
