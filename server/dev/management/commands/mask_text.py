@@ -4,17 +4,11 @@ from functools import lru_cache
 from typing import Any
 
 from django.core.management.base import BaseCommand, CommandError
-from pydantic import BaseModel
 
 from weekvoice.core.models import Language
+from weekvoice.masking.lexicon.loading import load_lexicons
 from weekvoice.masking.masker import Masker
 from weekvoice.masking.session import MaskingSession
-
-
-class MaskingRequest(BaseModel):
-    text: str
-    language: Language
-    known_names: tuple[str, ...] = ()
 
 
 @lru_cache(maxsize=4)
@@ -23,9 +17,12 @@ def build_masker(known_names: tuple[str, ...]) -> Masker:
 
 
 def mask_line(line: bytes) -> str:
-    request = MaskingRequest.model_validate_json(line)
-    masker = build_masker(request.known_names)
-    return MaskingSession(masker, request.language).mask_text(request.text)
+    request: dict[str, Any] = json.loads(line)
+    match request:
+        case {"text": str(text), "language": str(language)}:
+            masker = build_masker(tuple(request.get("known_names") or ()))
+            return MaskingSession(masker, Language(language)).mask_text(text)
+    raise ValueError("expected an object with the strings text and language")
 
 
 class Command(BaseCommand):
@@ -33,6 +30,7 @@ class Command(BaseCommand):
     requires_system_checks = ()
 
     def handle(self, *args: Any, **options: Any) -> None:
+        load_lexicons()
         for line_number, line in enumerate(sys.stdin.buffer, 1):
             if not line.strip():
                 continue

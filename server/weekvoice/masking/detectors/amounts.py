@@ -70,6 +70,7 @@ NON_AMOUNT_PREFIX_PATTERN = re.compile(r"(?:\d[:./-]|[#§] ?|[a-z][-/=]|\b(?:tea
 PERIOD_PATTERN = re.compile(
     r" (?:an? (?:hour|day|month|year)|im (?:monat|jahr)|die stunde|das stuck|am tag)\b|/[a-z]"
 )
+HYPHENATED_ENDING_PATTERN = re.compile(rf"-{ENDING}\b")
 SENTENCE_END_PATTERN = re.compile(r"[!?\n]|(?<=[a-z]{4})\. ")
 CLAUSE_PATTERN = re.compile(r"\+?[ a-zß'-]*")
 WORD_PATTERN = re.compile(r"[a-zß']+")
@@ -97,13 +98,16 @@ class NumberContext:
 
 def read_context(match: re.Match[str], text: str) -> NumberContext:
     before = match.string[max(0, match.start() - CONTEXT_LENGTH) : match.start()]
-    after = match.string[match.end() : match.end() + CONTEXT_LENGTH]
-    clause = CLAUSE_PATTERN.match(after)
+    suffix = HYPHENATED_ENDING_PATTERN.match(match.string, match.end())
+    end = suffix.end() if suffix else match.end()
+    after = match.string[end : end + CONTEXT_LENGTH]
+    # A Hungarian number that counts a noun takes no ending itself.
+    clause = None if suffix else CLAUSE_PATTERN.match(after)
     noun_phrase = []
     for word in list(WORD_PATTERN.finditer(clause[0] if clause else ""))[:2]:
         if word[0] in VOCABULARY.function_words and word[0] not in VOCABULARY.count_nouns:
             break
-        noun_phrase.append(text[match.end() + word.start() : match.end() + word.end()])
+        noun_phrase.append(text[end + word.start() : end + word.end()])
     return NumberContext(
         preceding_words=WORD_PATTERN.findall(SENTENCE_END_PATTERN.split(before)[-1])[::-1],
         following_words=WORD_PATTERN.findall(SENTENCE_END_PATTERN.split(after)[0]),

@@ -8,7 +8,7 @@ from marisa_trie import BytesTrie
 from weekvoice.masking.lexicon.entries import INDEX_FILE_NAME, Entry
 from weekvoice.masking.lexicon.storage import get_lexicon_directory
 
-MAX_CACHED_ENTRY_COUNT = 8192
+MAX_CACHED_ENTRY_COUNT = 4096
 EMPTY_ENTRY = Entry()
 
 

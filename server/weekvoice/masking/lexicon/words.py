@@ -16,7 +16,7 @@ from weekvoice.masking.lexicon.ordinary_words import (
 )
 from weekvoice.masking.lexicon.vocabulary import load_vocabulary
 
-MAX_CACHED_WORD_COUNT = 8192
+MAX_CACHED_WORD_COUNT = 4096
 # Zipf frequencies.
 RARE_FREQUENCY = 3.5
 UNCOMMON_FREQUENCY = 4.3
