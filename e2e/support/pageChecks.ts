@@ -57,7 +57,7 @@ export const collectPageErrors = async (
       message.type() === 'error' &&
       !IGNORED_CONSOLE_ERRORS.some(pattern => pattern.test(message.text()))
     ) {
-      errors.push(message.text());
+      errors.push(`${message.text()} (${message.location().url})`);
     }
   });
   await context.addInitScript(reportUntranslatedText, UNTRANSLATED_PATTERN);
