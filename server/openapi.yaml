@@ -4125,6 +4125,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /upcoming-posts:
+    get:
+      operationId: listUpcomingPosts
+      description: Returns the next fully approved posts, earliest first, for the
+        home-screen widget.
+      tags:
+      - posts
+      - brands
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UpcomingPostList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /weeks/generate:
     post:
       operationId: generateWeek
@@ -8600,6 +8623,49 @@ components:
       - kind
       - localDate
       - name
+    UpcomingPost:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        scheduledAt:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+        brandName:
+          type: string
+        network:
+          enum:
+          - linkedin_profile
+          - linkedin_page
+          - fb_page
+          - instagram
+          - tiktok
+          - youtube
+          - scheduler
+          type: string
+          x-spec-enum-id: ba04508e90259862
+        firstLine:
+          type: string
+          readOnly: true
+      required:
+      - brandName
+      - firstLine
+      - id
+      - network
+      - scheduledAt
+      - timezone
+    UpcomingPostList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/UpcomingPost'
+      required:
+      - results
     VerificationRequest:
       type: object
       properties:

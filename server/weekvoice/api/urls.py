@@ -28,5 +28,6 @@ urlpatterns = [
     path("", include("weekvoice.api.stats.urls")),
     path("", include("weekvoice.api.voice.urls")),
     path("", include("weekvoice.api.weeks.urls")),
+    path("", include("weekvoice.api.widget.urls")),
     path("", include("weekvoice.api.workspaces.urls")),
 ]

@@ -1387,6 +1387,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['posts'],
       }),
+      listUpcomingPosts: build.query<
+        ListUpcomingPostsApiResponse,
+        ListUpcomingPostsApiArg
+      >({
+        query: () => ({url: `/upcoming-posts`}),
+        providesTags: ['posts', 'brands'],
+      }),
       generateWeek: build.mutation<GenerateWeekApiResponse, GenerateWeekApiArg>(
         {
           query: queryArg => ({
@@ -2061,6 +2068,9 @@ export type SubmitPostsApiResponse = /** status 200  */ ReviewBatch;
 export type SubmitPostsApiArg = {
   revisionReferenceListRequest: RevisionReferenceListRequest;
 };
+export type ListUpcomingPostsApiResponse =
+  /** status 200  */ UpcomingPostListRead;
+export type ListUpcomingPostsApiArg = void;
 export type GenerateWeekApiResponse = /** status 202  */ GenerationJob;
 export type GenerateWeekApiArg = {
   weekSelectionRequest: WeekSelectionRequest;
@@ -3810,6 +3820,41 @@ export type PostResultPage = {
   results: PostResult[];
   nextOffset: number | null;
 };
+export type UpcomingPost = {
+  id: string;
+  scheduledAt: string;
+  timezone: string;
+  brandName: string;
+  network:
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler';
+};
+export type UpcomingPostRead = {
+  id: string;
+  scheduledAt: string;
+  timezone: string;
+  brandName: string;
+  network:
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler';
+  firstLine: string;
+};
+export type UpcomingPostList = {
+  results: UpcomingPost[];
+};
+export type UpcomingPostListRead = {
+  results: UpcomingPostRead[];
+};
 export type WeekSelectionRequest = {
   /** Without it, every brand. */
   brandId?: string;
@@ -4051,6 +4096,8 @@ export const {
   useListPostResultsQuery,
   useLazyListPostResultsQuery,
   useSubmitPostsMutation,
+  useListUpcomingPostsQuery,
+  useLazyListUpcomingPostsQuery,
   useGenerateWeekMutation,
   useGetOpeningWeekQuery,
   useLazyGetOpeningWeekQuery,
