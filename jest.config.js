@@ -4,7 +4,7 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@fortawesome/react-native|nativewind|@reduxjs|react-redux|immer|uuid|yaml))',
+    'node_modules/(?!(@?react-native|@notifee|@react-navigation|@fortawesome/react-native|nativewind|@reduxjs|react-redux|immer|uuid|yaml))',
   ],
   // With an empty cache, a file's first test also pays for transforming React Native.
   testTimeout: 120000,

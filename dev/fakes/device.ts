@@ -18,7 +18,7 @@ export const createFakeDevice = (
   ...createFakeDocuments(controls),
   ...createFakeLocation(controls),
   ...createFakeMedia(controls),
-  ...createFakePhone(controls),
+  ...createFakePhone(controls, environment.storage),
   ...createFakePostSharing(controls),
   ...createFakeReports(controls),
 });

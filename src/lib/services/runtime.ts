@@ -12,6 +12,7 @@ import {linkReceived} from '../store/sessionSlice';
 import {createStore, type AppStore} from '../store/store';
 import {createI18n} from './i18n';
 import {startLiveUpdates} from './liveUpdates';
+import {startPhoneSync} from './phoneSync';
 import {restorePreferences} from './preferenceStorage';
 import {clearSession, restoreSession} from './session';
 import {startUserSync} from './userSync';
@@ -71,6 +72,7 @@ export const startRuntime = (device: Device): Runtime => {
   const subscriptions = [
     ...subscribeToDevice(store, device),
     startLiveUpdates(store, dependencies, notifications.emit),
+    startPhoneSync({store, device, apiClient, i18n}, notifications.subscribe),
     observeStore(
       store,
       state => state.preferences.language ?? deviceLanguage,

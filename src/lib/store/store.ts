@@ -11,6 +11,7 @@ import type {ApiClient} from '../api/ApiClient';
 import type {TokenStore} from '../api/TokenStore';
 import {api} from '../api/generatedApi';
 import {connectivitySlice} from './connectivitySlice';
+import {phoneSlice} from './phoneSlice';
 import {preferencesSlice} from './preferencesSlice';
 import {sessionSlice} from './sessionSlice';
 
@@ -23,6 +24,7 @@ export interface ThunkDependencies {
 const rootReducer = combineSlices(
   api,
   connectivitySlice,
+  phoneSlice,
   preferencesSlice,
   sessionSlice,
 );

@@ -2,6 +2,7 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import ScreenFrame from '../../components/layout/ScreenFrame';
+import WaitingIdeasNotice from '../../components/phone/WaitingIdeasNotice';
 import Button from '../../components/ui/Button';
 import Logo from '../../components/ui/Logo';
 import SegmentedControl from '../../components/ui/SegmentedControl';
@@ -37,6 +38,7 @@ const SignInScreen: React.FC = () => {
             <Logo />
           </View>
         )}
+        {!isKeyboardVisible && <WaitingIdeasNotice />}
         <View className="grow">
           {isCodeSent ? (
             <CodeForm
