@@ -1,5 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+import AnalyticsSection from '../../components/integrations/AnalyticsSection';
+import NotionExportSection from '../../components/integrations/NotionExportSection';
 import StackScreen from '../../components/layout/StackScreen';
 import CanvaSection from '../../components/media/CanvaSection';
 import ChannelsSection from '../../components/publishing/ChannelsSection';
@@ -15,7 +17,14 @@ const ConnectionsScreen: React.FC<StackRouteProps<'Connections'>> = ({
   const dispatch = useAppDispatch();
 
   const handleRefresh = () => {
-    dispatch(api.util.invalidateTags(['channels', 'sources']));
+    dispatch(
+      api.util.invalidateTags([
+        'channels',
+        'sources',
+        'analytics',
+        'notionExport',
+      ]),
+    );
     return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
   };
 
@@ -23,7 +32,9 @@ const ConnectionsScreen: React.FC<StackRouteProps<'Connections'>> = ({
     <StackScreen title={t('title')} onRefresh={handleRefresh}>
       <ChannelsSection focusedChannelId={route.params?.channelId} />
       <SourcesSection />
+      <AnalyticsSection />
       <CanvaSection />
+      <NotionExportSection />
     </StackScreen>
   );
 };

@@ -1,11 +1,9 @@
-import {faFilePdf} from '@fortawesome/free-solid-svg-icons/faFilePdf';
 import {faUserPlus} from '@fortawesome/free-solid-svg-icons/faUserPlus';
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import StackScreen from '../../components/layout/StackScreen';
+import RecentReports from '../../components/reports/RecentReports';
 import Button from '../../components/ui/Button';
-import ListRow from '../../components/ui/ListRow';
-import ListSection from '../../components/ui/ListSection';
 import QueryView from '../../components/ui/QueryView';
 import Skeleton from '../../components/ui/Skeleton';
 import {useListMembersQuery} from '../../lib/api/generatedApi';
@@ -17,7 +15,7 @@ import InviteSheet from './InviteSheet';
 import MemberSection from './MemberSection';
 import TwoStepSection from './TwoStepSection';
 
-const TeamScreen: React.FC<StackRouteProps<'Team'>> = ({navigation}) => {
+const TeamScreen: React.FC<StackRouteProps<'Team'>> = () => {
   const {t} = useTranslation('team');
   const {canManage, canApprove} = useWorkspace();
   const canWrite = useCanWrite();
@@ -48,16 +46,7 @@ const TeamScreen: React.FC<StackRouteProps<'Team'>> = ({navigation}) => {
                 members.filter(member => member.role !== 'editor').length
               }
             />
-            {canApprove && (
-              <ListSection>
-                <ListRow
-                  icon={faFilePdf}
-                  title={t('reports.title')}
-                  subtitle={t('reports.subtitle')}
-                  onPress={() => navigation.navigate('Reports')}
-                />
-              </ListSection>
-            )}
+            {canApprove && <RecentReports />}
           </>
         )}
       </QueryView>

@@ -1,0 +1,54 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Channel} from '../../lib/api/generatedApi';
+import {useBrands} from '../../lib/hooks/useBrands';
+import {useChannelLabels} from '../../lib/hooks/useChannelLabels';
+import FilterChips from '../ui/FilterChips';
+
+interface ChannelFilterProps {
+  channels: readonly Channel[];
+  /** Adds a chip for each brand, if there are several. */
+  hasBrandOptions?: boolean;
+  /** The id of a channel or brand, or null for all channels. */
+  value: string | null;
+  onChange: (id: string | null) => void;
+}
+
+const ChannelFilter: React.FC<ChannelFilterProps> = ({
+  channels,
+  hasBrandOptions = false,
+  value,
+  onChange,
+}) => {
+  const {t} = useTranslation('stats');
+  const {brands} = useBrands();
+  const {getChannelLabel, getNetworkLabel} = useChannelLabels();
+  if (channels.length < 2) {
+    return null;
+  }
+
+  const isOnlyOfNetwork = ({network}: Channel) =>
+    channels.filter(channel => channel.network === network).length === 1;
+  const listedBrands = hasBrandOptions && brands.length > 1 ? brands : [];
+  const options = [
+    {value: null, label: t('filter.all')},
+    ...listedBrands.map(brand => ({value: brand.id, label: brand.name})),
+    ...channels.map(channel => ({
+      value: channel.id,
+      label: isOnlyOfNetwork(channel)
+        ? getNetworkLabel(channel.network)
+        : getChannelLabel(channel),
+    })),
+  ];
+
+  return (
+    <FilterChips
+      label={t('filter.label')}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
+  );
+};
+
+export default ChannelFilter;
