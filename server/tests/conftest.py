@@ -1,3 +1,4 @@
+import shutil
 import socket
 from datetime import UTC, datetime
 from threading import Thread
@@ -6,16 +7,21 @@ import pytest
 import time_machine
 import uvicorn
 from django.core.cache import cache
+from django.core.management import call_command
+from django.db import transaction
+from django.test import override_settings
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 
 from config.providers.registry import PROVIDER_URLS
 from dev.push import RecordingPushGateway
+from dev.seed.account import DEMO_EMAIL
 from dev.standins.application import StandInApplication
 from dev.standins.services.faults import Fault, FaultStandIn
 from dev.standins.urls import redirect_provider_urls
 from tests.factories import BrandFactory, ChannelFactory, WorkspaceFactory
 from tests.support import JsonClient, create_client
+from weekvoice.workspaces.models import Workspace
 
 # A Friday, 11:00 in Berlin.
 START_TIME = datetime(2027, 1, 8, 10, tzinfo=UTC)
@@ -103,3 +109,20 @@ def standins(standin_application, settings):
 def add_fault(standins):
     """Takes the fields of a `Fault`, as in `add_fault("/chat/completions", 503, count=2)`."""
     return lambda *args, **kwargs: standins.get(FaultStandIn).faults.append(Fault(*args, **kwargs))
+
+
+@pytest.fixture(scope="module")
+def demo_media_directory(django_db_setup, django_db_blocker, tmp_path_factory):
+    """Seeds the demo account once per module, in a transaction that encloses its tests."""
+    media_directory = tmp_path_factory.mktemp("demo-media")
+    with django_db_blocker.unblock(), transaction.atomic():
+        with time_machine.travel(START_TIME), override_settings(MEDIA_ROOT=str(media_directory)):
+            call_command("seed_demo")
+        yield media_directory
+        transaction.set_rollback(True)
+
+
+@pytest.fixture
+def demo_workspace(demo_media_directory, db, settings):
+    shutil.copytree(demo_media_directory, settings.MEDIA_ROOT)
+    return Workspace.objects.get(owner__email=DEMO_EMAIL)

@@ -5,7 +5,7 @@ from collections.abc import AsyncIterator
 from http import HTTPStatus
 
 from asgiref.sync import sync_to_async
-from django.db.models.fields.files import FieldFile
+from django.core.files import File
 from django.http import HttpRequest, HttpResponse, HttpResponseBase, StreamingHttpResponse
 
 from weekvoice.core.database import release_connection
@@ -25,7 +25,7 @@ def parse_byte_range(header: str, byte_count: int) -> range | None:
     return range(int(first), byte_count if last is None else min(byte_count, int(last) + 1))
 
 
-async def read_chunks(file: FieldFile, offsets: range) -> AsyncIterator[bytes]:
+async def read_chunks(file: "File[bytes]", offsets: range) -> AsyncIterator[bytes]:
     with await sync_to_async(file.open)("rb"):
         await sync_to_async(file.seek)(offsets.start)
         for offset in offsets[::CHUNK_BYTE_COUNT]:
@@ -33,7 +33,7 @@ async def read_chunks(file: FieldFile, offsets: range) -> AsyncIterator[bytes]:
 
 
 def build_file_response(
-    request: HttpRequest, file: FieldFile, content_type: str
+    request: HttpRequest, file: "File[bytes]", content_type: str
 ) -> HttpResponseBase:
     """Streams `file`, or the part that the Range header names, without a database connection."""
     release_connection()

@@ -1,3 +1,4 @@
+from django.http import StreamingHttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
@@ -6,8 +7,8 @@ from rest_framework.response import Response
 
 from weekvoice.api.common.serializers import Serializer
 from weekvoice.api.common.views import PublicView, UserView
+from weekvoice.api.privacy.export_file import build_export_response
 from weekvoice.privacy.deletion import delete_account
-from weekvoice.privacy.export import build_export
 from weekvoice.privacy.export_links import authorize_export, build_export_url
 
 
@@ -35,9 +36,5 @@ class ExportLinkView(UserView):
 
 class ExportView(PublicView):
     @extend_schema(operation_id="downloadExport", tags=["account"], responses=OpenApiTypes.OBJECT)
-    def get(self, request: Request, token: str) -> Response:
-        headers = {
-            "Content-Disposition": 'attachment; filename="weekvoice-export.json"',
-            "Cache-Control": "no-store",
-        }
-        return Response(build_export(authorize_export(token)), headers=headers)
+    def get(self, request: Request, token: str) -> StreamingHttpResponse:
+        return build_export_response(authorize_export(token))

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from weekvoice.web.legal import views
+
+urlpatterns = [path("legal/<slug:page>", views.serve_legal_page, name="legal-page")]

@@ -1,11 +1,8 @@
-import secrets
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from django.conf import settings
 from django.http import HttpRequest, HttpResponse, QueryDict
-from django.template.loader import render_to_string
 from django.utils.translation import get_language_from_request
 
 from weekvoice.core.colors import compute_contrast_ratio
@@ -13,6 +10,7 @@ from weekvoice.core.errors import ApplicationError
 from weekvoice.reviews.branding import build_logo_url
 from weekvoice.reviews.client_posts import ClientPost, ClientState, list_client_posts
 from weekvoice.reviews.models import MAX_CLIENT_NAME_LENGTH, MAX_COMMENT_LENGTH, ReviewLink
+from weekvoice.web.rendering import render_page
 from weekvoice.web.review.forms import get_typed_value
 
 DEFAULT_ACCENT_COLOR = "#0A6E7C"
@@ -35,22 +33,6 @@ class PostCard:
     typed_text: str
     typed_author: str
     is_target: bool
-
-
-def render_page(template_name: str, context: dict[str, Any], status_code: int) -> HttpResponse:
-    nonce = secrets.token_urlsafe()
-    content_security_policy = (
-        f"default-src 'none'; style-src 'nonce-{nonce}'; font-src 'self'; "
-        f"img-src {settings.PUBLIC_URL} data:; media-src {settings.PUBLIC_URL}; "
-        "form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
-    )
-    headers = {
-        "Content-Security-Policy": content_security_policy,
-        "Referrer-Policy": "no-referrer",
-        "X-Robots-Tag": "noindex, nofollow",
-    }
-    content = render_to_string(template_name, {"nonce": nonce, **context})
-    return HttpResponse(content, status=status_code, headers=headers)
 
 
 def render_notice_page(request: HttpRequest, error: ApplicationError) -> HttpResponse:

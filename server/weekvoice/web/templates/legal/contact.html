@@ -1,0 +1,1 @@
+<a href="mailto:{{ operator_email }}">{{ operator_email }}</a>
