@@ -8951,6 +8951,7 @@ components:
           - revision_not_sent
           - rewrite_not_shorter
           - role_required
+          - service_unavailable
           - slot_taken
           - source_account_mismatch
           - source_unreadable
@@ -8967,6 +8968,7 @@ components:
           - too_many_pixels
           - too_many_sources
           - too_many_terms
+          - unexpected
           - unknown_holiday_region
           - unknown_time_zone
           - unreadable_image

@@ -6,3 +6,5 @@ urlpatterns = [
 ]
 
 handler404 = "weekvoice.api.common.error_views.handle_not_found"
+handler400 = "weekvoice.api.common.error_views.handle_bad_request"
+handler500 = "weekvoice.api.common.error_views.handle_server_error"

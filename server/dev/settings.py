@@ -1,5 +1,7 @@
 """Development settings: every outside service is the stand-in server on loopback."""
 
+from copy import deepcopy
+
 from config.env import SERVER_DIRECTORY, env
 from config.settings import base
 from config.settings.backends import build_caches, build_channel_layers, build_databases
@@ -35,7 +37,13 @@ CHANNEL_LAYERS = build_channel_layers(REDIS_URL)
 CELERY_BROKER_URL = REDIS_URL
 # Keeps apart the stacks that share one Redis, such as development and the end-to-end tests.
 CACHES["default"]["KEY_PREFIX"] = DATABASES["default"]["NAME"]
-CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{DATABASES['default']['NAME']}:"}
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    **base.CELERY_BROKER_TRANSPORT_OPTIONS,
+    "global_keyprefix": f"{DATABASES['default']['NAME']}:",
+}
+# Developers need the exception messages that production omits.
+LOGGING = deepcopy(base.LOGGING)
+LOGGING["formatters"]["plain"]["class"] = "logging.Formatter"
 
 EMAIL_HOST = "127.0.0.1"
 EMAIL_PORT = SMTP_PORT

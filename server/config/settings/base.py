@@ -1,6 +1,7 @@
 """Settings shared by every environment. Secrets and addresses are in `production`."""
 
 from datetime import timedelta
+from typing import Any
 
 from config.env import SERVER_DIRECTORY, env
 from config.providers import registry
@@ -109,15 +110,23 @@ SPECTACULAR_SETTINGS = {
     ],
 }
 
-LOGGING = {
+LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "filters": {"route": {"()": "weekvoice.core.log_filters.RoutePatternFilter"}},
-    "handlers": {
-        "console": {"class": "logging.StreamHandler", "formatter": "plain", "filters": ["route"]}
+    "formatters": {
+        "plain": {
+            "class": "weekvoice.core.log_redaction.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
     },
-    # WARNING keeps out httpx's request lines, whose URLs can hold tokens.
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    "loggers": {"django": {"handlers": []}, "weekvoice": {"level": "INFO"}},
+    "loggers": {
+        # Without handlers of their own, these go through the redacting formatter.
+        "django": {"handlers": []},
+        "uvicorn": {"handlers": [], "propagate": True, "level": "WARNING"},
+        # Its lines hold paths, and paths hold tokens.
+        "uvicorn.access": {"handlers": [], "propagate": False},
+        "weekvoice": {"level": "INFO"},
+    },
 }

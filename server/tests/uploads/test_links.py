@@ -94,3 +94,11 @@ def test_unusable_range_is_refused_or_ignored(anonymous_client, video, header, e
     response = anonymous_client.get(build_media_url(video.id), headers={"Range": header})
 
     assert response.status_code == expected_status
+
+
+def test_url_signed_with_a_fallback_key_stays_valid(video, anonymous_client, settings):
+    url = build_media_url(video.id)
+    settings.SECRET_KEY_FALLBACKS = [settings.SECRET_KEY]
+    settings.SECRET_KEY = "the-next-secret-key"
+
+    assert anonymous_client.head(url).status_code == 200

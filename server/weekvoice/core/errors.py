@@ -47,3 +47,13 @@ class RateLimitedError(ApplicationError):
 class MailUnavailableError(ApplicationError):
     code = "mail_unavailable"
     status_code = 503
+
+
+class ServiceUnavailableError(ApplicationError):
+    code = "service_unavailable"
+    status_code = 503
+
+
+class UnexpectedError(ApplicationError):
+    code = "unexpected"
+    status_code = 500

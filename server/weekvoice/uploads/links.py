@@ -18,8 +18,11 @@ class FileVariant(StrEnum):
     ORIGINAL = "original"
 
 
-def compute_signature(media_id: UUID, variant: str, expiry_timestamp: int) -> str:
-    return Signer(salt=__name__).signature(f"{media_id}:{variant}:{expiry_timestamp}")
+def compute_signature(
+    media_id: UUID, variant: str, expiry_timestamp: int, secret_key: str | None = None
+) -> str:
+    signer = Signer(key=secret_key, salt=__name__)
+    return signer.signature(f"{media_id}:{variant}:{expiry_timestamp}")
 
 
 def build_media_url(media_id: UUID, variant: FileVariant = FileVariant.FILE) -> str:
@@ -36,5 +39,10 @@ def build_thumbnail_url(media_id: UUID) -> str:
 
 
 def is_valid_link(media_id: UUID, variant: str, expiry_timestamp: int, signature: str) -> bool:
-    expected_signature = compute_signature(media_id, variant, expiry_timestamp)
-    return constant_time_compare(signature, expected_signature) and time.time() < expiry_timestamp
+    """Accepts the previous keys too, so that a rotation fails no download of a network."""
+    return time.time() < expiry_timestamp and any(
+        constant_time_compare(
+            signature, compute_signature(media_id, variant, expiry_timestamp, key)
+        )
+        for key in (settings.SECRET_KEY, *settings.SECRET_KEY_FALLBACKS)
+    )

@@ -15,6 +15,7 @@ from weekvoice.core.errors import (
     NotFoundError,
     RequestTooLargeError,
 )
+from weekvoice.core.outages import OUTAGE_ERRORS, convert_outage
 
 
 def list_field_errors(detail: Any, path: tuple[str, ...] = ()) -> Iterator[dict[str, str]]:
@@ -29,6 +30,8 @@ def list_field_errors(detail: Any, path: tuple[str, ...] = ()) -> Iterator[dict[
 
 
 def convert_exception(exception: Exception) -> ApplicationError | None:
+    if isinstance(exception, OUTAGE_ERRORS):
+        return convert_outage(exception)
     match exception:
         case ApplicationError():
             return exception

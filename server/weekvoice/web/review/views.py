@@ -7,6 +7,7 @@ from django.views.decorators.http import require_http_methods
 
 from weekvoice.core.client_address import get_client_address
 from weekvoice.core.errors import ApplicationError, NotFoundError
+from weekvoice.core.outages import OUTAGE_ERRORS, convert_outage
 from weekvoice.reviews.client_posts import list_client_posts
 from weekvoice.reviews.client_services import open_link
 from weekvoice.reviews.models import ReviewLink
@@ -47,8 +48,10 @@ def handle_submission(request: HttpRequest, link: ReviewLink) -> HttpResponse:
 def serve_review_page(request: HttpRequest, token: str) -> HttpResponse:
     try:
         link = open_link(token, client_address=get_client_address(request))
+        if request.method == "POST":
+            return handle_submission(request, link)
+        return render_review_page(link, QueryDict())
     except ApplicationError as error:
         return render_notice_page(request, error)
-    if request.method == "POST":
-        return handle_submission(request, link)
-    return render_review_page(link, QueryDict())
+    except OUTAGE_ERRORS as error:
+        return render_notice_page(request, convert_outage(error))

@@ -4,7 +4,7 @@
 {% block body %}
 {% include "review/icons.svg" %}
 <main class="notice">
-  <svg aria-hidden="true"><use href="#{% if code == 'rate_limited' %}clock{% else %}link-slash{% endif %}"/></svg>
+  <svg aria-hidden="true"><use href="#{% if code == 'rate_limited' or code == 'service_unavailable' %}clock{% else %}link-slash{% endif %}"/></svg>
   <h1>{% translate_text code|add:"_title" %}</h1>
   <p>{% translate_text code|add:"_body" %}</p>
 </main>
