@@ -15,7 +15,7 @@ IMAP_PORT: int = env.int("IMAP_PORT", default=SMTP_PORT + 10)
 METRO_PORT: int = env.int("METRO_PORT", default=8081)
 STANDIN_URL = f"http://127.0.0.1:{STANDIN_PORT}"
 
-SECRET_KEY = "development-only-secret-key-of-sufficient-length"
+SECRET_KEY = "development-only-secret-key-of-at-least-fifty-characters"
 FIELD_ENCRYPTION_KEYS = ["ZGV2ZWxvcG1lbnQtb25seS1lbmNyeXB0aW9uLWtleSE="]
 PUBLIC_URL: str = env.str("PUBLIC_URL", default=f"http://localhost:{API_PORT}")
 ALLOWED_HOSTS = ["*"]
