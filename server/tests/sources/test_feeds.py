@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 from django.utils import timezone
@@ -34,6 +34,20 @@ def test_title_loses_markup_and_entities():
 
 def test_declared_encoding_is_applied():
     assert read_item("<title>Árvíztűrő</title>", "iso-8859-2").title == "Árvíztűrő"
+
+
+@pytest.mark.parametrize(
+    "day", ["Wed, 24 Oct", "Mi, 24 Okt", "Mi., 24 Okt.", "sze, 24 október", "Qua, 24 Out"]
+)
+def test_date_is_read_with_localized_names(day):
+    item = read_item(f"<title>A</title><pubDate>{day} 2018 19:42:00 +0200</pubDate>")
+
+    assert item.date == datetime(2018, 10, 24, 17, 42, tzinfo=UTC)
+
+
+@pytest.mark.parametrize("text", ["gestern", "Mi, 32 Okt 2018 19:42", "Mi, 24 Xyz 2018 19:42"])
+def test_invalid_date_leaves_the_item_undated(text):
+    assert read_item(f"<title>A</title><pubDate>{text}</pubDate>").date is None
 
 
 def test_link_with_other_scheme_is_dropped():

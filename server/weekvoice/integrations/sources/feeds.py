@@ -22,6 +22,7 @@ from weekvoice.integrations.sources.adapter import (
     SyncWindow,
     clean_title,
 )
+from weekvoice.integrations.sources.feed_dates import parse_localized_date
 
 MAX_NEWS_COUNT = 200
 MAX_URL_LENGTH = 2000
@@ -62,9 +63,11 @@ def read_title(element: Any) -> str:
 
 
 def read_entry_date(entry: Any) -> datetime | None:
-    parsed_time = entry.get("published_parsed") or entry.get("updated_parsed")
+    # A plain dict avoids feedparser's deprecated alias of `updated_parsed`.
+    fields = dict(entry)
+    parsed_time = fields.get("published_parsed") or fields.get("updated_parsed")
     if not parsed_time:
-        return None
+        return parse_localized_date(fields.get("published", ""))
     year, month, day, hour, minute = parsed_time[:5]
     return datetime(year, month, day, hour, minute, tzinfo=UTC) if 1970 < year <= 9999 else None
 
