@@ -23,6 +23,10 @@ class NotionProvider(OAuthProvider):
     extra_token_headers = {"Notion-Version": NOTION_VERSION}
     metadata_fields = ("workspace_id", "workspace_name")
 
+    def read_error_code(self, body: dict[str, Any]) -> str:
+        """The token endpoint uses both the OAuth error format and that of Notion's API."""
+        return super().read_error_code(body) or str(body.get("code") or "")
+
 
 def send_notion_request(
     method: str, path: str, access_token: str, **options: Any

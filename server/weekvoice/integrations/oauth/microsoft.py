@@ -1,4 +1,5 @@
 from weekvoice.integrations.oauth.provider import OAuthProvider
+from weekvoice.integrations.oauth.tokens import TokenSet
 
 
 class MicrosoftProvider(OAuthProvider):
@@ -13,3 +14,7 @@ class MicrosoftProvider(OAuthProvider):
 
     def get_scopes(self) -> tuple[str, ...]:
         return ("offline_access", *self.scopes)
+
+    def request_tokens(self, fields: dict[str, str]) -> TokenSet:
+        """Without `scope`, Microsoft chooses the resource that the access token is for."""
+        return super().request_tokens({**fields, "scope": " ".join(self.get_scopes())})

@@ -12,6 +12,7 @@ class MicrosoftOAuthStandIn(OAuthStandIn):
 
     def build_token_body(self, grant: Grant, fields: dict[str, str]) -> dict[str, Any]:
         body = super().build_token_body(grant, fields)
+        body["scope"] = fields.get("scope", body["scope"])
         if fields["grant_type"] == "authorization_code" and "offline_access" not in grant.scopes:
             del body["refresh_token"]
         return body

@@ -1,5 +1,7 @@
 from typing import Any
 
+from starlette.responses import JSONResponse, Response
+
 from dev.standins.grants import Grant
 from dev.standins.oauth import OAuthStandIn
 
@@ -19,3 +21,7 @@ class NotionOAuthStandIn(OAuthStandIn):
         del body["scope"]
         workspace = {"workspace_id": f"workspace-{grant.account}", "workspace_name": "Lindqvist HQ"}
         return {**body, **workspace, "bot_id": grant.id}
+
+    def build_token_error(self, error_code: str, status: int) -> Response:
+        body = {"object": "error", "status": status, "code": error_code, "message": error_code}
+        return JSONResponse(body, status)
