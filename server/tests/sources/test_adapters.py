@@ -4,6 +4,7 @@ import pytest
 
 from tests.sources.support import list_titles, run_sync
 from weekvoice.integrations.notion.client import EXPORT_ID_PROPERTY
+from weekvoice.integrations.sources.calendars.google import GoogleCalendarAdapter
 from weekvoice.masking.models import SensitiveTerm
 from weekvoice.sources.models import SourceProvider
 
@@ -47,6 +48,58 @@ def test_calendar_stores_stay_with_inclusive_end_date(sync_new_source, provider)
 
     assert trip.place == "Rua das Flores 12, Lisbon, Portugal"
     assert (trip.start_date, trip.end_date) == (date(2027, 1, 20), date(2027, 1, 22))
+
+
+def test_caldav_skips_the_birthday_calendar(sync_new_source):
+    assert not sync_new_source("caldav").events.filter(title__contains="🎂").exists()
+
+
+@pytest.mark.parametrize(
+    ("data_owner", "is_expected"), [("Mara@example.com", True), ("colleague@example.com", False)]
+)
+def test_google_reads_a_secondary_calendar_only_for_its_data_owner(
+    add_fault, data_owner, is_expected
+):
+    secondary = {"id": "projects@group.calendar.google.com", "dataOwner": data_owner}
+    primary = {"id": "mara@example.com", "primary": True}
+    add_fault("/calendarList", 200, {"items": [primary, secondary]})
+
+    calendar_ids = GoogleCalendarAdapter("token", {}).list_calendar_ids()
+
+    assert (secondary["id"] in calendar_ids) is is_expected
+
+
+def test_google_organizer_who_is_no_attendee_is_a_masking_term(sync_new_source, add_fault):
+    event = {
+        "id": "1",
+        "summary": "Review",
+        "start": {"dateTime": "2027-01-07T10:00:00Z"},
+        "organizer": {"email": "office@example.com", "displayName": "Eszter Halmos"},
+    }
+    add_fault("/events", 200, {"items": [event]})
+
+    assert list_terms(sync_new_source("google_calendar")) == {"Eszter Halmos"}
+
+
+def test_microsoft_event_with_null_properties_is_read(sync_new_source, add_fault):
+    time = {"dateTime": "2027-01-07T10:00:00.0000000"}
+    nulls = dict.fromkeys(["attendees", "isAllDay", "isCancelled", "location", "responseStatus"])
+    event = {"id": "1", "subject": "Review", "start": time, "end": time, **nulls}
+    add_fault("/calendarView", 200, {"value": [event]})
+
+    assert list_titles(sync_new_source("microsoft_calendar")) == ["Review"]
+
+
+def test_microsoft_message_with_null_properties_is_read(sync_new_source, add_fault):
+    message = {
+        "subject": "Review",
+        "receivedDateTime": "2027-01-07T10:00:00Z",
+        "from": {"emailAddress": None},
+        "toRecipients": None,
+    }
+    add_fault("/inbox/messages", 200, {"value": [message]})
+
+    assert "Review" in list_titles(sync_new_source("microsoft_mail"))
 
 
 @mail_providers

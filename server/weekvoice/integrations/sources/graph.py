@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from datetime import UTC, datetime
 from typing import Any, Generic
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from weekvoice.integrations.http import ModelT, build_url
 from weekvoice.integrations.sources.adapter import SourceAccount
@@ -16,29 +16,40 @@ from weekvoice.integrations.sources.people import Person
 IMMUTABLE_ID_HEADER = {"Prefer": 'IdType="ImmutableId"'}
 
 
-class GraphPage(CamelCaseModel, Generic[ModelT]):
+class GraphModel(CamelCaseModel):
+    """Graph's schema makes nearly every property nullable, so null selects a field's default."""
+
+    @model_validator(mode="before")
+    @classmethod
+    def remove_nulls(cls, data: Any) -> Any:
+        if not isinstance(data, dict):
+            return data
+        return {name: value for name, value in data.items() if value is not None}
+
+
+class GraphPage(GraphModel, Generic[ModelT]):
     value: list[ModelT]
     next_link: str | None = Field(None, alias="@odata.nextLink")
 
 
-class GraphUser(CamelCaseModel):
+class GraphUser(GraphModel):
     id: str
     mail: str | None = None
     user_principal_name: str
 
 
-class GraphAddress(CamelCaseModel):
-    name: str | None = None
-    address: str | None = None
+class GraphAddress(GraphModel):
+    name: str = ""
+    address: str = ""
 
 
-class GraphRecipient(CamelCaseModel):
+class GraphRecipient(GraphModel):
     email_address: GraphAddress = GraphAddress()
     type: str | None = None
 
     @property
     def person(self) -> Person:
-        return Person(self.email_address.name or "", self.email_address.address or "")
+        return Person(self.email_address.name, self.email_address.address)
 
 
 def format_graph_time(instant: datetime) -> str:

@@ -10,6 +10,7 @@ from dev.standins.services.sources.samples import SampleEvent
 
 CALENDAR_PATH = "/www.googleapis.com/calendar/v3"
 GMAIL_PATH = "/gmail.googleapis.com/gmail/v1/users/me"
+COLLEAGUE_ADDRESS = "colleague@weekvoice.example"
 
 
 def build_page_response(key: str, items: Any, next_cursor: str | None) -> Response:
@@ -31,6 +32,7 @@ def format_event(event: SampleEvent, account: SampleAccount) -> dict[str, Any]:
         "visibility": "private" if event.is_private else "default",
         "start": {time_key: event.start.isoformat()},
         "end": {time_key: event.end.isoformat()},
+        "organizer": {"email": account.owner.address, "self": True},
         "attendees": [
             {"email": account.owner.address, "self": True, "responseStatus": own_response},
             *({"email": person.address, "displayName": person.name} for person in event.attendees),
@@ -50,7 +52,12 @@ class GoogleCalendarStandIn(OAuthSourceStandIn):
     async def list_calendars(self, request: Request) -> Response:
         address = self.get_account(request).owner.address
         calendars = [
-            {"id": "colleague@weekvoice.example", "accessRole": "owner"},
+            {"id": COLLEAGUE_ADDRESS, "accessRole": "owner"},
+            {
+                "id": "shared@group.calendar.google.com",
+                "accessRole": "owner",
+                "dataOwner": COLLEAGUE_ADDRESS,
+            },
             {"id": address, "accessRole": "owner", "primary": True},
         ]
         return build_page_response("items", calendars, None)

@@ -83,7 +83,7 @@ class MicrosoftGraphStandIn(OAuthSourceStandIn):
     async def list_calendars(self, request: Request) -> Response:
         owner = self.get_account(request).owner._asdict()
         calendars = [
-            {"id": "holidays", "canEdit": False, "owner": owner},
+            {"id": "holidays", "canEdit": False, "isDefaultCalendar": None, "owner": owner},
             {"id": "shared", "canEdit": True, "owner": {"address": "colleague@weekvoice.example"}},
             {"id": "default", "canEdit": True, "isDefaultCalendar": True, "owner": owner},
         ]

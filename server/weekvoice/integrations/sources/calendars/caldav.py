@@ -30,6 +30,8 @@ from weekvoice.integrations.sources.calendars.ical_reader import (
     read_address,
 )
 
+# Nextcloud and ownCloud generate this calendar from the user's contacts.
+BIRTHDAY_CALENDAR_PATH_SUFFIX = "/contact_birthdays/"
 NAMESPACES = {"d": "DAV:", "c": "urn:ietf:params:xml:ns:caldav"}
 DECLARATIONS = " ".join(f'xmlns:{prefix}="{name}"' for prefix, name in NAMESPACES.items())
 PROPFIND_BODY = f"<d:propfind {DECLARATIONS}><d:prop>{{properties}}</d:prop></d:propfind>"
@@ -78,12 +80,13 @@ def list_urls(resources: list[Resource], property_name: str) -> list[str]:
 
 
 def is_own_event_calendar(resource: Resource, principal_url: str) -> bool:
-    """Leaves out task lists, and calendars that somebody else has shared with the user."""
+    """Leaves out task lists, birthdays, and calendars that somebody has shared with the user."""
     components = [element.get("name") for element in resource.find_elements(".//c:comp")]
     owner_paths = [urlsplit(url).path.rstrip("/") for url in resource.find_urls(".//d:owner")]
     return (
         bool(resource.find_elements(".//d:resourcetype/c:calendar"))
         and (not components or "VEVENT" in components)
+        and not any(url.endswith(BIRTHDAY_CALENDAR_PATH_SUFFIX) for url in resource.find_urls("."))
         and (not owner_paths or urlsplit(principal_url).path.rstrip("/") in owner_paths)
     )
 

@@ -26,7 +26,7 @@ from weekvoice.integrations.sources.people import Person, list_other_names
 # Descriptions and attachments are never requested.
 EVENT_FIELDS = (
     "nextPageToken,items(id,recurringEventId,status,summary,location,visibility,eventType,start,"
-    "end,attendees(email,displayName,self,resource,responseStatus))"
+    "end,organizer(email,displayName,self),attendees(email,displayName,self,resource,responseStatus))"
 )
 
 
@@ -38,6 +38,7 @@ class GooglePage(CamelCaseModel, Generic[ModelT]):
 class Calendar(CamelCaseModel):
     id: str
     primary: bool = False
+    data_owner: str = ""
 
 
 class EventTime(CamelCaseModel):
@@ -63,6 +64,7 @@ class Event(CamelCaseModel):
     event_type: str = ""
     start: EventTime = EventTime()
     end: EventTime = EventTime()
+    organizer: Attendee = Attendee()
     attendees: list[Attendee] = []
 
 
@@ -75,7 +77,7 @@ def read_event(event: Event, window: SyncWindow) -> CalendarEntry | None:
         return None
     people = [
         Person(attendee.display_name, attendee.email)
-        for attendee in event.attendees
+        for attendee in [event.organizer, *event.attendees]
         if not attendee.self and not attendee.resource
     ]
     is_booking = event.event_type == "fromGmail"
@@ -117,11 +119,12 @@ class GoogleCalendarAdapter(SourceAdapter):
         primary_ids = [calendar.id for calendar in calendars if calendar.primary]
         if not primary_ids:
             raise PermanentError("the account has no primary calendar", reason="no_calendars")
-        # A Workspace administrator is also an owner of every colleague's primary calendar.
+        # The role `owner` also covers other people's calendars that the user may manage.
         return primary_ids + [
             calendar.id
             for calendar in calendars
             if calendar.id.endswith("@group.calendar.google.com")
+            and calendar.data_owner.lower() in ("", primary_ids[0].lower())
         ]
 
     def fetch_account(self) -> SourceAccount:

@@ -14,9 +14,9 @@ from weekvoice.integrations.sources.calendars.entries import (
     convert_to_instant,
 )
 from weekvoice.integrations.sources.calendars.snapshot import build_calendar_snapshot
-from weekvoice.integrations.sources.camel_case import CamelCaseModel
 from weekvoice.integrations.sources.graph import (
     GraphAddress,
+    GraphModel,
     GraphPage,
     GraphRecipient,
     fetch_graph_account,
@@ -31,34 +31,34 @@ EVENT_FIELDS = (
 )
 
 
-class Calendar(CamelCaseModel):
+class Calendar(GraphModel):
     id: str
     can_edit: bool = False
     is_default_calendar: bool = False
-    owner: GraphAddress | None = None
+    owner: GraphAddress = GraphAddress()
 
     @property
     def owner_address(self) -> str:
-        return (self.owner.address or "").lower() if self.owner else ""
+        return self.owner.address.lower()
 
 
-class EventTime(CamelCaseModel):
+class EventTime(GraphModel):
     date_time: datetime
 
 
-class Location(CamelCaseModel):
-    display_name: str | None = None
+class Location(GraphModel):
+    display_name: str = ""
 
 
-class ResponseStatus(CamelCaseModel):
+class ResponseStatus(GraphModel):
     response: str = ""
 
 
-class Event(CamelCaseModel):
+class Event(GraphModel):
     id: str
-    series_master_id: str | None = None
-    subject: str | None = None
-    location: Location | None = None
+    series_master_id: str = ""
+    subject: str = ""
+    location: Location = Location()
     start: EventTime
     end: EventTime
     is_all_day: bool = False
@@ -81,9 +81,9 @@ def read_event(event: Event, window: SyncWindow, own_address: str) -> CalendarEn
     people = [recipient.person for recipient in recipients if recipient.type != "resource"]
     return CalendarEntry(
         external_id=event.id,
-        series_id=event.series_master_id or "",
-        title=clean_title(event.subject or ""),
-        location=clean_title((event.location or Location()).display_name or ""),
+        series_id=event.series_master_id,
+        title=clean_title(event.subject),
+        location=clean_title(event.location.display_name),
         start=read_event_time(event.start, event.is_all_day, window),
         end=read_event_time(event.end, event.is_all_day, window),
         is_all_day=event.is_all_day,

@@ -9,8 +9,8 @@ from weekvoice.integrations.sources.adapter import (
     SourceAdapter,
     SyncWindow,
 )
-from weekvoice.integrations.sources.camel_case import CamelCaseModel
 from weekvoice.integrations.sources.graph import (
+    GraphModel,
     GraphPage,
     GraphRecipient,
     fetch_graph_account,
@@ -24,29 +24,28 @@ from weekvoice.integrations.sources.mail.headers import (
 )
 
 
-class InternetHeader(CamelCaseModel):
-    name: str
-    value: str | None = None
+class InternetHeader(GraphModel):
+    name: str = ""
+    value: str = ""
 
 
-class Message(CamelCaseModel):
+class Message(GraphModel):
     """Sent messages have no `internet_message_headers`."""
 
     received_date_time: AwareDatetime
-    subject: str | None = None
+    subject: str = ""
     author: GraphRecipient | None = Field(None, alias="from")
     to_recipients: list[GraphRecipient] = []
-    internet_message_headers: list[InternetHeader] | None = None
+    internet_message_headers: list[InternetHeader] = []
 
 
 def read_headers(message: Message) -> MessageHeaders:
-    headers = message.internet_message_headers or []
     return MessageHeaders(
         date=message.received_date_time,
-        subject=message.subject or "",
+        subject=message.subject,
         senders=[message.author.person] if message.author else [],
         recipients=[recipient.person for recipient in message.to_recipients],
-        fields={header.name.lower(): header.value or "" for header in headers},
+        fields={header.name.lower(): header.value for header in message.internet_message_headers},
     )
 
 
