@@ -44,7 +44,10 @@ def build_refusal(status: int, code: str, message: str = "") -> RefusalError:
 def build_collection(request: Request, elements: list[dict[str, Any]]) -> Response:
     start = int(request.query_params.get("start", 0))
     count = int(request.query_params.get("count", 10))
-    paging = {"start": start, "count": count, "total": len(elements), "links": []}
+    next_url = request.url.include_query_params(start=start + count)
+    next_link = {"rel": "next", "href": f"{next_url.path.removeprefix(API_PATH)}?{next_url.query}"}
+    links = [next_link] if start + count < len(elements) else []
+    paging = {"start": start, "count": count, "total": len(elements), "links": links}
     return JSONResponse({"elements": elements[start : start + count], "paging": paging})
 
 
@@ -75,7 +78,7 @@ class LinkedInStandIn(NetworkStandIn):
             build_route("GET", f"{API_PATH}/v2/me", self.get_member),
             build_route("GET", f"{API_PATH}/v2/userinfo", self.get_user_info),
             build_route("GET", f"{API_PATH}/rest/organizationAcls", self.list_roles),
-            build_route("GET", f"{API_PATH}/rest/organizations/{{id}}", self.get_organization),
+            build_route("GET", f"{API_PATH}/rest/organizationsLookup", self.get_organizations),
             build_route("POST", f"{API_PATH}/rest/images", self.start_image_upload),
             build_route("POST", f"{API_PATH}/rest/videos", self.run_video_action),
             build_route("GET", f"{API_PATH}/rest/images/{{urn}}", self.get_media_status),
@@ -118,11 +121,14 @@ class LinkedInStandIn(NetworkStandIn):
         ]
         return build_collection(request, roles)
 
-    async def get_organization(self, request: Request) -> Response:
-        page_urn = f"urn:li:organization:{request.path_params['id']}"
-        self.authorize_author(request, page_urn)
-        name = self.authenticate_request(request).linkedin_pages[page_urn]
-        return JSONResponse({"localizedName": name})
+    async def get_organizations(self, request: Request) -> Response:
+        pages = self.authenticate_request(request).linkedin_pages
+        results = {
+            page_id: {"id": int(page_id), "localizedName": name}
+            for page_id in re.findall(r"\d+", request.query_params["ids"])
+            if (name := pages.get(f"urn:li:organization:{page_id}"))
+        }
+        return JSONResponse({"results": results, "statuses": {}, "errors": {}})
 
     def create_upload(self, request: Request, kind: str, owner: str) -> str:
         self.authorize_author(request, owner)

@@ -96,9 +96,9 @@ class YouTubeStandIn(NetworkStandIn):
 
     async def list_playlist_items(self, request: Request) -> Response:
         login = self.authenticate_request(request)
-        if request.query_params["playlistId"] != login.youtube_playlist_id:
-            raise build_refusal(404, "playlistNotFound")
         posts = self.feed.list_posts(login.youtube_channel_id, "de")
+        if request.query_params["playlistId"] != login.youtube_playlist_id or not posts:
+            raise build_refusal(404, "playlistNotFound")
         start = int(request.query_params.get("pageToken", 0))
         stop = start + int(request.query_params.get("maxResults", 5))
         items = [

@@ -28,6 +28,10 @@ class Organization(CamelCaseModel):
     localized_name: str
 
 
+class OrganizationBatch(BaseModel):
+    results: dict[str, Organization]
+
+
 def fetch_profile(client: LinkedInClient) -> NetworkAccount:
     if settings.LINKEDIN_COMMUNITY_MANAGEMENT:
         member = client.fetch_entity("/v2/me", Member)
@@ -46,7 +50,15 @@ def list_page_urns(client: LinkedInClient) -> list[str]:
     return sorted({item.organization for item in assignments if item.role in PUBLISHING_ROLES})
 
 
-def fetch_page(client: LinkedInClient, page_urn: str) -> NetworkAccount:
-    page_id = page_urn.rpartition(":")[2]
-    organization = client.fetch_entity(f"/rest/organizations/{page_id}", Organization)
-    return NetworkAccount("linkedin_page", page_urn, organization.localized_name)
+def fetch_pages(client: LinkedInClient) -> list[NetworkAccount]:
+    """Uses `organizationsLookup`, because `organizations` refuses a content administrator."""
+    urns_by_id = {urn.rpartition(":")[2]: urn for urn in list_page_urns(client)}
+    if not urns_by_id:
+        return []
+    path = f"/rest/organizationsLookup?ids=List({','.join(urns_by_id)})"
+    organizations = client.fetch_entity(path, OrganizationBatch).results
+    return [
+        NetworkAccount("linkedin_page", urn, organizations[page_id].localized_name)
+        for page_id, urn in urns_by_id.items()
+        if page_id in organizations
+    ]

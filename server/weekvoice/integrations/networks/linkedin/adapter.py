@@ -8,7 +8,7 @@ from weekvoice.integrations.errors import OutcomeUnknownError
 from weekvoice.integrations.networks.adapter import NetworkAdapter
 from weekvoice.integrations.networks.errors import AccessDeniedError, MediaProcessingError
 from weekvoice.integrations.networks.linkedin.accounts import (
-    fetch_page,
+    fetch_pages,
     fetch_profile,
     list_page_urns,
 )
@@ -90,8 +90,8 @@ class LinkedInAdapter(NetworkAdapter):
 
     def list_accounts(self, access_token: str) -> list[NetworkAccount]:
         client = LinkedInClient(access_token)
-        page_urns = list_page_urns(client) if settings.LINKEDIN_COMMUNITY_MANAGEMENT else []
-        return [fetch_profile(client), *(fetch_page(client, urn) for urn in page_urns)]
+        pages = fetch_pages(client) if settings.LINKEDIN_COMMUNITY_MANAGEMENT else []
+        return [fetch_profile(client), *pages]
 
     def prepare_post(self, access: ChannelAccess, post: OutgoingPost) -> None:
         if post.video:

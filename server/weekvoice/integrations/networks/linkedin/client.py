@@ -28,6 +28,7 @@ from weekvoice.integrations.networks.errors import (
 )
 from weekvoice.integrations.networks.responses import parse_error_body
 from weekvoice.integrations.networks.types import RemotePost
+from weekvoice.integrations.sources.fetching import iterate_items
 
 PAGE_SIZE = 50
 DUPLICATE_PATTERN = re.compile(r"duplicate of (urn:li:(?:share|ugcPost):\d+)")
@@ -38,13 +39,29 @@ class ErrorBody(BaseModel):
     message: str = ""
 
 
+class PagingLink(BaseModel):
+    rel: str
+    href: str
+
+
 class Paging(BaseModel):
-    total: int | None = None
+    start: int = 0
+    count: int = PAGE_SIZE
+    total: int = 0
+    links: list[PagingLink] = []
 
 
 class Collection(BaseModel, Generic[ModelT]):
     elements: list[ModelT]
     paging: Paging = Paging()
+
+    def find_next_start(self) -> str | None:
+        """Any page can have fewer than `count` elements, so their number is not an offset."""
+        for link in self.paging.links:
+            if link.rel == "next":
+                return dict(httpx.URL(link.href).params).get("start")
+        next_start = self.paging.start + self.paging.count
+        return str(next_start) if self.elements and next_start < self.paging.total else None
 
 
 def encode_urn(urn: str) -> str:
@@ -107,10 +124,9 @@ class LinkedInClient:
 
     def iterate_elements(self, path: str, model: type[Collection[ModelT]]) -> Iterator[ModelT]:
         prefix = f"{path}&" if "?" in path else f"{path}?"
-        start = 0
-        while True:
-            page = self.fetch_entity(f"{prefix}start={start}&count={PAGE_SIZE}", model)
-            yield from page.elements
-            start += len(page.elements)
-            if not page.elements or (page.paging.total is not None and start >= page.paging.total):
-                return
+
+        def fetch_page(cursor: str) -> tuple[list[ModelT], str | None]:
+            page = self.fetch_entity(f"{prefix}start={cursor or 0}&count={PAGE_SIZE}", model)
+            return page.elements, page.find_next_start()
+
+        return iterate_items(fetch_page)

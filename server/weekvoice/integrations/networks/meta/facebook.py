@@ -20,11 +20,14 @@ from weekvoice.integrations.networks.types import (
     RemotePost,
 )
 
+PUBLISHING_TASKS = {"CREATE_CONTENT", "PROFILE_PLUS_CREATE_CONTENT"}
+FAILED_VIDEO_STATUSES = ("error", "expired", "upload_failed")
+
 
 class Page(Node):
     name: str
     access_token: str = ""
-    tasks: list[str] = []
+    tasks: set[str] = set()
 
 
 class PagePost(Node):
@@ -90,7 +93,7 @@ class FacebookAdapter(NetworkAdapter):
         return [
             NetworkAccount("fb_page", page.id, page.name, access_token=page.access_token)
             for page in pages
-            if page.access_token and "CREATE_CONTENT" in page.tasks
+            if page.access_token and page.tasks & PUBLISHING_TASKS
         ]
 
     def check_access(self, access: ChannelAccess) -> None:
@@ -118,8 +121,8 @@ class FacebookAdapter(NetworkAdapter):
     def confirm_post(self, access: ChannelAccess, receipt: Receipt) -> RemotePost | Receipt:
         client = GraphClient(access.access_token)
         video = client.fetch_node(f"/{receipt.id}", Video, fields="status,post_id")
-        if video.status.video_status == "error":
-            message = f"video_id={video.id} has video_status=error"
+        if video.status.video_status in FAILED_VIDEO_STATUSES:
+            message = f"video_id={video.id} has video_status={video.status.video_status}"
             raise PostRejectedError(message, reason=FailureReason.MEDIA_REJECTED)
         if video.status.video_status != "ready" or not video.post_id:
             return receipt

@@ -2,6 +2,7 @@ from collections.abc import Iterator
 from datetime import datetime
 from typing import Any
 
+from weekvoice.integrations.errors import PermanentError
 from weekvoice.integrations.http import build_url
 from weekvoice.integrations.networks.adapter import NetworkAdapter, require_video
 from weekvoice.integrations.networks.errors import (
@@ -101,6 +102,21 @@ def fetch_channel(access: ChannelAccess) -> Channel:
     raise AccessDeniedError(f"the token does not own channel_id={access.external_id}")
 
 
+def iterate_uploads(access: ChannelAccess) -> Iterator[PlaylistItem]:
+    playlist_id = fetch_channel(access).content_details.related_playlists.uploads
+    try:
+        yield from YouTubeClient(access.access_token).iterate_items(
+            "/playlistItems",
+            ItemList[PlaylistItem],
+            part="snippet,contentDetails",
+            playlistId=playlist_id,
+        )
+    except PermanentError as error:
+        # A channel without videos names an uploads playlist that does not exist.
+        if error.reason != "not_found":
+            raise
+
+
 def get_upload_session(access: ChannelAccess, post: OutgoingPost) -> UploadSession:
     upload_url = post.progress.values["upload_url"]
     return UploadSession(access.access_token, upload_url, require_video(post))
@@ -148,13 +164,7 @@ class YouTubeAdapter(NetworkAdapter):
         return position if isinstance(position, Receipt) else None
 
     def iterate_posts(self, access: ChannelAccess) -> Iterator[PastPost]:
-        items = YouTubeClient(access.access_token).iterate_items(
-            "/playlistItems",
-            ItemList[PlaylistItem],
-            part="snippet,contentDetails",
-            playlistId=fetch_channel(access).content_details.related_playlists.uploads,
-        )
-        for item in items:
+        for item in iterate_uploads(access):
             video_id, snippet = item.content_details.video_id, item.snippet
             url = build_video_url(video_id)
             yield PastPost(video_id, url, snippet.description, snippet.published_at)
