@@ -1,11 +1,13 @@
 """Events for open WebSockets. Delivery is best effort: clients refetch after a reconnect."""
 
+import asyncio
 from collections.abc import Iterable, Mapping
+from functools import cache
+from threading import Thread
 from typing import Any
 from uuid import UUID
 
 import orjson
-from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
 from django.db import transaction
 
@@ -18,14 +20,25 @@ def get_workspace_group(workspace_id: UUID) -> str:
     return f"workspace.{workspace_id}"
 
 
+@cache
+def get_sender_loop() -> asyncio.AbstractEventLoop:
+    """Returns an event loop that runs as long as the process.
+
+    The channel layer keeps its Redis connections per loop. In a worker, `async_to_sync` would
+    create a loop, and so a connection, for every message.
+    """
+    loop = asyncio.new_event_loop()
+    Thread(target=loop.run_forever, name="live-events", daemon=True).start()
+    return loop
+
+
 def send_after_commit(messages_by_group: Mapping[str, dict[str, Any]]) -> None:
-    """One call's messages share an event loop and its Redis connection, which cost the most."""
-
-    async def send_messages() -> None:
+    def send_messages() -> None:
         for group, message in messages_by_group.items():
-            await get_channel_layer().group_send(group, message)
+            coroutine = get_channel_layer().group_send(group, message)
+            asyncio.run_coroutine_threadsafe(coroutine, get_sender_loop()).result()
 
-    transaction.on_commit(lambda: async_to_sync(send_messages)(), robust=True)
+    transaction.on_commit(send_messages, robust=True)
 
 
 def build_message(event: dict[str, Any]) -> dict[str, Any]:
