@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from tests.factories import MediaFactory, PostFactory
 from tests.reviews.support import build_batch_body, get_status, send_decision
+from weekvoice.reviews.selectors import has_current_approval
 
 QUEUE_URL = "/api/v1/review-queue?weekStart=2027-01-11"
 
@@ -45,6 +46,44 @@ def test_late_posts_of_one_channel_get_separate_slots(client, channel):
     results = approve_posts(client, posts)["results"]
 
     assert [result["scheduledAt"][:10] for result in results] == ["2027-01-11", "2027-01-13"]
+
+
+def test_batch_stores_a_final_approval_for_each_post(client, channel):
+    posts = PostFactory.create_batch(2, channel=channel)
+
+    approve_posts(client, posts)
+
+    assert [has_current_approval(post) for post in posts] == [True, True]
+
+
+def test_post_listed_twice_is_approved_once(client, post):
+    refusals = approve_posts(client, [post, post])["refusals"]
+
+    assert ([refusal["code"] for refusal in refusals], post.approvals.count()) == (
+        ["already_approved"],
+        1,
+    )
+
+
+def test_late_post_without_a_free_slot_stays_unapproved(client, channel):
+    channel.brand.posting_days = []
+    channel.brand.save()
+    post = PostFactory(channel=channel, scheduled_at=timezone.now() - timedelta(days=1))
+
+    approve_posts(client, [post])
+
+    assert (get_status(post), post.approvals.count()) == ("draft", 0)
+
+
+@pytest.mark.parametrize("path", ["approvals", "submissions", "review-links"])
+def test_batch_has_a_constant_query_count(client, channel, path, django_assert_max_num_queries):
+    media = MediaFactory(workspace=channel.brand.workspace)
+    posts = PostFactory.create_batch(20, channel=channel, media_ids=[media.id])
+
+    with django_assert_max_num_queries(18):
+        response = client.post(f"/api/v1/{path}", build_batch_body(posts))
+
+    assert response.json()["refusals"] == []
 
 
 def test_queue_omits_approved_posts(client, channel, post):

@@ -1,6 +1,6 @@
 """The row lock and the preconditions that every change of a post shares."""
 
-from collections.abc import Iterator
+from collections.abc import Collection, Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
@@ -12,14 +12,23 @@ from weekvoice.posts.models import Post, PostStatus
 
 
 @contextmanager
-def lock_post(post_id: UUID) -> Iterator[Post]:
-    """Opens a transaction and yields the current row, locked until the transaction ends."""
+def lock_posts(post_ids: Collection[UUID]) -> Iterator[list[Post]]:
+    """Opens a transaction and yields the rows that exist, locked until the transaction ends."""
     with transaction.atomic():
         # The lock is taken without joins. After waiting for a change of channel, PostgreSQL would
         # recheck a join against the previous channel and return no row.
-        if not Post.objects.select_for_update(no_key=True).filter(id=post_id).values_list("id"):
+        # The fixed order prevents deadlocks between overlapping calls.
+        rows = Post.objects.select_for_update(no_key=True).filter(id__in=post_ids).order_by("id")
+        posts = Post.objects.filter(id__in=list(rows.values_list("id", flat=True)))
+        yield list(posts.select_related("brand", "channel", "workspace__owner"))
+
+
+@contextmanager
+def lock_post(post_id: UUID) -> Iterator[Post]:
+    with lock_posts([post_id]) as posts:
+        if not posts:
             raise NotFoundError(f"post_id={post_id} does not exist")
-        yield Post.objects.select_related("brand", "channel", "workspace__owner").get(id=post_id)
+        yield posts[0]
 
 
 def is_editable(post: Post) -> bool:

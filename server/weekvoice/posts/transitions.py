@@ -58,6 +58,14 @@ def can_apply_event(status: str, event: PostEvent) -> bool:
     return status in TRANSITIONS[event].sources
 
 
+def get_next_status(status: str, event: PostEvent) -> Status:
+    if not can_apply_event(status, event):
+        raise InvalidTransitionError(
+            f"event={event} is not allowed in status={status}", status=status
+        )
+    return TRANSITIONS[event].target
+
+
 def update_post_fields(post: Post, **fields: Any) -> None:
     """Saves `fields` of a locked `post` and tells the workspace's open apps after commit."""
     for name, value in fields.items():
@@ -71,8 +79,5 @@ def apply_event(post: Post, event: PostEvent, **fields: Any) -> None:
 
     `failure_reason` is cleared unless `fields` sets it.
     """
-    if not can_apply_event(post.status, event):
-        raise InvalidTransitionError(
-            f"event={event} is not allowed in status={post.status}", status=post.status
-        )
-    update_post_fields(post, status=TRANSITIONS[event].target, **({"failure_reason": ""} | fields))
+    status = get_next_status(post.status, event)
+    update_post_fields(post, status=status, **({"failure_reason": ""} | fields))

@@ -9,6 +9,7 @@ from weekvoice.core.rate_limits import enforce_rate_limit
 from weekvoice.posts.locking import lock_post, require_editable
 from weekvoice.posts.models import Post, PostStatus
 from weekvoice.reviews.batches import Batch, RevisionReference, run_batch
+from weekvoice.reviews.changes import ReviewChanges, collect_changes
 from weekvoice.reviews.client_posts import get_valid_link, list_link_posts
 from weekvoice.reviews.comments import record_comment
 from weekvoice.reviews.decisions import ReviewResult, record_approval, record_change_request
@@ -46,10 +47,9 @@ def lock_link_post(link: ReviewLink, post_id: UUID) -> Iterator[Post]:
         yield post
 
 
-def require_sent_revision(post: Post, revision: int) -> None:
+def require_sent_revision(changes: ReviewChanges, post: Post, revision: int) -> None:
     require_editable(post)
-    is_sent = post.submissions.filter(revision=post.revision, is_for_client=True).exists()
-    if revision != post.revision or not is_sent:
+    if revision != post.revision or post.id not in changes.sent_post_ids:
         raise RevisionNotSentError(f"revision={revision} is not both current and sent")
 
 
@@ -75,8 +75,9 @@ def approve_as_client(
 ) -> None:
     reviewer = build_client_reviewer(link, author)
     with lock_link_post(link, post_id) as post:
-        require_sent_revision(post, revision)
-        record_approval(post, reviewer)
+        with collect_changes([post]) as changes:
+            require_sent_revision(changes, post, revision)
+            record_approval(changes, post, reviewer)
         notify_client_approved([post], reviewer, sender=link.created_by)
         if text:
             record_client_comment(post, reviewer, text)
@@ -87,7 +88,7 @@ def request_changes_as_client(
 ) -> None:
     reviewer = build_client_reviewer(link, author)
     with lock_link_post(link, post_id) as post:
-        require_sent_revision(post, revision)
+        require_sent_revision(ReviewChanges([post]), post, revision)
         if post.status == PostStatus.CHANGES_REQUESTED and is_repeated_comment(post, text):
             return
         record_change_request(post, reviewer, comment=text)
@@ -99,9 +100,9 @@ def approve_all_as_client(
 ) -> Batch:
     reviewer = build_client_reviewer(link, author)
 
-    def approve_locked_post(post: Post) -> ReviewResult:
-        require_sent_revision(post, post.revision)
-        return record_approval(post, reviewer)
+    def approve_locked_post(changes: ReviewChanges, post: Post) -> ReviewResult:
+        require_sent_revision(changes, post, post.revision)
+        return record_approval(changes, post, reviewer)
 
     authorize_write(link)
     batch = run_batch(list_link_posts(link), references, approve_locked_post)

@@ -11,11 +11,12 @@ from weekvoice.notifications.live import broadcast_change
 from weekvoice.posts.errors import InvalidTransitionError
 from weekvoice.posts.models import Post, PostStatus
 from weekvoice.posts.selectors import list_visible_posts
-from weekvoice.posts.transitions import PostEvent, apply_event, can_apply_event
+from weekvoice.posts.transitions import PostEvent, can_apply_event, get_next_status
 from weekvoice.reviews.batches import Batch, RevisionReference, run_batch
+from weekvoice.reviews.changes import ReviewChanges
 from weekvoice.reviews.decisions import ReviewResult, require_no_blockers
 from weekvoice.reviews.errors import MixedBrandsError
-from weekvoice.reviews.models import CLIENT_KEY, ReviewLink
+from weekvoice.reviews.models import CLIENT_KEY, ReviewLink, Submission
 from weekvoice.reviews.selectors import build_approval_subquery
 from weekvoice.workspaces.access import APPROVER_ROLES, require_role
 from weekvoice.workspaces.models import Membership
@@ -49,17 +50,18 @@ def list_review_links(membership: Membership) -> QuerySet[ReviewLink]:
     )
 
 
-def send_locked_post(post: Post, *, user: User) -> ReviewResult:
+def send_locked_post(changes: ReviewChanges, post: Post, user: User) -> ReviewResult:
     """Releases the current revision to the client, on this link and on the post's earlier ones."""
     if post.status == PostStatus.FAILED:
         raise InvalidTransitionError(f"post_id={post.id} has status=failed", status=post.status)
-    require_no_blockers(post)
+    require_no_blockers(changes, post)
     is_submitted_now = can_apply_event(post.status, PostEvent.SUBMIT)
     if is_submitted_now:
-        apply_event(post, PostEvent.SUBMIT)
-    fields = {"revision": post.revision, "is_for_client": True}
-    if is_submitted_now or not post.submissions.filter(**fields).exists():
-        post.submissions.create(user=user, **fields)
+        changes.set_status(post, get_next_status(post.status, PostEvent.SUBMIT))
+    if is_submitted_now or post.id not in changes.sent_post_ids:
+        changes.add_submission(
+            Submission(post=post, revision=post.revision, user=user, is_for_client=True)
+        )
     return ReviewResult(post)
 
 

@@ -3,11 +3,10 @@
 from collections.abc import Sequence
 from functools import partial
 
-from weekvoice.accounts.models import User
 from weekvoice.posts.models import Post, PostStatus
 from weekvoice.posts.selectors import list_visible_posts
-from weekvoice.posts.transitions import PostEvent, apply_event, can_apply_event
 from weekvoice.reviews.batches import Batch, RevisionReference, lock_revision, run_batch
+from weekvoice.reviews.changes import ReviewChanges, collect_changes
 from weekvoice.reviews.decisions import (
     ReviewResult,
     record_approval,
@@ -20,33 +19,22 @@ from weekvoice.reviews.notifications import (
     request_approval,
     request_second_approval,
 )
-from weekvoice.reviews.reviewers import build_member_reviewer
+from weekvoice.reviews.reviewers import Reviewer, build_member_reviewer
 from weekvoice.workspaces.access import APPROVER_ROLES, require_role
 from weekvoice.workspaces.models import Membership
 
 
-def submit_locked_post(post: Post, *, user: User) -> ReviewResult:
-    record_submission(post, user)
-    return ReviewResult(post)
-
-
-def approve_locked_post(post: Post, *, user: User) -> ReviewResult:
-    """Approving a draft implies submitting it."""
-    if can_apply_event(post.status, PostEvent.SUBMIT):
-        apply_event(post, PostEvent.SUBMIT)
-    return record_approval(post, build_member_reviewer(user))
-
-
-def approve_batch_post(post: Post, *, user: User) -> ReviewResult:
+def approve_batch_post(changes: ReviewChanges, post: Post, reviewer: Reviewer) -> ReviewResult:
     """Overriding a change request takes a decision on that one post."""
     if post.status == PostStatus.CHANGES_REQUESTED:
         raise ChangesPendingError(f"post_id={post.id} has status=changes_requested")
-    return approve_locked_post(post, user=user)
+    return record_approval(changes, post, reviewer)
 
 
 def submit_post(membership: Membership, post: Post, *, revision: int) -> ReviewResult:
     with lock_revision(post.id, revision) as locked_post:
-        result = submit_locked_post(locked_post, user=membership.user)
+        with collect_changes([locked_post]) as changes:
+            result = record_submission(changes, locked_post, membership.user)
         request_approval([locked_post], build_member_reviewer(membership.user))
         post.refresh_from_db()
     return result
@@ -54,9 +42,11 @@ def submit_post(membership: Membership, post: Post, *, revision: int) -> ReviewR
 
 def approve_post(membership: Membership, post: Post, *, revision: int) -> ReviewResult:
     require_role(membership, APPROVER_ROLES)
+    reviewer = build_member_reviewer(membership.user)
     with lock_revision(post.id, revision) as locked_post:
-        result = approve_locked_post(locked_post, user=membership.user)
-        request_second_approval([locked_post], build_member_reviewer(membership.user))
+        with collect_changes([locked_post]) as changes:
+            result = record_approval(changes, locked_post, reviewer)
+        request_second_approval([locked_post], reviewer)
         post.refresh_from_db()
     return result
 
@@ -75,7 +65,7 @@ def request_changes(
 
 def submit_posts(membership: Membership, references: Sequence[RevisionReference]) -> Batch:
     posts = list_visible_posts(membership.workspace_id)
-    batch = run_batch(posts, references, partial(submit_locked_post, user=membership.user))
+    batch = run_batch(posts, references, partial(record_submission, user=membership.user))
     request_approval(batch.posts, build_member_reviewer(membership.user))
     return batch
 
@@ -83,6 +73,7 @@ def submit_posts(membership: Membership, references: Sequence[RevisionReference]
 def approve_posts(membership: Membership, references: Sequence[RevisionReference]) -> Batch:
     require_role(membership, APPROVER_ROLES)
     posts = list_visible_posts(membership.workspace_id)
-    batch = run_batch(posts, references, partial(approve_batch_post, user=membership.user))
-    request_second_approval(batch.posts, build_member_reviewer(membership.user))
+    reviewer = build_member_reviewer(membership.user)
+    batch = run_batch(posts, references, partial(approve_batch_post, reviewer=reviewer))
+    request_second_approval(batch.posts, reviewer)
     return batch

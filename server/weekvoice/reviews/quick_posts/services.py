@@ -13,11 +13,12 @@ from weekvoice.posts.errors import TimeInPastError
 from weekvoice.posts.models import Post, TimeReason
 from weekvoice.posts.revisions import PostContent, get_content, tag_content_links
 from weekvoice.posts.services import PostTime, create_post
+from weekvoice.reviews.changes import collect_changes
+from weekvoice.reviews.decisions import record_approval, record_submission
 from weekvoice.reviews.notifications import request_approval, request_second_approval
 from weekvoice.reviews.quick_posts.checks import require_valid_contents
 from weekvoice.reviews.quick_posts.errors import QuickPostAlreadySentError
 from weekvoice.reviews.reviewers import build_member_reviewer
-from weekvoice.reviews.services import approve_locked_post, submit_locked_post
 from weekvoice.scheduling.slots import reserve_next_slots
 from weekvoice.workspaces.access import APPROVER_ROLES
 from weekvoice.workspaces.models import Membership
@@ -74,12 +75,14 @@ def review_new_posts(membership: Membership, posts: Sequence[Post]) -> None:
     """An approver's request counts as one approval; an editor's submits the posts."""
     reviewer = build_member_reviewer(membership.user)
     if membership.role in APPROVER_ROLES:
-        for post in posts:
-            approve_locked_post(post, user=membership.user)
+        with collect_changes(posts) as changes:
+            for post in posts:
+                record_approval(changes, post, reviewer)
         request_second_approval(posts, reviewer)
     else:
-        for post in posts:
-            submit_locked_post(post, user=membership.user)
+        with collect_changes(posts) as changes:
+            for post in posts:
+                record_submission(changes, post, membership.user)
         request_approval(posts, reviewer)
 
 
