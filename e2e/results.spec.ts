@@ -28,16 +28,12 @@ const publishOnFacebook = async (
   return api.get<Post>(path);
 };
 
-/** Runs a channel's periodic task now instead of at its next tick. */
-const runChannelTask = (
-  packageName: string,
-  taskName: string,
-  channelId: string,
-) =>
+/** Does now what a periodic task would do at its next tick. `code` sees `post` and `tasks`. */
+const runCollection = (packageName: string, postId: string, code: string) =>
   runManagementCommand(
     'shell',
     '--command',
-    `from weekvoice.${packageName} import tasks; tasks.${taskName}('${channelId}')`,
+    `from weekvoice.${packageName} import tasks; post = Post.objects.get(id='${postId}'); ${code}`,
   );
 
 test('shows collected figures and website visits', async ({
@@ -55,7 +51,11 @@ test('shows collected figures and website visits', async ({
     'One page is enough.\n\nhttps://nordlicht.example/workshop?day=1#agenda',
   );
   await openApp('stats');
-  await runChannelTask('stats', 'run_statistics_collection', post.channelId);
+  await runCollection(
+    'stats',
+    post.id,
+    'tasks.collect_statistics(post.channel)',
+  );
 
   await expect(page.getByRole('radio', {name: /^Reach, \d+$/})).toBeVisible();
   await page.getByRole('img', {name: /^Reach chart/}).click();
@@ -118,10 +118,10 @@ test('answers one comment and dismisses another', async ({
     }),
   });
   await openApp('inbox');
-  await runManagementCommand(
-    'shell',
-    '--command',
-    `from weekvoice.inbox import tasks; post = Post.objects.get(id='${post.id}'); tasks.enqueue_suggestions(post.workspace_id, tasks.collect_post_comments(post.channel, post))`,
+  await runCollection(
+    'inbox',
+    post.id,
+    'tasks.enqueue_suggestions(post.workspace_id, tasks.collect_post_comments(post.channel, post))',
   );
   await expect(page.getByLabel('Inbox, 2 new')).toBeVisible();
 

@@ -5840,7 +5840,14 @@ components:
       properties:
         newCount:
           type: integer
+        deniedChannelIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Connected without the permission to read comments.
       required:
+      - deniedChannelIds
       - newCount
     Invitation:
       type: object

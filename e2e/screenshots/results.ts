@@ -1,6 +1,8 @@
 import type {Api} from '../support/api';
 import type {Screenshot, ScreenshotContext} from '../support/screenshotTypes';
 
+const PDF_RENDER_MS = 3000;
+
 const chooseOption =
   (key: string) =>
   ({page, translate}: ScreenshotContext) =>
@@ -56,6 +58,8 @@ export const screens: Screenshot[] = [
       await page
         .getByRole('button', {name: translate('reports:share')})
         .waitFor();
+      // Chromium's PDF viewer sends no event when it has drawn a page.
+      await page.waitForTimeout(PDF_RENDER_MS);
     },
   },
   {

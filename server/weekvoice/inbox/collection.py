@@ -1,5 +1,6 @@
 """Mirrors the comments on published posts into the inbox."""
 
+import logging
 from datetime import timedelta
 from uuid import UUID
 
@@ -10,9 +11,10 @@ from django.utils import timezone
 from weekvoice.brands.models import Channel, ChannelStatus
 from weekvoice.core.rate_limits import enforce_rate_limit
 from weekvoice.inbox.models import MAX_AUTHOR_LENGTH, CommentCheck, CommentStatus, InboxComment
+from weekvoice.integrations.errors import PermanentError
 from weekvoice.integrations.networks.comments import RemoteComment
+from weekvoice.integrations.networks.errors import AccessDeniedError
 from weekvoice.integrations.networks.result_adapters import COMMENT_ADAPTERS
-from weekvoice.integrations.networks.statistics import fetch_unless_refused
 from weekvoice.integrations.sources.fetching import take_items
 from weekvoice.notifications.live import broadcast_change, broadcast_changes
 from weekvoice.posts.models import Post
@@ -23,6 +25,8 @@ from weekvoice.stats.polling import (
     list_linked_posts,
     list_polled_channels,
 )
+
+logger = logging.getLogger(__name__)
 
 POLLING_TIERS = (
     PollingTier(max_age=timedelta(hours=3), interval=timedelta(minutes=5)),
@@ -130,9 +134,15 @@ def collect_post_comments(channel: Channel, post: Post) -> list[UUID]:
     """Returns the ids of the comments that are new to the inbox."""
     rate = f"{COMMENT_ADAPTERS[channel.network].daily_check_limit}/day"
     enforce_rate_limit(scope="comments", key=channel.external_id, rate=rate)
-    listing = fetch_unless_refused(fetch_comments, channel, post)
-    new_ids = mirror_comments(channel, post, *listing) if listing else []
-    CommentCheck.objects.update_or_create(post=post, defaults={"checked_at": timezone.now()})
+    new_ids, is_denied = [], False
+    try:
+        new_ids = mirror_comments(channel, post, *fetch_comments(channel, post))
+    except PermanentError as error:
+        logger.warning("comments of post_id=%s were refused: %s", post.id, error)
+        is_denied = isinstance(error, AccessDeniedError)
+    CommentCheck.objects.update_or_create(
+        post=post, defaults={"checked_at": timezone.now(), "is_denied": is_denied}
+    )
     return new_ids
 
 

@@ -60,3 +60,5 @@ class CommentCheck(BaseModel):
 
     post = models.OneToOneField(Post, models.CASCADE, related_name="comment_check")
     checked_at = models.DateTimeField()
+    # The token was valid, but lacked the permission to read comments.
+    is_denied = models.BooleanField(default=False)

@@ -1,10 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import OuterRef, Q, QuerySet, Subquery
 from django.shortcuts import get_object_or_404
 
-from weekvoice.inbox.models import InboxComment
+from weekvoice.brands.selectors import list_channels
+from weekvoice.inbox.models import CommentCheck, InboxComment
 from weekvoice.workspaces.models import Membership
 
 
@@ -29,3 +30,13 @@ def get_comment(membership: Membership, comment_id: UUID) -> InboxComment:
         "post", "channel__brand", "channel__token_ref"
     )
     return get_object_or_404(comments, id=comment_id)
+
+
+def list_denied_channel_ids(membership: Membership) -> list[UUID]:
+    """Returns the channels whose latest check with their current credential was denied."""
+    checks = CommentCheck.objects.filter(
+        post__channel=OuterRef("id"), checked_at__gte=OuterRef("token_ref__created_at")
+    )
+    is_denied = Subquery(checks.order_by("-checked_at").values("is_denied")[:1])
+    channels = list_channels(membership).alias(is_denied=is_denied).filter(is_denied=True)
+    return list(channels.values_list("id", flat=True))

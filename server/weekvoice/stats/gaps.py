@@ -32,10 +32,12 @@ def explain_network_gap(
 ) -> GapReason:
     """`is_linked` is False for a post whose id on the network is unknown."""
     adapter = get_statistics_adapters().get(channel.network)
-    if adapter is None or (metric == Metric.REACH and not adapter.has_reach):
+    if adapter is None:
         return GapReason.NOT_PROVIDED
     if channel.status != ChannelStatus.CONNECTED:
         return GapReason.NOT_CONNECTED
+    if metric == Metric.REACH and not adapter.has_reach:
+        return GapReason.NOT_PROVIDED
     if not is_linked:
         return GapReason.NOT_LINKED
     return GapReason.WITHHELD if was_requested else GapReason.PENDING

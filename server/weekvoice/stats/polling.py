@@ -37,7 +37,8 @@ def build_due_filter(tiers: Sequence[PollingTier], polled_at_path: str) -> Q:
             **{f"{polled_at_path}__lte": now - tier.interval}
         )
         is_due |= Q(is_stale, published_at__gte=now - tier.max_age)
-    return is_due
+    # The outer bound is implied, but lets PostgreSQL use the index on `published_at`.
+    return Q(is_due, published_at__gte=now - max(tier.max_age for tier in tiers))
 
 
 def list_linked_posts() -> QuerySet[Post]:

@@ -22,22 +22,31 @@ const ChannelFilter: React.FC<ChannelFilterProps> = ({
 }) => {
   const {t} = useTranslation('stats');
   const {brands} = useBrands();
-  const {getChannelLabel, getNetworkLabel} = useChannelLabels();
+  const {getChannelLabel, getNetworkLabel, getServiceName} = useChannelLabels();
   if (channels.length < 2) {
     return null;
   }
 
-  const isOnlyOfNetwork = ({network}: Channel) =>
-    channels.filter(channel => channel.network === network).length === 1;
+  const listLabels = (channel: Channel) => [
+    getServiceName(channel.network),
+    getNetworkLabel(channel.network),
+  ];
+  const getShortestUniqueLabel = (channel: Channel) => {
+    const otherLabels = channels
+      .filter(other => other !== channel)
+      .flatMap(listLabels);
+    return (
+      listLabels(channel).find(label => !otherLabels.includes(label)) ??
+      getChannelLabel(channel)
+    );
+  };
   const listedBrands = hasBrandOptions && brands.length > 1 ? brands : [];
   const options = [
     {value: null, label: t('filter.all')},
     ...listedBrands.map(brand => ({value: brand.id, label: brand.name})),
     ...channels.map(channel => ({
       value: channel.id,
-      label: isOnlyOfNetwork(channel)
-        ? getNetworkLabel(channel.network)
-        : getChannelLabel(channel),
+      label: getShortestUniqueLabel(channel),
     })),
   ];
 

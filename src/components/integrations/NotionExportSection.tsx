@@ -79,7 +79,7 @@ const NotionExportSection: React.FC = () => {
         <>
           <ListRow
             icon={faTableList}
-            title={connection.pageTitle || t('notion.untitledPage')}
+            title={t('notion.calendar')}
             subtitle={describeExport(connection)}
             onPress={canManage ? () => setIsMenuOpen(true) : undefined}
           />
@@ -112,7 +112,7 @@ const NotionExportSection: React.FC = () => {
       )}
       <ConnectionMenu
         isVisible={isMenuOpen}
-        title={t('notion.title')}
+        title={connection?.pageTitle || t('notion.title')}
         disconnectMessage={t('notion.disconnectMessage')}
         onReconnect={handleConnect}
         onDisconnect={() => disconnectExport().unwrap().catch(showError)}

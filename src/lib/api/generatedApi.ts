@@ -2817,6 +2817,8 @@ export type ReplyRequest = {
 };
 export type InboxSummary = {
   newCount: number;
+  /** Connected without the permission to read comments. */
+  deniedChannelIds: string[];
 };
 export type Invitation = {
   role: 'admin' | 'approver' | 'editor';

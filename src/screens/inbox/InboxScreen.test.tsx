@@ -52,7 +52,7 @@ const renderInbox = async (
     channels: [buildChannel({network: 'fb_page', status: 'connected'})],
     routes: {
       'GET /inbox': {results, hasMore: false},
-      'GET /inbox/summary': {newCount: results.length},
+      'GET /inbox/summary': {newCount: results.length, deniedChannelIds: []},
       'PUT /inbox/comment-0/draft': null,
       ...routes,
     },

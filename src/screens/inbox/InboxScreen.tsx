@@ -10,14 +10,16 @@ import TabScreen from '../../components/layout/TabScreen';
 import EmptyState from '../../components/ui/EmptyState';
 import Footnote from '../../components/ui/Footnote';
 import Notice from '../../components/ui/Notice';
-import type {InboxComment} from '../../lib/api/generatedApi';
+import {
+  useGetInboxSummaryQuery,
+  type InboxComment,
+} from '../../lib/api/generatedApi';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
 import {useChannelLabels} from '../../lib/hooks/useChannelLabels';
 import {useChannels} from '../../lib/hooks/useChannels';
 import type {Network} from '../../types/domain';
 import type {TabRouteProps} from '../../types/navigation';
 import CommentList from './CommentList';
-import {useNewCommentCount} from './useNewCommentCount';
 
 const COMMENT_NETWORKS: readonly Network[] = [
   'linkedin_page',
@@ -31,7 +33,8 @@ const InboxScreen: React.FC<TabRouteProps<'Inbox'>> = () => {
   const navigation = useAppNavigation();
   const {channels, findChannel} = useChannels();
   const {getChannelLabel} = useChannelLabels();
-  const newCount = useNewCommentCount();
+  const {data: summary} = useGetInboxSummaryQuery();
+  const newCount = summary?.newCount ?? 0;
   const [status, setStatus] = useState<InboxComment['status']>('new');
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
@@ -42,7 +45,9 @@ const InboxScreen: React.FC<TabRouteProps<'Inbox'>> = () => {
       channel.status !== 'disconnected',
   );
   const brokenChannel = commentChannels.find(
-    channel => channel.status !== 'connected',
+    channel =>
+      channel.status !== 'connected' ||
+      summary?.deniedChannelIds.includes(channel.id),
   );
   const hasNetwork = (network: Network) =>
     channels.some(channel => channel.network === network);
@@ -103,7 +108,10 @@ const InboxScreen: React.FC<TabRouteProps<'Inbox'>> = () => {
         {brokenChannel && (
           <Notice
             tone="warning"
-            message={t('paused', {channel: getChannelLabel(brokenChannel)})}
+            message={t(
+              brokenChannel.status === 'connected' ? 'denied' : 'paused',
+              {channel: getChannelLabel(brokenChannel)},
+            )}
             action={{
               label: t('reconnect'),
               onPress: () =>

@@ -90,7 +90,6 @@ const ReplyComposer: React.FC<ReplyComposerProps> = ({
           onChangeText={setText}
           onFocus={onFocus}
           onBlur={saveText}
-          inputClassName="min-h-16"
         />
       </View>
       {error ? <Notice tone="danger" message={getErrorMessage(error)} /> : null}

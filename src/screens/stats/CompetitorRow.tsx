@@ -23,7 +23,7 @@ const CompetitorRow: React.FC<CompetitorRowProps> = ({
   onRemove,
 }) => {
   const {t} = useTranslation('stats');
-  const {formatPercent} = useFormatters();
+  const {formatNumber} = useFormatters();
   const color = isOwn ? 'primary' : 'text';
   const sample =
     avgEngagement === null
@@ -41,7 +41,10 @@ const CompetitorRow: React.FC<CompetitorRowProps> = ({
             className="shrink">{`@${handle}`}</AppText>
           {avgEngagement !== null && (
             <AppText variant="bodyStrong" color={color}>
-              {formatPercent(avgEngagement, 2)}
+              {formatNumber(avgEngagement, {
+                style: 'percent',
+                minimumFractionDigits: 2,
+              })}
             </AppText>
           )}
         </View>

@@ -20,18 +20,17 @@ const PostResultCard: React.FC<PostResultCardProps> = ({
 }) => {
   const {t} = useTranslation('stats');
   const navigation = useAppNavigation();
-  const {formatDate, formatList, formatNumber} = useFormatters();
+  const {formatDate, formatNumber} = useFormatters();
   const {getNetworkLabel} = useChannelLabels();
   const gapReasons = [
     ...new Set(figures.flatMap(figure => figure.gapReason ?? [])),
   ];
 
   const listMetrics = (reason: PostFigure['gapReason']) =>
-    formatList(
-      figures
-        .filter(figure => figure.gapReason === reason)
-        .map(({metric}) => t(`metrics.${metric}`)),
-    );
+    figures
+      .filter(figure => figure.gapReason === reason)
+      .map(({metric}) => t(`metrics.${metric}`))
+      .join(', ');
 
   return (
     <Card

@@ -48,6 +48,10 @@ class InboxPageSerializer(Serializer):
 
 class InboxSummarySerializer(Serializer):
     new_count = serializers.IntegerField()
+    denied_channel_ids = serializers.ListField(
+        child=serializers.UUIDField(),
+        help_text="Connected without the permission to read comments.",
+    )
 
 
 class ReplyDraftSerializer(Serializer):

@@ -16,7 +16,7 @@ from weekvoice.api.inbox.serializers import (
 )
 from weekvoice.inbox.models import CommentStatus
 from weekvoice.inbox.replies import dismiss_comment, restore_comment, save_reply_draft, send_reply
-from weekvoice.inbox.selectors import get_comment, list_comments
+from weekvoice.inbox.selectors import get_comment, list_comments, list_denied_channel_ids
 from weekvoice.inbox.tasks import enqueue_suggestions
 
 READ_TAGS = ["inbox", "channels"]
@@ -37,7 +37,8 @@ class InboxSummaryView(WorkspaceView):
     @extend_schema(operation_id="getInboxSummary", tags=READ_TAGS, responses=InboxSummarySerializer)
     def get(self, request: Request) -> Response:
         new_comments = list_comments(self.membership).filter(status=CommentStatus.NEW)
-        return Response({"new_count": new_comments.count()})
+        denied_ids = list_denied_channel_ids(self.membership)
+        return Response({"new_count": new_comments.count(), "denied_channel_ids": denied_ids})
 
 
 class ReplyDraftView(WorkspaceView):

@@ -10,6 +10,7 @@ import zlib
 from dataclasses import dataclass, field
 from datetime import UTC, date, datetime, timedelta
 from pathlib import Path
+from random import Random
 from typing import Any
 
 import orjson
@@ -61,7 +62,7 @@ def compute_follower_count(account_id: str, day: date | None = None) -> int:
     day = day or datetime.now(UTC).date()
     account_hash = compute_hash(account_id)
     growth = max(0, (day - FIRST_FOLLOWER_DATE).days) * (1 + account_hash % 2)
-    return 200 + account_hash % 500 + growth + compute_hash(f"{account_id}{day}") % 4
+    return 200 + account_hash % 500 + growth + Random(f"{account_id}{day}").randrange(7)
 
 
 def derive_figures(post_id: str) -> Figures:
