@@ -18,6 +18,9 @@ const WorkspaceGate: React.FC = () => {
   const hasWorkspace = useAppSelector(
     state => selectWorkspace(state) !== undefined,
   );
+  const hasOfflineRecords = useAppSelector(
+    ({offline, preferences}) => offline.accountId === preferences.accountId,
+  );
   const isServerDown = useAppSelector(
     ({connectivity}) =>
       connectivity.isDeviceOnline && !connectivity.isServerReachable,
@@ -29,7 +32,12 @@ const WorkspaceGate: React.FC = () => {
   const channelsQuery = useListChannelsQuery();
   useListNetworkLimitsQuery();
 
-  if (hasWorkspace && brandsQuery.data && channelsQuery.data) {
+  if (
+    hasWorkspace &&
+    hasOfflineRecords &&
+    brandsQuery.data &&
+    channelsQuery.data
+  ) {
     return <RootNavigator />;
   }
 

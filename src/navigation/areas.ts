@@ -6,7 +6,6 @@ import {connectionsRoutes} from './routes/connectionsRoutes';
 import {editorRoutes} from './routes/editorRoutes';
 import {maskingRoutes} from './routes/maskingRoutes';
 import {mediaRoutes} from './routes/mediaRoutes';
-import {offlineRoutes} from './routes/offlineRoutes';
 import {phoneRoutes} from './routes/phoneRoutes';
 import {resultsRoutes} from './routes/resultsRoutes';
 import {weekRoutes} from './routes/weekRoutes';
@@ -19,7 +18,6 @@ export const AREAS: AreaRoutes[] = [
   editorRoutes,
   maskingRoutes,
   mediaRoutes,
-  offlineRoutes,
   phoneRoutes,
   resultsRoutes,
   weekRoutes,

@@ -12,12 +12,14 @@ interface DiscardGuardProps {
   hasChanges: boolean;
   /** Once true, the screen closes without a question. Set it after a successful save. */
   isFinished?: boolean;
+  onDiscard?: () => void;
 }
 
 /** Asks before the back button, Android back or an iOS swipe discards unsaved input. */
 const DiscardGuard: React.FC<DiscardGuardProps> = ({
   hasChanges,
   isFinished = false,
+  onDiscard,
 }) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -37,6 +39,13 @@ const DiscardGuard: React.FC<DiscardGuardProps> = ({
     }
   }, [isFinished, navigation]);
 
+  const discardChanges = () => {
+    if (blockedAction) {
+      onDiscard?.();
+      navigation.dispatch(blockedAction);
+    }
+  };
+
   return (
     <ConfirmDialog
       isVisible={blockedAction !== null}
@@ -45,9 +54,7 @@ const DiscardGuard: React.FC<DiscardGuardProps> = ({
       confirmLabel={t('actions.discard')}
       cancelLabel={t('discard.keepEditing')}
       isDestructive
-      onConfirm={() =>
-        closeAndRun(() => blockedAction && navigation.dispatch(blockedAction))
-      }
+      onConfirm={() => closeAndRun(discardChanges)}
       onCancel={closeDialog}
       onHidden={handleHidden}
     />

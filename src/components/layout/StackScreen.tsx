@@ -3,6 +3,7 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
+import StorageErrorBanner from '../offline/StorageErrorBanner';
 import AppText from '../ui/AppText';
 import IconButton from '../ui/IconButton';
 import OfflineBanner from './OfflineBanner';
@@ -63,6 +64,7 @@ const StackScreen: React.FC<StackScreenProps> = ({
         </View>
       </View>
       <OfflineBanner />
+      <StorageErrorBanner />
       {hasReadOnlyBanner && <ReadOnlyBanner />}
     </>
   );

@@ -4,6 +4,8 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
+import QueueBanner from '../offline/QueueBanner';
+import StorageErrorBanner from '../offline/StorageErrorBanner';
 import AppText from '../ui/AppText';
 import IconButton from '../ui/IconButton';
 import OfflineBanner from './OfflineBanner';
@@ -60,6 +62,8 @@ const TabScreen: React.FC<TabScreenProps> = ({
         />
       </View>
       <OfflineBanner />
+      <StorageErrorBanner />
+      <QueueBanner />
       <ReadOnlyBanner />
       <TrialBanner />
     </>

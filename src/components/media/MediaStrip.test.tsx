@@ -5,6 +5,7 @@ import {buildMedia} from '../../../dev/testing/mediaBuilders';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import type {Media} from '../../lib/api/generatedApi';
 import {useMediaEditor} from '../../lib/hooks/useMediaEditor';
+import type {LocalMediaFile} from '../../types/device/media';
 import MediaStrip from './MediaStrip';
 
 jest.useFakeTimers({doNotFake: ['queueMicrotask', 'nextTick']});
@@ -14,11 +15,14 @@ const STAGE = buildMedia({id: 'stage', altText: 'Stage'});
 
 const StatefulStrip: React.FC<{initialMedia: Media[]}> = ({initialMedia}) => {
   const [media, onChange] = useState(initialMedia);
+  const [files, onFilesChange] = useState<LocalMediaFile[]>([]);
   return (
     <MediaStrip
       editor={useMediaEditor({
         media,
         onChange,
+        files,
+        onFilesChange,
         brandId: 'brand-1',
         text: 'Doors open.',
       })}

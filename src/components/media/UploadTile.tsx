@@ -1,9 +1,11 @@
+import {faCloudArrowUp} from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import {faVideo} from '@fortawesome/free-solid-svg-icons/faVideo';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, Pressable, View} from 'react-native';
+import {useIsOnline} from '../../lib/hooks/useConnectivity';
 import {useDevice} from '../../lib/hooks/useDevice';
 import type {MediaUpload} from '../../lib/hooks/useMediaUploads';
 import Icon from '../ui/Icon';
@@ -18,8 +20,9 @@ const UploadTile: React.FC<UploadTileProps> = ({
   upload: {file, progress, error},
   onCancel,
 }) => {
-  const {t} = useTranslation('media');
+  const {t} = useTranslation(['media', 'offline']);
   const {mediaFiles} = useDevice();
+  const isOnline = useIsOnline();
   return (
     <View className="h-[72px] w-[72px] items-center justify-center overflow-hidden rounded-control bg-surface-muted">
       {file.kind === 'image' ? (
@@ -32,10 +35,14 @@ const UploadTile: React.FC<UploadTileProps> = ({
         <Icon icon={faVideo} size={18} color="textMuted" />
       )}
       <View className="absolute bottom-2 left-2 right-2">
-        {error ? (
-          <Icon icon={faTriangleExclamation} color="danger" />
-        ) : (
+        {error ? <Icon icon={faTriangleExclamation} color="danger" /> : null}
+        {!error && isOnline && (
           <ProgressBar progress={progress} label={t('upload.progress')} />
+        )}
+        {!error && !isOnline && (
+          <View accessible role="img" aria-label={t('offline:uploadWaiting')}>
+            <Icon icon={faCloudArrowUp} />
+          </View>
         )}
       </View>
       <Pressable

@@ -120,3 +120,22 @@ it('counts as offline from a network error until the next response', async () =>
   await listIdeas();
   expect(selectIsOnline(store.getState())).toBe(true);
 });
+
+it.each([
+  {
+    cause: 'a gateway error page',
+    fields: {response: {status: 502, data: '<html>'}},
+  },
+  {
+    cause: 'a read timeout',
+    fields: {code: AxiosError.ETIMEDOUT, config: {method: 'get'}},
+  },
+])('counts as offline after $cause', async ({fields}) => {
+  const {store, listIdeas} = await startClient({
+    'GET /ideas': () => Promise.reject(Object.assign(new AxiosError(), fields)),
+  });
+
+  await listIdeas();
+
+  expect(selectIsOnline(store.getState())).toBe(false);
+});

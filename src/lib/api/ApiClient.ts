@@ -14,6 +14,7 @@ const REQUEST_TIMEOUT_MS = 45_000;
 // These endpoints answer only after the AI has, retries included.
 const AI_URL_PATTERN = /\/(rewrite|accept|split)$/;
 const AI_REQUEST_TIMEOUT_MS = 180_000;
+const GATEWAY_STATUSES = [502, 503, 504];
 
 export type ApiRequest = Pick<
   AxiosRequestConfig,
@@ -45,8 +46,12 @@ interface ApiClientOptions {
 const isUnauthorized = (error: unknown): boolean =>
   isAxiosError(error) && error.response?.status === 401;
 
+/** A reverse proxy answers with its own page while the server behind it is down. */
+const isGatewayError = ({response}: AxiosError): boolean =>
+  response !== undefined && GATEWAY_STATUSES.includes(response.status);
+
 const getFallbackCode = (error: AxiosError): ErrorCode => {
-  if (error.code === AxiosError.ERR_NETWORK) {
+  if (error.code === AxiosError.ERR_NETWORK || isGatewayError(error)) {
     return 'network_error';
   }
   if (error.code === AxiosError.ETIMEDOUT) {
@@ -98,10 +103,16 @@ export class ApiClient {
       if (!isAxiosError(error)) {
         throw error;
       }
-      if (error.response || error.code === AxiosError.ERR_NETWORK) {
-        this.options.onReachabilityChange(error.response !== undefined);
+      const apiError = convertError(error);
+      // A write can time out on a healthy server, while it waits for the AI or uploads a file.
+      const isReadTimeout =
+        apiError.code === 'timeout' && error.config?.method === 'get';
+      if (apiError.code === 'network_error' || isReadTimeout) {
+        this.options.onReachabilityChange(false);
+      } else if (error.response) {
+        this.options.onReachabilityChange(true);
       }
-      return {error: convertError(error)};
+      return {error: apiError};
     }
   }
 

@@ -7,7 +7,7 @@ import {
   useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import type {MediaPickRequest} from '../../types/device/media';
+import type {LocalMediaFile, MediaPickRequest} from '../../types/device/media';
 import {
   useCreateTextCardMutation,
   type Blocker,
@@ -27,6 +27,9 @@ const MAX_MEDIA_COUNT = 20;
 interface MediaEditorOptions {
   media: Media[];
   onChange: (media: Media[]) => void;
+  /** Picked files that are not uploaded yet. One is deleted once no offline record lists it. */
+  files: LocalMediaFile[];
+  onFilesChange: (files: LocalMediaFile[]) => void;
   /** The brand whose colour a text card takes. */
   brandId: string;
   text: string;
@@ -55,10 +58,12 @@ export interface MediaEditor {
   ) => {label: string; onPress: () => void; isLoading?: boolean} | undefined;
 }
 
-/** The state and actions behind a `MediaStrip`. The caller owns the list of media. */
+/** The state and actions behind a `MediaStrip`. The caller owns the lists of media and files. */
 export const useMediaEditor = ({
   media,
   onChange,
+  files,
+  onFilesChange,
   brandId,
   text,
 }: MediaEditorOptions): MediaEditor => {
@@ -73,13 +78,19 @@ export const useMediaEditor = ({
   const [framedImage, setFramedImage] = useState<Media | null>(null);
 
   // A request can finish many renders after it began, and has to change the list as it is then.
-  const latest = useRef({media, onChange});
+  const latest = useRef({media, onChange, files, onFilesChange});
   useLayoutEffect(() => {
-    latest.current = {media, onChange};
+    latest.current = {media, onChange, files, onFilesChange};
   });
   const updateMedia = (update: (current: Media[]) => Media[]) => {
     latest.current.media = update(latest.current.media);
     latest.current.onChange(latest.current.media);
+  };
+  const updateFiles = (
+    update: (current: LocalMediaFile[]) => LocalMediaFile[],
+  ) => {
+    latest.current.files = update(latest.current.files);
+    latest.current.onFilesChange(latest.current.files);
   };
 
   const appendItem = (item: Media) =>
@@ -101,15 +112,20 @@ export const useMediaEditor = ({
     });
   };
 
-  const uploads = useMediaUploads(appendItem);
+  const uploads = useMediaUploads({
+    files,
+    onUploaded: appendItem,
+    onFinished: file =>
+      updateFiles(current => current.filter(other => other.id !== file.id)),
+  });
   const remainingCount = MAX_MEDIA_COUNT - media.length - uploads.items.length;
-  const pickFiles: MediaEditor['pickFiles'] = async request =>
-    uploads.addFiles(
-      await openPicker({
-        ...request,
-        maxCount: request.kind === 'video' ? 1 : remainingCount,
-      }),
-    );
+  const pickFiles: MediaEditor['pickFiles'] = async request => {
+    const pickedFiles = await openPicker({
+      ...request,
+      maxCount: request.kind === 'video' ? 1 : remainingCount,
+    });
+    updateFiles(current => [...current, ...pickedFiles]);
+  };
 
   const makeTextCard = async () => {
     try {

@@ -4,7 +4,6 @@ import {hasErrorCode} from '../api/apiError';
 import type {Media} from '../api/generatedApi';
 import {uploadMediaFile} from '../services/mediaUpload';
 import {useIsOnline} from './useConnectivity';
-import {useDevice} from './useDevice';
 import {useAppDispatch} from './useStore';
 
 export interface MediaUpload {
@@ -16,50 +15,55 @@ export interface MediaUpload {
 
 export interface MediaUploads {
   items: MediaUpload[];
-  addFiles: (files: LocalMediaFile[]) => void;
   retryUpload: (file: LocalMediaFile) => void;
   cancelUpload: (file: LocalMediaFile) => void;
 }
 
-/** Uploads files one at a time, which keeps their order. Offline, they wait for a connection. */
-export const useMediaUploads = (
-  onUploaded: (media: Media) => void,
-): MediaUploads => {
+interface MediaUploadsOptions {
+  files: LocalMediaFile[];
+  onUploaded: (media: Media) => void;
+  /** Must remove `file` from `files`. Follows `onUploaded`, or a cancellation. */
+  onFinished: (file: LocalMediaFile) => void;
+}
+
+/** Uploads `files` one at a time, which keeps their order. Offline, they wait for a connection. */
+export const useMediaUploads = ({
+  files,
+  onUploaded,
+  onFinished,
+}: MediaUploadsOptions): MediaUploads => {
   const dispatch = useAppDispatch();
-  const {mediaFiles} = useDevice();
   const isOnline = useIsOnline();
-  const [items, setItems] = useState<MediaUpload[]>([]);
+  const [uploadsById, setUploadsById] = useState<Record<string, MediaUpload>>(
+    {},
+  );
+  const items = files.map(file => uploadsById[file.id] ?? {file, progress: 0});
   const activeFile = isOnline
     ? items.find(item => !item.error)?.file
     : undefined;
 
-  const replaceItem = (upload: MediaUpload) =>
-    setItems(current =>
-      current.map(item => (item.file === upload.file ? upload : item)),
-    );
-  const removeItem = (file: LocalMediaFile) =>
-    setItems(current => current.filter(item => item.file !== file));
+  const setUpload = (upload: MediaUpload) =>
+    setUploadsById(current => ({...current, [upload.file.id]: upload}));
 
   const runUpload = useEffectEvent(
     async (file: LocalMediaFile, signal: AbortSignal) => {
       const onProgress = (progress: number) =>
-        setItems(current =>
-          current.map(item =>
-            item.file === file ? {...item, progress} : item,
-          ),
-        );
+        setUploadsById(current => ({
+          ...current,
+          [file.id]: {...current[file.id], file, progress},
+        }));
       try {
         const media = await dispatch(
           uploadMediaFile(file, {signal, onProgress}),
         );
         if (!signal.aborted) {
-          removeItem(file);
           onUploaded(media);
+          onFinished(file);
         }
       } catch (error) {
         // A network error also aborts, by going offline. Retrying it unasked could repeat forever.
         if (!signal.aborted || hasErrorCode(error, 'network_error')) {
-          replaceItem({file, progress: 0, error});
+          setUpload({file, progress: 0, error});
         }
       }
     },
@@ -73,22 +77,9 @@ export const useMediaUploads = (
     }
   }, [activeFile]);
 
-  const deletePendingFiles = useEffectEvent(() =>
-    items.forEach(item => mediaFiles.deleteFile(item.file)),
-  );
-  useEffect(() => () => deletePendingFiles(), []);
-
   return {
     items,
-    addFiles: files =>
-      setItems(current => [
-        ...current,
-        ...files.map(file => ({file, progress: 0})),
-      ]),
-    retryUpload: file => replaceItem({file, progress: 0}),
-    cancelUpload: file => {
-      removeItem(file);
-      mediaFiles.deleteFile(file);
-    },
+    retryUpload: file => setUpload({file, progress: 0}),
+    cancelUpload: onFinished,
   };
 };

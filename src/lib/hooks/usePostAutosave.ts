@@ -1,14 +1,20 @@
 import {useEffect, useState, useSyncExternalStore} from 'react';
+import type {Unsubscribe} from '../../types/device/core';
 import {api, type Post, type PostChangesRequest} from '../api/generatedApi';
+import {cachePost} from '../api/postCache';
 import {PostAutosave, type AutosaveState} from '../services/PostAutosave';
+import {
+  editorClosed,
+  editorOpened,
+  recordRemoved,
+  recordSaved,
+  selectPostEdit,
+} from '../store/offlineSlice';
 import type {AppThunk} from '../store/store';
 import {useIsOnline} from './useConnectivity';
 import {useDevice} from './useDevice';
 import {useAppDispatch} from './useStore';
-
-/** Shows the result of a write at once, ahead of the refetch that the write causes. */
-export const cachePost = (post: Post) =>
-  api.util.updateQueryData('getPost', {postId: post.id}, () => post);
+import {useWorkspace} from './useWorkspace';
 
 const savePostChanges =
   (postId: string, changes: PostChangesRequest): AppThunk<Promise<Post>> =>
@@ -23,16 +29,56 @@ const savePostChanges =
     return post;
   };
 
+const createAutosave =
+  (post: Post): AppThunk<PostAutosave> =>
+  (dispatch, getState) =>
+    new PostAutosave(
+      post,
+      changes => dispatch(savePostChanges(post.id, changes)),
+      selectPostEdit(getState(), post.id),
+    );
+
+/** Copies every unsaved change to the offline queue, which sends what is left after closing. */
+const mirrorToQueue =
+  (
+    autosave: PostAutosave,
+    id: string,
+    workspaceId: string,
+  ): AppThunk<Unsubscribe> =>
+  dispatch => {
+    dispatch(editorOpened(id));
+    const unsubscribe = autosave.subscribe(() => {
+      const changes = autosave.getUnsavedChanges();
+      dispatch(
+        changes
+          ? recordSaved({
+              kind: 'postEdit',
+              id,
+              workspaceId,
+              error: null,
+              ...changes,
+            })
+          : recordRemoved(id),
+      );
+    });
+    return () => {
+      unsubscribe();
+      autosave.setPaused(true);
+      dispatch(editorClosed(id));
+    };
+  };
+
 /** The editor's only way to save. `post.id` must not change while the caller is mounted. */
 export const usePostAutosave = (post: Post): PostAutosave => {
   const dispatch = useAppDispatch();
   const {lifecycle} = useDevice();
   const isOnline = useIsOnline();
-  const [autosave] = useState(
-    () =>
-      new PostAutosave(post, changes =>
-        dispatch(savePostChanges(post.id, changes)),
-      ),
+  const {workspace} = useWorkspace();
+  const [autosave] = useState(() => dispatch(createAutosave(post)));
+
+  useEffect(
+    () => dispatch(mirrorToQueue(autosave, post.id, workspace.id)),
+    [autosave, dispatch, post.id, workspace.id],
   );
 
   useEffect(() => autosave.receivePost(post), [autosave, post]);
@@ -42,11 +88,7 @@ export const usePostAutosave = (post: Post): PostAutosave => {
     [autosave, lifecycle],
   );
 
-  useEffect(() => {
-    if (isOnline) {
-      autosave.saveEdits();
-    }
-  }, [autosave, isOnline]);
+  useEffect(() => autosave.setPaused(!isOnline), [autosave, isOnline]);
 
   return autosave;
 };

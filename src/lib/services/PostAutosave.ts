@@ -1,14 +1,21 @@
+import type {LocalMediaFile} from '../../types/device/media';
+import type {
+  PostContent,
+  TextRevision,
+  UnsavedChanges,
+} from '../store/offlineRecords';
 import {hasErrorCode, isApiError} from '../api/apiError';
 import type {Post, PostChangesRequest} from '../api/generatedApi';
 import {createEmitter} from '../helpers/emitter';
 
 export const AUTOSAVE_DELAY_MS = 1000;
 
-export type PostContent = Pick<Post, 'text' | 'media' | 'networkOptions'>;
-export type TextRevision = Pick<Post, 'revision' | 'text'>;
-
 export interface AutosaveState extends PostContent {
+  /** Picked files that are not uploaded yet. */
+  files: LocalMediaFile[];
   isSaved: boolean;
+  /** While true, edits are kept and no request is sent. */
+  isPaused: boolean;
   /** Why the last save failed, unless it was a conflict. */
   error: unknown;
   /** The newer revision on the server, until the user has chosen a text. */
@@ -28,16 +35,16 @@ const findNewerRevision = (error: unknown): TextRevision | null =>
 
 /**
  * Holds the content on screen and saves its changes, one request at a time. An unsaved change is
- * dropped only when the user chooses the other text of a conflict.
+ * dropped only when the user discards it or chooses the other text of a conflict.
  */
 export class PostAutosave {
   private readonly changes = createEmitter<void>();
   private state: AutosaveState;
   /** The revision that `edits` were made on. */
   private base: TextRevision;
-  private edits: Partial<PostContent> | null = null;
-  /** Texts whose request failed, and which the server may have stored nevertheless. */
-  private readonly unconfirmedTexts = new Set<string | undefined>();
+  private edits: Partial<PostContent> | null;
+  /** Texts that were sent without a response, and which the server may have stored. */
+  private readonly unconfirmedTexts: Set<string>;
   private hasMergedRevision = false;
   private pendingSave: Promise<boolean> | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -47,11 +54,19 @@ export class PostAutosave {
     private readonly saveChanges: (
       changes: PostChangesRequest,
     ) => Promise<Post>,
+    restoredChanges?: UnsavedChanges,
   ) {
-    this.base = post;
+    this.edits = restoredChanges?.edits ?? null;
+    this.base = restoredChanges?.edits ? restoredChanges.base : post;
+    this.unconfirmedTexts = new Set(restoredChanges?.unconfirmedTexts);
+    // The queue may have sent the restored text already.
+    this.markTextUnconfirmed();
     this.state = {
       ...getContent(post),
-      isSaved: true,
+      ...this.edits,
+      files: restoredChanges?.files ?? [],
+      isSaved: this.edits === null,
+      isPaused: false,
       error: null,
       conflict: null,
     };
@@ -60,6 +75,32 @@ export class PostAutosave {
   readonly subscribe = this.changes.subscribe;
 
   readonly getState = (): AutosaveState => this.state;
+
+  /** Returns what a later instance needs to continue, or null if the server has everything. */
+  readonly getUnsavedChanges = (): UnsavedChanges | null =>
+    this.edits === null && this.state.files.length === 0
+      ? null
+      : {
+          base: {revision: this.base.revision, text: this.base.text},
+          edits: this.edits,
+          unconfirmedTexts: [...this.unconfirmedTexts],
+          files: this.state.files,
+        };
+
+  readonly setPaused = (isPaused: boolean): void => {
+    this.setState({isPaused, error: null});
+    if (!isPaused) {
+      this.saveEdits();
+    }
+  };
+
+  readonly setFiles = (files: LocalMediaFile[]): void => this.setState({files});
+
+  readonly discardEdits = (): void => {
+    this.edits = null;
+    this.setState({files: [], isSaved: true, error: null, conflict: null});
+    this.showSavedContent();
+  };
 
   readonly editContent = (edits: Partial<PostContent>): void => {
     this.edits = {...this.edits, ...edits};
@@ -116,6 +157,12 @@ export class PostAutosave {
     this.changes.emit();
   }
 
+  private markTextUnconfirmed(): void {
+    if (this.edits?.text !== undefined) {
+      this.unconfirmedTexts.add(this.edits.text);
+    }
+  }
+
   private showSavedContent(): void {
     if (this.edits === null) {
       this.base = this.post;
@@ -124,15 +171,14 @@ export class PostAutosave {
   }
 
   private async sendAllEdits(): Promise<boolean> {
-    while (this.edits !== null && this.state.conflict === null) {
-      const edits = this.edits;
+    while (this.edits && !this.state.conflict && !this.state.isPaused) {
+      this.markTextUnconfirmed();
       try {
-        await this.sendEdits(edits);
+        await this.sendEdits(this.edits);
       } catch (error) {
         const newerRevision = findNewerRevision(error);
         if (newerRevision === null) {
-          this.unconfirmedTexts.add(edits.text);
-          this.setState({error});
+          this.setState({error: this.state.isPaused ? null : error});
           return false;
         }
         this.handleNewerRevision(newerRevision);

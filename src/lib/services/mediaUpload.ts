@@ -29,10 +29,7 @@ const checkVideoSize =
     }
   };
 
-/**
- * Uploads `file` under its own id, then deletes the local copy. On failure it rejects with an
- * `ApiError` and keeps the copy, so the call can be repeated.
- */
+/** Uploads `file` under its own id, so the call can be repeated. Rejects with an `ApiError`. */
 export const uploadMediaFile =
   (
     file: LocalMediaFile,
@@ -58,6 +55,5 @@ export const uploadMediaFile =
     if (error) {
       throw error;
     }
-    await device.mediaFiles.deleteFile(file);
     return data;
   };

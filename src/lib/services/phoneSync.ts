@@ -43,6 +43,7 @@ const openNotification =
 export const startPhoneSync = (
   context: PhoneContext,
   subscribeToNotifications: Emitter<Notification>['subscribe'],
+  flushQueue: () => Promise<void>,
 ): Unsubscribe => {
   const {store, device, i18n} = context;
   const {dispatch, getState} = store;
@@ -73,7 +74,7 @@ export const startPhoneSync = (
 
   const syncEverything = async () => {
     await Promise.allSettled([
-      collectIdeas(),
+      collectIdeas().finally(flushQueue),
       syncNotifications(),
       syncWidget(),
     ]);

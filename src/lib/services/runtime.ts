@@ -12,6 +12,9 @@ import {linkReceived} from '../store/sessionSlice';
 import {createStore, type AppStore} from '../store/store';
 import {createI18n} from './i18n';
 import {startLiveUpdates} from './liveUpdates';
+import {startQueryPersistence} from './offline/queryPersistence';
+import {QueueSync} from './offline/QueueSync';
+import {startRecordPersistence} from './offline/recordPersistence';
 import {startPhoneSync} from './phoneSync';
 import {restorePreferences} from './preferenceStorage';
 import {clearSession, restoreSession} from './session';
@@ -60,8 +63,15 @@ export const startRuntime = (device: Device): Runtime => {
       store.dispatch(connectivityChanged({isServerReachable})),
     onSessionExpired: () => store.dispatch(clearSession()),
   });
-  const dependencies = {apiClient, device, tokenStore};
+  const dependencies = {
+    apiClient,
+    device,
+    tokenStore,
+    persistRecords: (): Promise<void> => persistRecords(),
+  };
   const store = createStore(dependencies);
+  const persistRecords = startRecordPersistence(store, device);
+  const queueSync = new QueueSync(store);
   const deviceLanguage = findSupportedLanguage(
     device.localization.getLanguageTags(),
   );
@@ -72,7 +82,13 @@ export const startRuntime = (device: Device): Runtime => {
   const subscriptions = [
     ...subscribeToDevice(store, device),
     startLiveUpdates(store, dependencies, notifications.emit),
-    startPhoneSync({store, device, apiClient, i18n}, notifications.subscribe),
+    startQueryPersistence(store, dependencies),
+    queueSync.start(),
+    startPhoneSync(
+      {store, device, apiClient, i18n},
+      notifications.subscribe,
+      queueSync.flushQueue,
+    ),
     observeStore(
       store,
       state => state.preferences.language ?? deviceLanguage,
@@ -82,6 +98,7 @@ export const startRuntime = (device: Device): Runtime => {
 
   const restoreState = async () => {
     await restorePreferences(store, device.storage);
+    await persistRecords();
     await store.dispatch(restoreSession());
   };
 

@@ -1,11 +1,11 @@
-import {api, type Idea} from '../api/generatedApi';
+import type {NewIdea} from '../store/offlineRecords';
 import type {AppThunk} from '../store/store';
+import {enqueueItem} from './offline/enqueueItem';
 
 /** Resolves once the idea can no longer be lost. Saving the same `id` again is harmless. */
-export const saveIdea =
-  (idea: Pick<Idea, 'id' | 'text' | 'origin'>): AppThunk<Promise<void>> =>
-  async dispatch => {
-    await dispatch(
-      api.endpoints.createIdea.initiate({newIdeaRequest: idea}, {track: false}),
-    ).unwrap();
-  };
+export const saveIdea = ({
+  id,
+  text,
+  origin,
+}: NewIdea): AppThunk<Promise<void>> =>
+  enqueueItem({kind: 'idea', id, text, origin});

@@ -6,6 +6,8 @@ import {signedOut, userLoaded} from './sessionSlice';
 export interface Preferences {
   /** Null follows the device's language. */
   language: Language | null;
+  /** Names the stored data to use before the user has loaded. */
+  accountId: string | null;
   workspaceId: string | null;
   /** Null shows all brands. */
   filteredBrandId: string | null;
@@ -13,6 +15,7 @@ export interface Preferences {
 
 const initialState: Preferences = {
   language: null,
+  accountId: null,
   workspaceId: null,
   filteredBrandId: null,
 };
@@ -44,6 +47,7 @@ export const preferencesSlice = createSlice({
       }))
       .addCase(userLoaded, (state, {payload}) => {
         state.language = payload.locale;
+        state.accountId = payload.id;
         state.workspaceId ??= payload.workspaces[0]?.id ?? null;
       }),
 });

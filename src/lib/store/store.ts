@@ -11,6 +11,7 @@ import type {ApiClient} from '../api/ApiClient';
 import type {TokenStore} from '../api/TokenStore';
 import {api} from '../api/generatedApi';
 import {connectivitySlice} from './connectivitySlice';
+import {offlineSlice} from './offlineSlice';
 import {phoneSlice} from './phoneSlice';
 import {preferencesSlice} from './preferencesSlice';
 import {sessionSlice} from './sessionSlice';
@@ -19,11 +20,14 @@ export interface ThunkDependencies {
   apiClient: ApiClient;
   device: Device;
   tokenStore: TokenStore;
+  /** Resolves once the account's offline records are loaded and every change is written. */
+  persistRecords: () => Promise<void>;
 }
 
 const rootReducer = combineSlices(
   api,
   connectivitySlice,
+  offlineSlice,
   phoneSlice,
   preferencesSlice,
   sessionSlice,

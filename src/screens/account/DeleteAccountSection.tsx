@@ -17,6 +17,7 @@ import {useErrorMessage} from '../../lib/hooks/useErrorMessage';
 import {useAppDispatch} from '../../lib/hooks/useStore';
 import {useToast} from '../../lib/hooks/useToast';
 import {clearSession} from '../../lib/services/session';
+import {recordsCleared} from '../../lib/store/offlineSlice';
 import {linkReceived} from '../../lib/store/sessionSlice';
 
 const DeleteAccountSection: React.FC = () => {
@@ -49,6 +50,7 @@ const DeleteAccountSection: React.FC = () => {
     const result = await deleteAccount();
     if (!result.error) {
       showToast(t('deletion.done'));
+      dispatch(recordsCleared());
       dispatch(clearSession());
     }
   };

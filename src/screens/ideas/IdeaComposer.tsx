@@ -11,8 +11,11 @@ import TextField from '../../components/ui/TextField';
 import {useDevice} from '../../lib/hooks/useDevice';
 import {useErrorMessage} from '../../lib/hooks/useErrorMessage';
 import {useLanguage} from '../../lib/hooks/useLanguage';
-import {useSaveIdea, type NewIdea} from '../../lib/hooks/useSaveIdea';
+import {useAppDispatch} from '../../lib/hooks/useStore';
+import {useStoredForm} from '../../lib/hooks/useStoredForm';
 import {useWorkspace} from '../../lib/hooks/useWorkspace';
+import {saveIdea} from '../../lib/services/saveIdea';
+import type {NewIdea} from '../../lib/store/offlineRecords';
 import type {Language} from '../../types/domain';
 import DictationPanel from './DictationPanel';
 import {useDictation} from './useDictation';
@@ -37,13 +40,19 @@ const IdeaComposer: React.FC<IdeaComposerProps> = ({
   const {generateId} = useDevice();
   const {isReadOnly} = useWorkspace();
   const getErrorMessage = useErrorMessage();
-  const saveIdea = useSaveIdea();
+  const dispatch = useAppDispatch();
   const {status, startDictation, stopDictation, cancelDictation} =
     useDictation();
   const interfaceLanguage = useLanguage();
   const [chosenLanguage, setChosenLanguage] = useState<Language | null>(null);
-  const [text, setText] = useState('');
-  const [isDictated, setIsDictated] = useState(false);
+  const {
+    values: {text, isDictated},
+    updateValues,
+  } = useStoredForm(
+    'idea',
+    () => ({text: '', isDictated: false}),
+    values => values.text !== '',
+  );
   const [isSaving, setIsSaving] = useState(false);
   const [saveError, setSaveError] = useState<string>();
   const lastAttempt = useRef<NewIdea | null>(null);
@@ -52,19 +61,18 @@ const IdeaComposer: React.FC<IdeaComposerProps> = ({
   const isTooLong = text.length > MAX_IDEA_LENGTH;
 
   const handleChangeText = (newText: string) => {
-    setText(newText);
+    updateValues({text: newText, isDictated: isDictated && newText !== ''});
     setSaveError(undefined);
-    if (newText === '') {
-      setIsDictated(false);
-    }
   };
 
   const handleDictate = (dictationLanguage: Language) => {
     Keyboard.dismiss();
-    startDictation(dictationLanguage, transcript => {
-      setText(appendTranscript(text, transcript));
-      setIsDictated(true);
-    });
+    startDictation(dictationLanguage, transcript =>
+      updateValues({
+        text: appendTranscript(text, transcript),
+        isDictated: true,
+      }),
+    );
   };
 
   const handleChangeLanguage = (newLanguage: Language) => {
@@ -100,7 +108,7 @@ const IdeaComposer: React.FC<IdeaComposerProps> = ({
     }
     setIsSaving(true);
     try {
-      await saveIdea(lastAttempt.current);
+      await dispatch(saveIdea(lastAttempt.current));
       lastAttempt.current = null;
       handleChangeText('');
     } catch (error) {

@@ -98,7 +98,8 @@ describe('IdeasScreen', () => {
     fireEvent.changeText(getComposer(), 'Three questions');
 
     await pressButton('Save idea');
-    await pressButton('Save idea');
+    await screen.findByText('Idea · Not synced');
+    await pressButton('Retry');
 
     const [firstRequest, secondRequest] = server.listRequests('POST /ideas');
     expect(secondRequest.body).toEqual(firstRequest.body);

@@ -3,6 +3,7 @@ import React, {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import TabScreen from '../../components/layout/TabScreen';
+import QueueItemCard from '../../components/offline/QueueItemCard';
 import EmptyState from '../../components/ui/EmptyState';
 import QueryView from '../../components/ui/QueryView';
 import {
@@ -19,6 +20,7 @@ import IdeaCard from './IdeaCard';
 import IdeaComposer from './IdeaComposer';
 import IdeaTextSheet from './IdeaTextSheet';
 import SuggestionSheet from './SuggestionSheet';
+import {useQueuedIdeas} from './useQueuedIdeas';
 
 const POLLING_INTERVAL_MS = 15_000;
 
@@ -35,7 +37,9 @@ const IdeasScreen: React.FC<TabRouteProps<'Ideas'>> = ({route, navigation}) => {
     null,
   );
   const pages = query.currentData?.pages;
-  const waitingCount = pages?.[0].totalCount;
+  const ideas = pages?.flatMap(page => page.results) ?? [];
+  const queuedIdeas = useQueuedIdeas(ideas);
+  const waitingCount = (pages?.[0].totalCount ?? 0) + queuedIdeas.length;
 
   const handleDismiss = useCallback(
     ({id: ideaId}: IdeaSummary) => {
@@ -58,16 +62,20 @@ const IdeasScreen: React.FC<TabRouteProps<'Ideas'>> = ({route, navigation}) => {
       }
       isScrollable={false}>
       <FlatList
-        data={pages?.flatMap(page => page.results)}
+        data={[...queuedIdeas, ...ideas]}
         keyExtractor={idea => idea.id}
-        renderItem={({item}) => (
-          <IdeaCard
-            idea={item}
-            onEditText={setEditedIdea}
-            onChangeSuggestion={setReassignedIdea}
-            onDismiss={handleDismiss}
-          />
-        )}
+        renderItem={({item}) =>
+          'kind' in item ? (
+            <QueueItemCard item={item} />
+          ) : (
+            <IdeaCard
+              idea={item}
+              onEditText={setEditedIdea}
+              onChangeSuggestion={setReassignedIdea}
+              onDismiss={handleDismiss}
+            />
+          )
+        }
         ListHeaderComponent={
           <IdeaComposer
             isDictationRequested={route.params?.startDictation ?? false}

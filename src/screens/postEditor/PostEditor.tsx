@@ -4,6 +4,7 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ApprovalBar from '../../components/approval/ApprovalBar';
 import ReviewThread from '../../components/approval/ReviewThread';
+import DiscardGuard from '../../components/layout/DiscardGuard';
 import StackScreen from '../../components/layout/StackScreen';
 import MaskedSourceNote from '../../components/masking/MaskedSourceNote';
 import MediaStrip from '../../components/media/MediaStrip';
@@ -24,7 +25,6 @@ import {useToast} from '../../lib/hooks/useToast';
 import {useWorkspace} from '../../lib/hooks/useWorkspace';
 import ChannelHeader from './ChannelHeader';
 import ConflictChoice from './ConflictChoice';
-import LeaveGuard from './LeaveGuard';
 import OpeningLinePicker from './OpeningLinePicker';
 import PostChecks from './PostChecks';
 import PostMenu from './PostMenu';
@@ -51,6 +51,8 @@ const PostEditor: React.FC<PostEditorProps> = ({post}) => {
   const mediaEditor = useMediaEditor({
     media: useAutosaveState(autosave, state => state.media),
     onChange: media => autosave.editContent({media}),
+    files: useAutosaveState(autosave, state => state.files),
+    onFilesChange: autosave.setFiles,
     brandId: post.brandId,
     text: post.text,
   });
@@ -61,7 +63,10 @@ const PostEditor: React.FC<PostEditorProps> = ({post}) => {
 
   const openTimeSheet = () => setIsTimeSheetVisible(true);
 
-  const handleDeleted = () => setIsDeleted(true);
+  const handleDeleted = () => {
+    autosave.discardEdits();
+    setIsDeleted(true);
+  };
 
   const handleUndo = () =>
     actions.changePost(({id, revision}) =>
@@ -158,10 +163,9 @@ const PostEditor: React.FC<PostEditorProps> = ({post}) => {
         actions={actions}
         onClose={() => setIsTimeSheetVisible(false)}
       />
-      <LeaveGuard
-        autosave={autosave}
-        isUploading={mediaEditor.isBusy}
-        isPostDeleted={isDeleted}
+      <DiscardGuard
+        hasChanges={mediaEditor.isCreatingTextCard}
+        isFinished={isDeleted}
       />
     </StackScreen>
   );

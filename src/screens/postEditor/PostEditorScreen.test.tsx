@@ -6,6 +6,7 @@ import {renderScreen} from '../../../dev/testing/renderScreen';
 import type {TestOptions} from '../../../dev/testing/startTestRuntime';
 import StackScreen from '../../components/layout/StackScreen';
 import type {PostChangesRequest} from '../../lib/api/generatedApi';
+import {selectQueueItems} from '../../lib/store/offlineSlice';
 import PostEditorScreen from './PostEditorScreen';
 
 const SAVE_ROUTE = 'POST /posts/post-1/revisions';
@@ -85,29 +86,31 @@ describe('PostEditorScreen', () => {
     expect(server.listRequests(REWRITE_ROUTE)).toEqual([]);
   });
 
-  it('saves before it closes', async () => {
+  it('saves the typed text after it has closed', async () => {
     const {server, isClosed} = await renderEditor();
     typeText('Last words.');
 
     pressButton('Back');
+    await act(() => jest.advanceTimersByTimeAsync(100));
 
-    await waitFor(() => expect(isClosed()).toBe(true));
-    expect(server.listRequests(SAVE_ROUTE)[0].body).toEqual({
-      baseRevision: 1,
-      text: 'Last words.',
-    });
+    expect(isClosed()).toBe(true);
+    expect(server.listRequests(SAVE_ROUTE).map(({body}) => body)).toEqual([
+      {baseRevision: 1, text: 'Last words.'},
+    ]);
   });
 
-  it('asks before it closes with a text that cannot be saved', async () => {
-    const {isClosed} = await renderEditor({
+  it('keeps a text that cannot be saved in the queue after it has closed', async () => {
+    const {runtime} = await renderEditor({
       routes: {[SAVE_ROUTE]: new ErrorResponse(409, 'post_published')},
     });
     typeText('Last words.');
 
     pressButton('Back');
+    await act(() => jest.advanceTimersByTimeAsync(100));
 
-    await screen.findByText('Discard your changes?');
-    expect(isClosed()).toBe(false);
+    expect(selectQueueItems(runtime.store.getState())).toMatchObject([
+      {edits: {text: 'Last words.'}, error: {code: 'post_published'}},
+    ]);
   });
 
   it('saves at once when the app leaves the foreground', async () => {

@@ -8,11 +8,19 @@ import type {
   PostAutosave,
 } from '../../lib/services/PostAutosave';
 
-const selectSaveStatus = ({isSaved, error, conflict}: AutosaveState) => {
+const selectSaveStatus = ({
+  isSaved,
+  isPaused,
+  error,
+  conflict,
+}: AutosaveState) => {
   if (error || conflict) {
     return 'unsaved';
   }
-  return isSaved ? 'saved' : 'saving';
+  if (isSaved) {
+    return 'saved';
+  }
+  return isPaused ? 'savedOnDevice' : 'saving';
 };
 
 interface TextCounterProps {

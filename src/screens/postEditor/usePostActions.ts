@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import type {Post} from '../../lib/api/generatedApi';
+import {cachePost} from '../../lib/api/postCache';
 import {useCanWrite} from '../../lib/hooks/useConnectivity';
-import {cachePost} from '../../lib/hooks/usePostAutosave';
 import {useAppDispatch} from '../../lib/hooks/useStore';
 import {useToast} from '../../lib/hooks/useToast';
 import type {PostAutosave} from '../../lib/services/PostAutosave';
@@ -26,7 +26,7 @@ export const usePostActions = (
   post: Post,
   autosave: PostAutosave,
 ): PostActions => {
-  const {t} = useTranslation('editor');
+  const {t} = useTranslation(['editor', 'common']);
   const dispatch = useAppDispatch();
   const {showError, showToast} = useToast();
   const canWrite = useCanWrite();
@@ -35,9 +35,11 @@ export const usePostActions = (
   const prepareAction = async () => {
     Keyboard.dismiss();
     const savedPost = await autosave.flushEdits();
-    const {error, conflict} = autosave.getState();
+    const {error, conflict, isPaused} = autosave.getState();
     if (error) {
       showError(error);
+    } else if (savedPost === null && isPaused) {
+      showToast(t('common:errors.network_error'), {isError: true});
     } else if (savedPost === null) {
       showToast(t(conflict ? 'conflict.title' : 'errors.revision_conflict'));
     }

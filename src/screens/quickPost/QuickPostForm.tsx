@@ -13,13 +13,14 @@ import TextField from '../../components/ui/TextField';
 import type {Channel} from '../../lib/api/generatedApi';
 import {useActionAfterClose} from '../../lib/hooks/useActionAfterClose';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
-import {useCanWrite} from '../../lib/hooks/useConnectivity';
+import {useIsOnline} from '../../lib/hooks/useConnectivity';
 import {useMediaEditor} from '../../lib/hooks/useMediaEditor';
 import {useToast} from '../../lib/hooks/useToast';
 import {useWorkspace} from '../../lib/hooks/useWorkspace';
 import ChannelGrid from './ChannelGrid';
 import LengthCounter from './LengthCounter';
 import ReadinessList from './ReadinessList';
+import SaveDraftButton from './SaveDraftButton';
 import ScheduleSheet from './ScheduleSheet';
 import {useChannelChecks} from './useChannelChecks';
 import {useQuickPostDraft} from './useQuickPostDraft';
@@ -34,14 +35,16 @@ const QuickPostForm: React.FC<QuickPostFormProps> = ({channels}) => {
   const {t} = useTranslation(['media', 'common']);
   const navigation = useAppNavigation();
   const {canApprove, isReadOnly} = useWorkspace();
-  const canWrite = useCanWrite();
+  const isOnline = useIsOnline();
   const {showToast} = useToast();
   const draft = useQuickPostDraft(channels);
   const {selectedChannels, text, media, content} = draft;
   const {brandId} = selectedChannels[0] ?? channels[0];
   const mediaEditor = useMediaEditor({
     media,
-    onChange: draft.setMedia,
+    onChange: newMedia => draft.updateValues({media: newMedia}),
+    files: draft.files,
+    onFilesChange: files => draft.updateValues({files}),
     brandId,
     text,
   });
@@ -56,18 +59,19 @@ const QuickPostForm: React.FC<QuickPostFormProps> = ({channels}) => {
   const hasContent =
     content.text !== '' || media.length > 0 || mediaEditor.isBusy;
   const hasBlockers = checks.some(check => check.blockers.length > 0);
-  const canSend =
-    canWrite &&
-    selectedChannels.length > 0 &&
-    hasContent &&
-    !hasBlockers &&
-    !mediaEditor.isBusy;
+  const canSave = !isReadOnly && selectedChannels.length > 0 && hasContent;
+  const canSend = canSave && isOnline && !hasBlockers && !mediaEditor.isBusy;
 
   // A verdict on an empty post, or on one whose media is still uploading, would be premature.
   const findBlockers = (channel: Channel) =>
     hasContent && mediaEditor.uploads.items.length === 0
       ? checks.find(check => check.channelId === channel.id)?.blockers
       : undefined;
+
+  const finishDraft = () => {
+    draft.removeStoredValues();
+    setIsSent(true);
+  };
 
   const handleSend = async (schedule: Schedule) => {
     const confirmation = await sendPost(schedule);
@@ -76,7 +80,7 @@ const QuickPostForm: React.FC<QuickPostFormProps> = ({channels}) => {
     }
     const closeScreen = () => {
       showToast(confirmation);
-      setIsSent(true);
+      finishDraft();
     };
     if (isScheduling) {
       closeAndRun(closeScreen);
@@ -90,24 +94,33 @@ const QuickPostForm: React.FC<QuickPostFormProps> = ({channels}) => {
   };
 
   const footer = (
-    <View className="flex-row gap-2.5">
-      <Button
-        label={t('quickPost.schedule')}
-        icon={faClock}
-        variant="secondary"
-        className="shrink grow"
-        isDisabled={!canSend || isSending}
-        onPress={handleSchedule}
-      />
-      <Button
-        label={t(canApprove ? 'quickPost.postNow' : 'quickPost.submit')}
-        icon={faPaperPlane}
-        className="shrink grow"
-        isDisabled={!canSend}
-        isLoading={isSending && !isScheduling}
-        onPress={() => handleSend({timing: 'now'})}
-      />
-    </View>
+    <>
+      {!isOnline && (
+        <SaveDraftButton
+          draft={draft}
+          isDisabled={!canSave}
+          onSaved={finishDraft}
+        />
+      )}
+      <View className="flex-row gap-2.5">
+        <Button
+          label={t('quickPost.schedule')}
+          icon={faClock}
+          variant="secondary"
+          className="shrink grow"
+          isDisabled={!canSend || isSending}
+          onPress={handleSchedule}
+        />
+        <Button
+          label={t(canApprove ? 'quickPost.postNow' : 'quickPost.submit')}
+          icon={faPaperPlane}
+          className="shrink grow"
+          isDisabled={!canSend}
+          isLoading={isSending && !isScheduling}
+          onPress={() => handleSend({timing: 'now'})}
+        />
+      </View>
+    </>
   );
 
   return (
@@ -137,7 +150,7 @@ const QuickPostForm: React.FC<QuickPostFormProps> = ({channels}) => {
             scrollEnabled={false}
             editable={!isReadOnly && !isSending}
             value={text}
-            onChangeText={draft.setText}
+            onChangeText={newText => draft.updateValues({text: newText})}
             inputClassName="min-h-36"
           />
           <MediaStrip
@@ -177,7 +190,11 @@ const QuickPostForm: React.FC<QuickPostFormProps> = ({channels}) => {
         onClose={() => setIsScheduling(false)}
         onHidden={handleHidden}
       />
-      <DiscardGuard hasChanges={hasContent} isFinished={isSent} />
+      <DiscardGuard
+        hasChanges={hasContent}
+        isFinished={isSent}
+        onDiscard={draft.removeStoredValues}
+      />
     </StackScreen>
   );
 };

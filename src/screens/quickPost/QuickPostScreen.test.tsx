@@ -105,3 +105,15 @@ it('leads to Sources & channels when there is no channel', async () => {
 
   expect(navigationActions).toMatchObject([{payload: {name: 'Connections'}}]);
 });
+
+it('removes the stored text when it is discarded', async () => {
+  const {runtime} = await renderWithText();
+  const listRecords = () => runtime.store.getState().offline.records;
+  expect(listRecords()).toHaveLength(1);
+  fireEvent.press(getButton('Discard'));
+  await screen.findByText('Discard your changes?');
+
+  fireEvent.press(screen.getAllByRole('button', {name: 'Discard'}).at(-1)!);
+
+  await waitFor(() => expect(listRecords()).toEqual([]));
+});

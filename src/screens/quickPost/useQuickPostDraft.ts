@@ -1,37 +1,48 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import type {
   Channel,
-  Media,
   NetworkOptionsRequest,
   QuickPostContentRequest,
 } from '../../lib/api/generatedApi';
+import {useDevice} from '../../lib/hooks/useDevice';
+import {useStoredForm} from '../../lib/hooks/useStoredForm';
+import type {FormValues} from '../../lib/store/offlineRecords';
 
-export interface QuickPostDraft {
+type QuickPostValues = FormValues['quickPost'];
+
+export interface QuickPostDraft extends QuickPostValues {
   selectedChannels: Channel[];
-  text: string;
-  media: Media[];
   content: QuickPostContentRequest;
+  updateValues: (changes: Partial<QuickPostValues>) => void;
+  removeStoredValues: () => void;
   toggleChannel: (channelId: string) => void;
-  setText: (text: string) => void;
-  setMedia: (media: Media[]) => void;
   getOptions: (channelId: string) => NetworkOptionsRequest;
   setOptions: (channelId: string, options: NetworkOptionsRequest) => void;
 }
 
+const hasContent = ({text, media, files}: QuickPostValues): boolean =>
+  text.trim() !== '' || media.length + files.length > 0;
+
 /** Preselects a channel only when it is the only one of `channels`. */
 export const useQuickPostDraft = (channels: Channel[]): QuickPostDraft => {
-  const [selectedIds, setSelectedIds] = useState(
-    channels.length === 1 ? [channels[0].id] : [],
+  const {generateId} = useDevice();
+  const {values, updateValues, removeStoredValues} = useStoredForm(
+    'quickPost',
+    () => ({
+      text: '',
+      media: [],
+      files: [],
+      channelIds: channels.length === 1 ? [channels[0].id] : [],
+      optionsByChannelId: {},
+      idempotencyKey: generateId(),
+    }),
+    hasContent,
   );
-  const [text, setText] = useState('');
-  const [media, setMedia] = useState<Media[]>([]);
-  const [optionsByChannelId, setOptionsByChannelId] = useState<
-    Record<string, NetworkOptionsRequest>
-  >({});
+  const {text, media, channelIds, optionsByChannelId} = values;
 
   const selectedChannels = useMemo(
-    () => channels.filter(channel => selectedIds.includes(channel.id)),
-    [channels, selectedIds],
+    () => channels.filter(channel => channelIds.includes(channel.id)),
+    [channels, channelIds],
   );
   const content = useMemo(
     () => ({
@@ -46,20 +57,21 @@ export const useQuickPostDraft = (channels: Channel[]): QuickPostDraft => {
   );
 
   return {
+    ...values,
     selectedChannels,
-    text,
-    media,
     content,
+    updateValues,
+    removeStoredValues,
     toggleChannel: channelId =>
-      setSelectedIds(ids =>
-        ids.includes(channelId)
-          ? ids.filter(id => id !== channelId)
-          : [...ids, channelId],
-      ),
-    setText,
-    setMedia,
+      updateValues({
+        channelIds: channelIds.includes(channelId)
+          ? channelIds.filter(id => id !== channelId)
+          : [...channelIds, channelId],
+      }),
     getOptions: channelId => optionsByChannelId[channelId] ?? {},
     setOptions: (channelId, options) =>
-      setOptionsByChannelId(current => ({...current, [channelId]: options})),
+      updateValues({
+        optionsByChannelId: {...optionsByChannelId, [channelId]: options},
+      }),
   };
 };

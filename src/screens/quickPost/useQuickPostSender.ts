@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../../lib/api/apiError';
 import {
@@ -22,14 +21,14 @@ interface QuickPostSender {
 export const useQuickPostSender = ({
   content,
   selectedChannels,
+  idempotencyKey,
+  updateValues,
 }: QuickPostDraft): QuickPostSender => {
   const {t} = useTranslation('media');
   const {generateId} = useDevice();
   const {showError} = useToast();
   const getDeliveryWarning = useDeliveryWarning();
   const [sendQuickPost, {isLoading}] = useSendQuickPostMutation();
-  // Kept across attempts: after a lost response, another tap must not post twice.
-  const [idempotencyKey, setIdempotencyKey] = useState(generateId);
 
   const getOutcome = (posts: SentPost[]) => {
     if (posts.some(post => post.status === 'in_review')) {
@@ -54,7 +53,7 @@ export const useQuickPostSender = ({
         return t(`quickPost.outcomes.${getOutcome(results)}`);
       } catch (error) {
         if (hasErrorCode(error, 'quick_post_already_sent')) {
-          setIdempotencyKey(generateId());
+          updateValues({idempotencyKey: generateId()});
         }
         showError(error);
         return null;

@@ -3,12 +3,14 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ConfirmDialog from '../../components/ui/ConfirmDialog';
 import ListRow from '../../components/ui/ListRow';
-import {useAppDispatch} from '../../lib/hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../lib/hooks/useStore';
 import {signOut} from '../../lib/services/session';
+import {selectQueueItems} from '../../lib/store/offlineSlice';
 
 const SignOutRow: React.FC = () => {
-  const {t} = useTranslation('account');
+  const {t} = useTranslation(['account', 'offline']);
   const dispatch = useAppDispatch();
+  const unsyncedCount = useAppSelector(selectQueueItems).length;
   const [isConfirming, setIsConfirming] = useState(false);
   const [isSigningOut, setIsSigningOut] = useState(false);
 
@@ -29,7 +31,11 @@ const SignOutRow: React.FC = () => {
       <ConfirmDialog
         isVisible={isConfirming}
         title={t('signOut.title')}
-        message={t('signOut.message')}
+        message={
+          unsyncedCount > 0
+            ? t('offline:signOutWarning', {count: unsyncedCount})
+            : t('signOut.message')
+        }
         confirmLabel={t('signOut.action')}
         isDestructive
         isLoading={isSigningOut}

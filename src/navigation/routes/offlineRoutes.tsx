@@ -1,3 +1,0 @@
-import type {AreaRoutes} from '../areaRoutes';
-
-export const offlineRoutes: AreaRoutes = {};
