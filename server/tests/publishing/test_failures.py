@@ -89,6 +89,17 @@ def test_lasting_outage_fails_the_post_after_few_retries(harness, add_fault):
     assert 10 < post.publish_attempts.get().retry_count < 20
 
 
+def test_long_deferral_does_not_delay_the_first_poll(harness, add_fault, clock):
+    post = harness.create_approved_post(Network.SCHEDULER)
+    add_fault("/api.buffer.com", 429, headers={"Retry-After": "600"})
+    dispatch_posts()
+
+    clock.shift(timedelta(minutes=11))
+    dispatch_posts()
+
+    assert get_retry_seconds(post) < 3
+
+
 def test_change_request_stops_a_post_that_awaits_a_retry(client, harness, add_fault, clock):
     post = harness.create_approved_post()
     add_fault("/rest/posts", 429)

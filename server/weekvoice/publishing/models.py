@@ -36,6 +36,7 @@ class PublishAttempt(BaseModel):
     progress = models.JSONField(default=dict)
     receipt = models.JSONField(default=dict)
     retry_count = models.PositiveIntegerField(default=0)
+    # The lookups, or polls, made in the current state.
     lookup_count = models.PositiveIntegerField(default=0)
     reason = models.CharField(max_length=50, blank=True)
     needs_broadcast = models.BooleanField(default=True)

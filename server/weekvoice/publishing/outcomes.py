@@ -84,5 +84,12 @@ def record_result(claim: Claim, result: RemotePost | Receipt) -> None:
     if isinstance(result, RemotePost):
         complete_attempt(claim, result)
     else:
-        poll_at = compute_poll_time(claim.attempt.created_at)
-        schedule_check(claim, AttemptState.CONFIRMING, poll_at, receipt=asdict(result))
+        attempt = claim.attempt
+        poll_count = attempt.lookup_count + 1 if attempt.state == AttemptState.CONFIRMING else 0
+        schedule_check(
+            claim,
+            AttemptState.CONFIRMING,
+            compute_poll_time(poll_count),
+            receipt=asdict(result),
+            lookup_count=poll_count,
+        )

@@ -18,6 +18,10 @@ class Backoff(NamedTuple):
     min_seconds: float
     max_seconds: float
 
+    def compute_delay_seconds(self, previous_count: int) -> float:
+        jitter_factor = random.uniform(1, MAX_JITTER_FACTOR)
+        return min(self.min_seconds * 2.0**previous_count, self.max_seconds) * jitter_factor
+
 
 DEFAULT_BACKOFF = Backoff(2, 300)
 BACKOFFS_BY_REASON: dict[str, Backoff] = {
@@ -37,15 +41,9 @@ def compute_lookup_time() -> datetime:
 def compute_retry_time(error: RetryableError, retry_count: int) -> datetime:
     """Honours the delay that the network asked for; otherwise backs off exponentially."""
     backoff = BACKOFFS_BY_REASON.get(error.reason, DEFAULT_BACKOFF)
-    delay_seconds = error.retry_after_seconds or (
-        min(backoff.min_seconds * 2**retry_count, backoff.max_seconds)
-        * random.uniform(1, MAX_JITTER_FACTOR)
-    )
+    delay_seconds = error.retry_after_seconds or backoff.compute_delay_seconds(retry_count)
     return timezone.now() + timedelta(seconds=delay_seconds)
 
 
-def compute_poll_time(started_at: datetime) -> datetime:
-    """Waits as long as the post has taken so far, which doubles the interval with each poll."""
-    now = timezone.now()
-    elapsed_seconds = max((now - started_at).total_seconds(), DEFAULT_BACKOFF.min_seconds)
-    return now + timedelta(seconds=min(elapsed_seconds, DEFAULT_BACKOFF.max_seconds))
+def compute_poll_time(poll_count: int) -> datetime:
+    return timezone.now() + timedelta(seconds=DEFAULT_BACKOFF.compute_delay_seconds(poll_count))
