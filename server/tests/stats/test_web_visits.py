@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import date, timedelta
 
 import pytest
 
@@ -7,6 +7,7 @@ from dev.standins.services.results.google_analytics import EMPTY_ACCOUNT, Google
 from tests.connections.support import give_consent
 from tests.stats.support import create_linked_post, create_published_post, get_post_figures
 from weekvoice.connections.models import Credential
+from weekvoice.integrations.google_analytics import fetch_session_counts
 from weekvoice.stats.tasks import collect_due_statistics
 
 
@@ -67,6 +68,26 @@ def test_tracked_link_without_a_row_has_zero_visits(client, channel, connection,
     collect_due_statistics()
 
     assert get_post_figures(client)["web_visits"] == 0
+
+
+@pytest.mark.parametrize(
+    "metadata",
+    [
+        {"subjectToThresholding": True},
+        {"dataLossFromOtherRow": True},
+        {"emptyReason": "DATA_NOT_AVAILABLE"},
+        {"samplingMetadatas": [{"samplesReadCount": "10", "samplingSpaceSize": "100"}]},
+        {"dataTruncationReasons": [{"dataTruncationType": "DATA_TRUNCATION_TYPE_PROPERTY"}]},
+    ],
+)
+def test_missing_row_of_an_incomplete_report_is_not_zero(add_fault, metadata):
+    add_fault(":runReport", 200, {"metadata": metadata})
+
+    counts = fetch_session_counts(
+        "token", property_id="properties/1001", utm_contents=["post"], start_date=date(2027, 1, 1)
+    )
+
+    assert counts == {}
 
 
 def test_post_without_a_tracked_link_is_not_measurable(client, channel, connection):

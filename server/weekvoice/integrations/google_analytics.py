@@ -57,6 +57,19 @@ class ReportRow(CamelCaseModel):
 class ReportMetadata(CamelCaseModel):
     subject_to_thresholding: bool = False
     data_loss_from_other_row: bool = False
+    empty_reason: str = ""
+    sampling_metadatas: list[object] = []
+    data_truncation_reasons: list[object] = []
+
+    @property
+    def may_omit_rows(self) -> bool:
+        return bool(
+            self.subject_to_thresholding
+            or self.data_loss_from_other_row
+            or self.empty_reason
+            or self.sampling_metadatas
+            or self.data_truncation_reasons
+        )
 
 
 class SessionReport(CamelCaseModel):
@@ -85,7 +98,7 @@ def fetch_properties(access_token: str) -> list[AnalyticsProperty]:
 def fetch_session_counts(
     access_token: str, *, property_id: str, utm_contents: Sequence[str], start_date: date
 ) -> dict[str, int]:
-    """A value without a row had no session, unless Google says that it withheld or merged rows."""
+    """A value without a row had no session, unless Google marks the report as incomplete."""
     body = {
         "dateRanges": [{"startDate": start_date.isoformat(), "endDate": "today"}],
         "dimensions": [{"name": UTM_CONTENT_DIMENSION}],
@@ -106,6 +119,6 @@ def fetch_session_counts(
         json=body,
     )
     counts = {row.dimension_values[0].value: row.metric_values[0].value for row in report.rows}
-    if report.metadata.subject_to_thresholding or report.metadata.data_loss_from_other_row:
+    if report.metadata.may_omit_rows:
         return counts
     return dict.fromkeys(utm_contents, 0) | counts
