@@ -164,8 +164,9 @@ def test_brand_name_with_a_comma_is_exported(client, notion):
     assert list_cells(notion, "Brand") == ["Nord · Licht"]
 
 
-def test_rate_limited_export_resumes(client, notion, add_fault, clock):
-    add_fault("/v1/pages", 429, headers={"Retry-After": "45"})
+@pytest.mark.parametrize("status_code", [409, 429, 529])
+def test_export_resumes_after_a_transient_failure(client, notion, add_fault, clock, status_code):
+    add_fault("/v1/pages", status_code, headers={"Retry-After": "45"})
     waiting_run = run_export(client)
     clock.shift(timedelta(minutes=1))
 

@@ -8,8 +8,8 @@ from typing import Any
 import httpx
 from pydantic import BaseModel
 
-from weekvoice.integrations.errors import PermanentError
-from weekvoice.integrations.http import ModelT, check_status, parse_response
+from weekvoice.integrations.errors import PermanentError, RetryableError
+from weekvoice.integrations.http import ModelT, check_status, parse_response, parse_retry_after
 from weekvoice.integrations.notion.client import (
     EXPORT_ID_PROPERTY,
     NotionProvider,
@@ -20,6 +20,8 @@ from weekvoice.integrations.sources.fetching import add_cursor, iterate_items, s
 # An element holds 2,000 UTF-16 code units, and a code point takes at most two.
 RICH_TEXT_CHUNK_LENGTH = 1000
 MAX_OPTION_LENGTH = 100
+# `conflict_error` and `service_overload`. Like a rate limit, both ask for a later retry.
+CONTENTION_STATUSES = (409, 529)
 # The keys are the fields of `CalendarRow`.
 COLUMN_TYPES = {
     "title": "title",
@@ -80,6 +82,12 @@ class DataSource(BaseModel):
 def check_notion_status(response: httpx.Response) -> None:
     if response.status_code == httpx.codes.NOT_FOUND:
         raise PermanentError("the Notion object is deleted or not shared", reason="not_found")
+    if response.status_code in CONTENTION_STATUSES:
+        raise RetryableError(
+            f"Notion answered status={response.status_code}",
+            reason="rate_limited",
+            retry_after_seconds=parse_retry_after(response),
+        )
     check_status(response)
 
 
