@@ -7,7 +7,8 @@ from django.db import transaction
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from tests.factories import ChannelFactory, PostFactory
+from tests.factories import ChannelFactory, PostFactory, UserFactory
+from tests.locations.support import create_location, follow_user
 from tests.support import run_concurrently
 from weekvoice.scheduling.errors import NoFreeSlotError
 from weekvoice.scheduling.slots import find_free_slots, find_next_slots, reserve_next_slots
@@ -30,10 +31,21 @@ INSTANTS = st.integers(0, 18 * 24 * 60).map(
     posting_days=st.sets(st.integers(0, 6), min_size=1),
     default_time=st.builds(time, st.integers(0, 23), st.sampled_from([0, 30])),
     post_times=st.lists(INSTANTS, max_size=5),
+    travel_dates=st.sets(st.sampled_from(PERIOD_DATES), max_size=4),
+    blocked_dates=st.sets(st.sampled_from(PERIOD_DATES), max_size=4),
+    posts_on_travel_days=st.booleans(),
     now=INSTANTS,
 )
-def test_free_slots_are_the_future_posting_days_without_post_or_holiday(
-    workspace, zone_name, posting_days, default_time, post_times, now
+def test_free_slots_are_the_future_available_posting_days_without_post(
+    workspace,
+    zone_name,
+    posting_days,
+    default_time,
+    post_times,
+    travel_dates,
+    blocked_dates,
+    posts_on_travel_days,
+    now,
 ):
     zone = ZoneInfo(zone_name)
     channel = ChannelFactory(
@@ -42,7 +54,13 @@ def test_free_slots_are_the_future_posting_days_without_post_or_holiday(
         brand__posting_days=sorted(posting_days),
         brand__default_times=[default_time],
         brand__holiday_country="DE",
+        brand__posts_on_travel_days=posts_on_travel_days,
     )
+    traveller = follow_user(channel.brand, UserFactory())
+    for day in travel_dates:
+        create_location(traveller, "Vienna", day)
+    for day in blocked_dates:
+        channel.brand.special_days.create(workspace=workspace, date=day)
     for post_time in post_times:
         PostFactory(channel=channel, scheduled_at=post_time)
 
@@ -50,6 +68,7 @@ def test_free_slots_are_the_future_posting_days_without_post_or_holiday(
         slots = find_free_slots([channel], PERIOD_DATES[0], PERIOD_DATES[-1])
 
     excluded_dates = GERMAN_HOLIDAYS | {instant.astimezone(zone).date() for instant in post_times}
+    excluded_dates |= blocked_dates if posts_on_travel_days else blocked_dates | travel_dates
     candidates = [
         datetime.combine(day, default_time, zone).astimezone(UTC)
         for day in PERIOD_DATES

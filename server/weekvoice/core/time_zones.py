@@ -13,3 +13,8 @@ def get_local_date(instant: datetime, zone_name: str) -> date:
 
 def get_week_start(day: date) -> date:
     return day - timedelta(days=day.weekday())
+
+
+def list_dates(start_date: date, end_date: date) -> list[date]:
+    """Returns the dates of the inclusive range."""
+    return [start_date + timedelta(days=index) for index in range((end_date - start_date).days + 1)]

@@ -4,10 +4,12 @@ from dataclasses import dataclass
 from datetime import date
 
 from weekvoice.brands.limits import get_channel_limits
-from weekvoice.brands.models import Channel, FormOfAddress, Network
+from weekvoice.brands.models import Brand, Channel, FormOfAddress, Network
 from weekvoice.core.models import Language
 from weekvoice.drafting.checks import DraftRules
+from weekvoice.llm.gateway import CityName
 from weekvoice.llm.prompts import PromptOption
+from weekvoice.locations.timeline import find_caption_stay
 from weekvoice.voice.context import VoiceContext, load_voice_context
 
 
@@ -19,6 +21,13 @@ class DraftContext:
     options: dict[str, PromptOption]
     data: dict[str, object]
     rules: DraftRules
+
+
+def build_stay_data(brand: Brand, post_date: date) -> dict[str, object]:
+    if not (stay := find_caption_stay(brand, post_date)):
+        return {}
+    city = CityName(stay.city.get_name(brand.language))
+    return {"stay": {"city": city, "start_date": stay.start_date, "end_date": stay.end_date}}
 
 
 def build_draft_context(
@@ -51,6 +60,7 @@ def build_draft_context(
             },
             "network": Network(channel.network),
             "post_date": post_date,
+            **build_stay_data(brand, post_date),
         },
         rules=DraftRules(max_length=limits.max_text_length, banned_words=voice.banned_words),
     )

@@ -12,7 +12,7 @@ from uuid import UUID
 from django.utils import timezone
 
 from weekvoice.brands.models import Channel
-from weekvoice.core.time_zones import convert_to_utc, get_local_date
+from weekvoice.core.time_zones import convert_to_utc, get_local_date, list_dates
 from weekvoice.posts.models import Post, TimeReason
 from weekvoice.scheduling.availability import UnavailableKind, list_unavailable_days
 from weekvoice.scheduling.best_hour import BestHour, compute_best_hours
@@ -45,10 +45,6 @@ class Slot:
             "time_reason": self.time_reason,
             "time_sample_count": self.time_sample_count,
         }
-
-
-def list_dates(start_date: date, end_date: date) -> list[date]:
-    return [start_date + index * ONE_DAY for index in range((end_date - start_date).days + 1)]
 
 
 def list_filled_slots(

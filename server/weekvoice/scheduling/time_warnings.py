@@ -3,7 +3,7 @@ from datetime import datetime
 
 from weekvoice.brands.models import Brand
 from weekvoice.core.time_zones import get_local_date
-from weekvoice.scheduling.availability import UnavailableKind, list_unavailable_days
+from weekvoice.scheduling.availability import UnavailableKind, find_unavailable_day
 
 NON_POSTING_DAY = "non_posting_day"
 TIME_WARNING_KINDS = [*UnavailableKind.values, NON_POSTING_DAY]
@@ -20,7 +20,7 @@ class TimeWarning:
 def find_time_warning(brand: Brand, scheduled_at: datetime, language: str) -> TimeWarning | None:
     """Returns what the user has to confirm before setting `scheduled_at` manually."""
     day = get_local_date(scheduled_at, brand.timezone)
-    if unavailable_day := list_unavailable_days([brand], day, day, language)[brand.id].get(day):
+    if unavailable_day := find_unavailable_day(brand, day, language):
         return TimeWarning(unavailable_day.kind.value, unavailable_day.label)
     if day.weekday() not in brand.posting_days:
         return TimeWarning(NON_POSTING_DAY)

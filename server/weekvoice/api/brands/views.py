@@ -17,6 +17,7 @@ from weekvoice.api.common.views import WorkspaceView
 from weekvoice.brands.channels import create_channel, remove_channel
 from weekvoice.brands.selectors import get_brand, get_channel, list_brands, list_channels
 from weekvoice.brands.services import create_brand, update_brand
+from weekvoice.scheduling.post_moves import update_post_times
 
 
 class BrandListView(WorkspaceView):
@@ -45,6 +46,7 @@ class BrandView(WorkspaceView):
     def patch(self, request: Request, brand_id: UUID) -> Response:
         brand = get_brand(self.membership, brand_id)
         update_brand(self.membership, brand, self.read_body(BrandSettingsSerializer))
+        update_post_times([brand])
         return Response(BrandSerializer(brand).data)
 
 

@@ -1,0 +1,62 @@
+from collections import defaultdict
+from datetime import datetime
+
+from babel.dates import format_skeleton
+
+from weekvoice.accounts.models import User
+from weekvoice.brands.models import Brand, Network
+from weekvoice.core.time_zones import get_local_date, get_week_start
+from weekvoice.notifications.models import NotificationKind
+from weekvoice.notifications.services import NotificationTarget, notify_user
+from weekvoice.scheduling.models import PostMove
+
+MAX_SEPARATE_NOTIFICATION_COUNT = 3
+
+
+def notify_move(user: User, move: PostMove) -> None:
+    post = move.post
+
+    def format_day(instant: datetime) -> str:
+        day = get_local_date(instant, post.brand.timezone)
+        return format_skeleton("MMMEd", day, locale=user.locale)
+
+    notify_user(
+        user=user,
+        kind=NotificationKind.POST_MOVED,
+        message_key="scheduling.post_moved",
+        values={
+            "brand": post.brand.name,
+            "network": Network(post.channel.network).label,
+            "previous_date": format_day(move.moved_from),
+            "date": format_day(move.moved_to),
+        },
+        target=NotificationTarget(post.workspace_id, post_id=post.id, revision=post.revision),
+        deduplication_key=str(move.id),
+    )
+
+
+def notify_move_summary(user: User, brand: Brand, moves: list[PostMove]) -> None:
+    week_start = get_week_start(get_local_date(moves[0].moved_to, brand.timezone))
+    notify_user(
+        user=user,
+        kind=NotificationKind.POST_MOVED,
+        message_key="scheduling.posts_moved",
+        values={"brand": brand.name, "count": len(moves)},
+        target=NotificationTarget(brand.workspace_id, week_start=week_start),
+        deduplication_key=str(moves[0].id),
+    )
+
+
+def notify_moves(moves: list[PostMove]) -> None:
+    """Tells the travelling member of each moved post, or once per brand if there are many."""
+    moves_by_brand = defaultdict(list)
+    for move in moves:
+        moves_by_brand[move.post.brand].append(move)
+    for brand, brand_moves in moves_by_brand.items():
+        if not (user := brand.followed_user):
+            continue
+        if len(brand_moves) > MAX_SEPARATE_NOTIFICATION_COUNT:
+            notify_move_summary(user, brand, brand_moves)
+        else:
+            for move in brand_moves:
+                notify_move(user, move)
