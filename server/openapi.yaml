@@ -306,6 +306,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /blocked-days:
+    post:
+      operationId: blockDay
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - calendar
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewBlockedDayRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MovedPostCount'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /blocked-days/{blockedDayId}:
+    delete:
+      operationId: unblockDay
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: blockedDayId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calendar
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /brand-options:
     get:
       operationId: getBrandOptions
@@ -708,6 +763,51 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /calendar:
+    get:
+      operationId: getCalendar
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: query
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive, in each brand's time zone.
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive, in each brand's time zone.
+        required: true
+      tags:
+      - calendar
+      - posts
+      - brands
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarPeriod'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /channel-authorizations:
     post:
       operationId: startChannelAuthorization
@@ -967,6 +1067,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TikTokCreator'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /cities:
+    get:
+      operationId: searchCities
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: query
+        name: text
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        required: true
+      tags:
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CityList'
           description: ''
         default:
           description: Error
@@ -1921,6 +2051,182 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /locations:
+    get:
+      operationId: getLocationSettings
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - calendar
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LocationSettings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: addStay
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - calendar
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewStayRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MovedPostCount'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /locations/{locationId}:
+    delete:
+      operationId: deleteLocation
+      description: Removes a manual stay, or undoes "I'm not here".
+      parameters:
+      - in: path
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calendar
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /locations/device:
+    put:
+      operationId: reportDeviceReading
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - calendar
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceReadingRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteDeviceReading
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - calendar
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /locations/home:
+    put:
+      operationId: setHomeCity
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - calendar
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HomeCityRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MovedPostCount'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /locations/rejections:
+    post:
+      operationId: rejectPlace
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - calendar
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RejectionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /masking/preview:
     post:
       operationId: previewMasking
@@ -2659,6 +2965,31 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/city-flags:
+    delete:
+      operationId: dismissCityFlags
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calendar
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /posts/{postId}/comments:
     post:
       operationId: addReviewComment
@@ -2837,6 +3168,35 @@ paths:
             schema:
               $ref: '#/components/schemas/OpeningLineChoiceRequest'
         required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/post-anyway:
+    post:
+      operationId: revertPostMove
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
       security:
       - bearerAuth: []
       responses:
@@ -4125,6 +4485,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /travel-notices:
+    get:
+      operationId: getTravelNotices
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      tags:
+      - calendar
+      - posts
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TravelNotices'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /upcoming-posts:
     get:
       operationId: listUpcomingPosts
@@ -4556,6 +4940,27 @@ components:
       - paidUntil
       - plan
       - trialEndsAt
+    BlockedDay:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        reason:
+          type: string
+        brandId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null applies to every brand.
+      required:
+      - brandId
+      - date
+      - id
+      - reason
     Blocker:
       type: object
       properties:
@@ -4752,6 +5157,35 @@ components:
       - brandId
       - kind
       - name
+    CalendarPeriod:
+      type: object
+      properties:
+        holidays:
+          type: array
+          items:
+            $ref: '#/components/schemas/Holiday'
+        blockedDays:
+          type: array
+          items:
+            $ref: '#/components/schemas/BlockedDay'
+        travelDays:
+          type: array
+          items:
+            $ref: '#/components/schemas/TravelDay'
+        rejections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Location'
+        posts:
+          type: array
+          items:
+            $ref: '#/components/schemas/PostSummary'
+      required:
+      - blockedDays
+      - holidays
+      - posts
+      - rejections
+      - travelDays
     ChangeRequestRequest:
       type: object
       properties:
@@ -4966,6 +5400,29 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Channel'
+      required:
+      - results
+    City:
+      type: object
+      properties:
+        id:
+          type: integer
+        name:
+          type: string
+        area:
+          type: string
+          description: The country, after the state in the US.
+      required:
+      - area
+      - id
+      - name
+    CityList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/City'
       required:
       - results
     ClientApprovalRequest:
@@ -5284,6 +5741,28 @@ components:
       required:
       - designId
       - pageNumber
+    DeviceReadingRequest:
+      type: object
+      properties:
+        latitude:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        longitude:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        timezone:
+          type: string
+          minLength: 1
+          description: The IANA zone that defines today.
+          maxLength: 64
+      required:
+      - latitude
+      - longitude
+      - timezone
     DeviceRequest:
       type: object
       properties:
@@ -5328,6 +5807,17 @@ components:
       required:
       - count
       - reason
+    FlaggedPost:
+      type: object
+      properties:
+        postId:
+          type: string
+          format: uuid
+        cityName:
+          type: string
+      required:
+      - cityName
+      - postId
     FramingOptions:
       type: object
       properties:
@@ -5532,6 +6022,32 @@ components:
       - isSuperseded
       - kind
       - text
+    Holiday:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        name:
+          type: string
+        brandIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - brandIds
+      - date
+      - name
+    HomeCityRequest:
+      type: object
+      properties:
+        cityId:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+      required:
+      - cityId
     Idea:
       type: object
       properties:
@@ -5907,6 +6423,58 @@ components:
       required:
       - editCount
       - habit
+    Location:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        place:
+          allOf:
+          - $ref: '#/components/schemas/City'
+          nullable: true
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        origin:
+          enum:
+          - device
+          - manual
+          - calendar
+          type: string
+          x-spec-enum-id: 997b6ca3dbbee6c7
+        isFlight:
+          type: boolean
+      required:
+      - endDate
+      - id
+      - isFlight
+      - origin
+      - place
+      - startDate
+    LocationSettings:
+      type: object
+      properties:
+        homeCity:
+          allOf:
+          - $ref: '#/components/schemas/City'
+          nullable: true
+        deviceCity:
+          allOf:
+          - $ref: '#/components/schemas/City'
+          nullable: true
+          description: Reported in the last 24 hours.
+        manualStays:
+          type: array
+          items:
+            $ref: '#/components/schemas/Location'
+      required:
+      - deviceCity
+      - homeCity
+      - manualStays
     LogoUploadRequest:
       type: object
       properties:
@@ -6168,6 +6736,13 @@ components:
       - previousDailyValues
       - previousValue
       - value
+    MovedPostCount:
+      type: object
+      properties:
+        movedPostCount:
+          type: integer
+      required:
+      - movedPostCount
     MyWorkspace:
       type: object
       description: A workspace of the user. Its plan is the owner's, which governs
@@ -6338,6 +6913,22 @@ components:
           type: boolean
         isBrandedContent:
           type: boolean
+    NewBlockedDayRequest:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        reason:
+          type: string
+          default: ''
+          maxLength: 80
+        brandId:
+          type: string
+          format: uuid
+          description: Defaults to every brand.
+      required:
+      - date
     NewBrandRequest:
       type: object
       properties:
@@ -6639,6 +7230,27 @@ components:
       required:
       - brandIds
       - provider
+    NewStayRequest:
+      type: object
+      properties:
+        cityId:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: Inclusive.
+        replacedLocationId:
+          type: string
+          format: uuid
+      required:
+      - cityId
+      - endDate
+      - startDate
     Notification:
       type: object
       properties:
@@ -7287,6 +7899,22 @@ components:
             $ref: '#/components/schemas/PostSummary'
       required:
       - results
+    PostMove:
+      type: object
+      properties:
+        postId:
+          type: string
+          format: uuid
+        movedFrom:
+          type: string
+          format: date-time
+        isForTravel:
+          type: boolean
+          description: False for a blocked day.
+      required:
+      - isForTravel
+      - movedFrom
+      - postId
     PostResult:
       type: object
       properties:
@@ -7832,6 +8460,21 @@ components:
             $ref: '#/components/schemas/Region'
       required:
       - results
+    RejectionRequest:
+      type: object
+      properties:
+        cityId:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          nullable: true
+          description: Null for a flight day without a city.
+        date:
+          type: string
+          format: date
+      required:
+      - cityId
+      - date
     ReplyDraftRequest:
       type: object
       properties:
@@ -8611,6 +9254,41 @@ components:
       required:
       - access
       - refresh
+    TravelDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        location:
+          $ref: '#/components/schemas/Location'
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+        blocksPosting:
+          type: boolean
+      required:
+      - blocksPosting
+      - date
+      - location
+      - userId
+      - userName
+    TravelNotices:
+      type: object
+      properties:
+        moves:
+          type: array
+          items:
+            $ref: '#/components/schemas/PostMove'
+        flaggedPosts:
+          type: array
+          items:
+            $ref: '#/components/schemas/FlaggedPost'
+      required:
+      - flaggedPosts
+      - moves
     UnavailableDate:
       type: object
       properties:
@@ -8898,6 +9576,7 @@ components:
           - design_tool_not_connected
           - generation_interrupted
           - history_unavailable
+          - home_city_required
           - idea_closed
           - idea_needs_channel
           - idea_needs_text

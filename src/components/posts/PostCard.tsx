@@ -11,6 +11,7 @@ import {useBrands} from '../../lib/hooks/useBrands';
 import {useChannelLabels} from '../../lib/hooks/useChannelLabels';
 import {useFormatters} from '../../lib/hooks/useFormatters';
 import NetworkIcon from '../channels/NetworkIcon';
+import TravelFootnotes from '../location/TravelFootnotes';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Footnote from '../ui/Footnote';
@@ -108,6 +109,7 @@ const PostCard: React.FC<PostCardProps> = ({
           ) : null}
         </View>
         <PostSource post={post} />
+        <TravelFootnotes postId={post.id} timeZone={brand.timezone} />
         {post.isWithClient && (
           <Footnote icon={faLink}>{t('filters.withClient')}</Footnote>
         )}

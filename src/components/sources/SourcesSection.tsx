@@ -7,6 +7,7 @@ import {
   useCanWrite,
   useFallbackPollingInterval,
 } from '../../lib/hooks/useConnectivity';
+import HomeCityPrompt from '../location/HomeCityPrompt';
 import Footnote from '../ui/Footnote';
 import QueryView from '../ui/QueryView';
 import SectionHeader from '../ui/SectionHeader';
@@ -39,6 +40,9 @@ const SourcesSection: React.FC<SourcesSectionProps> = ({brandId}) => {
   const openSource =
     query.data?.results.find(({id}) => id === pressedSource?.id) ??
     pressedSource;
+  const hasOwnCalendar = query.data?.results.some(
+    source => source.kind === 'calendar' && source.isOwn,
+  );
 
   const chooseProvider = (kinds: readonly SourceKind[]) => {
     setOfferedKinds(kinds);
@@ -78,6 +82,7 @@ const SourcesSection: React.FC<SourcesSectionProps> = ({brandId}) => {
           />
         )}
       </QueryView>
+      {hasOwnCalendar && <HomeCityPrompt />}
       <Footnote icon={faShieldHalved}>{t('privacyNote')}</Footnote>
       <ProviderSheet
         isVisible={isChoosing}

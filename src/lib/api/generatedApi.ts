@@ -7,6 +7,7 @@ export const addTagTypes = [
   'auth',
   'me',
   'billing',
+  'calendar',
   'options',
   'brands',
   'voice',
@@ -16,7 +17,6 @@ export const addTagTypes = [
   'designs',
   'media',
   'devices',
-  'calendar',
   'weeks',
   'health',
   'ideas',
@@ -151,6 +151,21 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['billing'],
       }),
+      blockDay: build.mutation<BlockDayApiResponse, BlockDayApiArg>({
+        query: queryArg => ({
+          url: `/blocked-days`,
+          method: 'POST',
+          body: queryArg.newBlockedDayRequest,
+        }),
+        invalidatesTags: ['calendar', 'posts'],
+      }),
+      unblockDay: build.mutation<UnblockDayApiResponse, UnblockDayApiArg>({
+        query: queryArg => ({
+          url: `/blocked-days/${encodeURIComponent(String(queryArg.blockedDayId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['calendar', 'posts'],
+      }),
       getBrandOptions: build.query<
         GetBrandOptionsApiResponse,
         GetBrandOptionsApiArg
@@ -280,6 +295,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['voice'],
       }),
+      getCalendar: build.query<GetCalendarApiResponse, GetCalendarApiArg>({
+        query: queryArg => ({
+          url: `/calendar`,
+          params: {
+            brandId: queryArg.brandId,
+            endDate: queryArg.endDate,
+            startDate: queryArg.startDate,
+          },
+        }),
+        providesTags: ['calendar', 'posts', 'brands', 'me'],
+      }),
       startChannelAuthorization: build.mutation<
         StartChannelAuthorizationApiResponse,
         StartChannelAuthorizationApiArg
@@ -373,6 +399,15 @@ const injectedRtkApi = api
           url: `/channels/${encodeURIComponent(String(queryArg.channelId))}/tiktok-creator`,
         }),
         providesTags: ['channels'],
+      }),
+      searchCities: build.query<SearchCitiesApiResponse, SearchCitiesApiArg>({
+        query: queryArg => ({
+          url: `/cities`,
+          params: {
+            text: queryArg.text,
+          },
+        }),
+        providesTags: ['me'],
       }),
       listCompetitors: build.query<
         ListCompetitorsApiResponse,
@@ -681,6 +716,65 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['invitations'],
       }),
+      getLocationSettings: build.query<
+        GetLocationSettingsApiResponse,
+        GetLocationSettingsApiArg
+      >({
+        query: () => ({url: `/locations`}),
+        providesTags: ['calendar', 'me'],
+      }),
+      addStay: build.mutation<AddStayApiResponse, AddStayApiArg>({
+        query: queryArg => ({
+          url: `/locations`,
+          method: 'POST',
+          body: queryArg.newStayRequest,
+        }),
+        invalidatesTags: ['calendar', 'posts'],
+      }),
+      deleteLocation: build.mutation<
+        DeleteLocationApiResponse,
+        DeleteLocationApiArg
+      >({
+        query: queryArg => ({
+          url: `/locations/${encodeURIComponent(String(queryArg.locationId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['calendar', 'posts'],
+      }),
+      reportDeviceReading: build.mutation<
+        ReportDeviceReadingApiResponse,
+        ReportDeviceReadingApiArg
+      >({
+        query: queryArg => ({
+          url: `/locations/device`,
+          method: 'PUT',
+          body: queryArg.deviceReadingRequest,
+        }),
+        invalidatesTags: ['calendar'],
+      }),
+      deleteDeviceReading: build.mutation<
+        DeleteDeviceReadingApiResponse,
+        DeleteDeviceReadingApiArg
+      >({
+        query: () => ({url: `/locations/device`, method: 'DELETE'}),
+        invalidatesTags: ['calendar', 'posts'],
+      }),
+      setHomeCity: build.mutation<SetHomeCityApiResponse, SetHomeCityApiArg>({
+        query: queryArg => ({
+          url: `/locations/home`,
+          method: 'PUT',
+          body: queryArg.homeCityRequest,
+        }),
+        invalidatesTags: ['calendar', 'posts'],
+      }),
+      rejectPlace: build.mutation<RejectPlaceApiResponse, RejectPlaceApiArg>({
+        query: queryArg => ({
+          url: `/locations/rejections`,
+          method: 'POST',
+          body: queryArg.rejectionRequest,
+        }),
+        invalidatesTags: ['calendar', 'posts'],
+      }),
       previewMasking: build.mutation<
         PreviewMaskingApiResponse,
         PreviewMaskingApiArg
@@ -917,6 +1011,16 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['posts'],
       }),
+      dismissCityFlags: build.mutation<
+        DismissCityFlagsApiResponse,
+        DismissCityFlagsApiArg
+      >({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/city-flags`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['calendar'],
+      }),
       addReviewComment: build.mutation<
         AddReviewCommentApiResponse,
         AddReviewCommentApiArg
@@ -977,6 +1081,16 @@ const injectedRtkApi = api
           url: `/posts/${encodeURIComponent(String(queryArg.postId))}/opening-line`,
           method: 'PUT',
           body: queryArg.openingLineChoiceRequest,
+        }),
+        invalidatesTags: ['posts'],
+      }),
+      revertPostMove: build.mutation<
+        RevertPostMoveApiResponse,
+        RevertPostMoveApiArg
+      >({
+        query: queryArg => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/post-anyway`,
+          method: 'POST',
         }),
         invalidatesTags: ['posts'],
       }),
@@ -1387,6 +1501,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['posts'],
       }),
+      getTravelNotices: build.query<
+        GetTravelNoticesApiResponse,
+        GetTravelNoticesApiArg
+      >({
+        query: () => ({url: `/travel-notices`}),
+        providesTags: ['calendar', 'posts', 'me'],
+      }),
       listUpcomingPosts: build.query<
         ListUpcomingPostsApiResponse,
         ListUpcomingPostsApiArg
@@ -1516,6 +1637,14 @@ export type ReceiveBillingWebhookApiResponse = unknown;
 export type ReceiveBillingWebhookApiArg = {
   planChangeRequest: PlanChangeRequest;
 };
+export type BlockDayApiResponse = /** status 201  */ MovedPostCount;
+export type BlockDayApiArg = {
+  newBlockedDayRequest: NewBlockedDayRequest;
+};
+export type UnblockDayApiResponse = unknown;
+export type UnblockDayApiArg = {
+  blockedDayId: string;
+};
 export type GetBrandOptionsApiResponse = /** status 200  */ BrandOptions;
 export type GetBrandOptionsApiArg = void;
 export type ListBrandsApiResponse = /** status 200  */ BrandList;
@@ -1574,6 +1703,14 @@ export type DeleteVoiceSampleApiArg = {
   brandId: string;
   sampleId: string;
 };
+export type GetCalendarApiResponse = /** status 200  */ CalendarPeriod;
+export type GetCalendarApiArg = {
+  brandId?: string;
+  /** Inclusive, in each brand's time zone. */
+  endDate: string;
+  /** Inclusive, in each brand's time zone. */
+  startDate: string;
+};
 export type StartChannelAuthorizationApiResponse =
   /** status 200  */ AuthorizationUrl;
 export type StartChannelAuthorizationApiArg = {
@@ -1613,6 +1750,10 @@ export type ImportChannelHistoryApiArg = {
 export type GetTikTokCreatorApiResponse = /** status 200  */ TikTokCreator;
 export type GetTikTokCreatorApiArg = {
   channelId: string;
+};
+export type SearchCitiesApiResponse = /** status 200  */ CityList;
+export type SearchCitiesApiArg = {
+  text: string;
 };
 export type ListCompetitorsApiResponse = /** status 200  */ CompetitorList;
 export type ListCompetitorsApiArg = void;
@@ -1751,6 +1892,31 @@ export type CancelInvitationApiResponse = unknown;
 export type CancelInvitationApiArg = {
   invitationId: string;
 };
+export type GetLocationSettingsApiResponse =
+  /** status 200  */ LocationSettings;
+export type GetLocationSettingsApiArg = void;
+export type AddStayApiResponse = /** status 201  */ MovedPostCount;
+export type AddStayApiArg = {
+  newStayRequest: NewStayRequest;
+};
+export type DeleteLocationApiResponse = unknown;
+export type DeleteLocationApiArg = {
+  locationId: string;
+};
+export type ReportDeviceReadingApiResponse = unknown;
+export type ReportDeviceReadingApiArg = {
+  deviceReadingRequest: DeviceReadingRequest;
+};
+export type DeleteDeviceReadingApiResponse = unknown;
+export type DeleteDeviceReadingApiArg = void;
+export type SetHomeCityApiResponse = /** status 200  */ MovedPostCount;
+export type SetHomeCityApiArg = {
+  homeCityRequest: HomeCityRequest;
+};
+export type RejectPlaceApiResponse = /** status 201  */ Location;
+export type RejectPlaceApiArg = {
+  rejectionRequest: RejectionRequest;
+};
 export type PreviewMaskingApiResponse = /** status 200  */ MaskingPreview;
 export type PreviewMaskingApiArg = {
   maskingPreviewInputRequest: MaskingPreviewInputRequest;
@@ -1854,6 +2020,10 @@ export type ApprovePostApiArg = {
   postId: string;
   reviewedRevisionRequest: ReviewedRevisionRequest;
 };
+export type DismissCityFlagsApiResponse = unknown;
+export type DismissCityFlagsApiArg = {
+  postId: string;
+};
 export type AddReviewCommentApiResponse = unknown;
 export type AddReviewCommentApiArg = {
   postId: string;
@@ -1881,6 +2051,10 @@ export type ChooseOpeningLineApiResponse = /** status 200  */ Post;
 export type ChooseOpeningLineApiArg = {
   postId: string;
   openingLineChoiceRequest: OpeningLineChoiceRequest;
+};
+export type RevertPostMoveApiResponse = /** status 200  */ Post;
+export type RevertPostMoveApiArg = {
+  postId: string;
 };
 export type ListPromptRecordsApiResponse = /** status 200  */ PromptRecordList;
 export type ListPromptRecordsApiArg = {
@@ -2068,6 +2242,8 @@ export type SubmitPostsApiResponse = /** status 200  */ ReviewBatch;
 export type SubmitPostsApiArg = {
   revisionReferenceListRequest: RevisionReferenceListRequest;
 };
+export type GetTravelNoticesApiResponse = /** status 200  */ TravelNotices;
+export type GetTravelNoticesApiArg = void;
 export type ListUpcomingPostsApiResponse =
   /** status 200  */ UpcomingPostListRead;
 export type ListUpcomingPostsApiArg = void;
@@ -2130,6 +2306,7 @@ export type ErrorBody = {
     | 'design_tool_not_connected'
     | 'generation_interrupted'
     | 'history_unavailable'
+    | 'home_city_required'
     | 'idea_closed'
     | 'idea_needs_channel'
     | 'idea_needs_text'
@@ -2345,6 +2522,15 @@ export type PlanChangeRequest = {
   userId: string;
   paidUntil: string | null;
 };
+export type MovedPostCount = {
+  movedPostCount: number;
+};
+export type NewBlockedDayRequest = {
+  date: string;
+  reason?: string;
+  /** Defaults to every brand. */
+  brandId?: string;
+};
 export type TimeZone = {
   name: string;
   holidayCountry: string;
@@ -2506,6 +2692,91 @@ export type PastedPostsRequest = {
   /** Posts separated by a line of `---` or by two blank lines. */
   text: string;
 };
+export type Holiday = {
+  date: string;
+  name: string;
+  brandIds: string[];
+};
+export type BlockedDay = {
+  id: string;
+  date: string;
+  reason: string;
+  /** Null applies to every brand. */
+  brandId: string | null;
+};
+export type City = {
+  id: number;
+  name: string;
+  /** The country, after the state in the US. */
+  area: string;
+};
+export type Location = {
+  id: string;
+  place: City | null;
+  startDate: string;
+  endDate: string;
+  origin: 'device' | 'manual' | 'calendar';
+  isFlight: boolean;
+};
+export type TravelDay = {
+  date: string;
+  location: Location;
+  userId: string;
+  userName: string;
+  blocksPosting: boolean;
+};
+export type PostSummary = {
+  id: string;
+  brandId: string;
+  channelId: string;
+  network:
+    | 'linkedin_profile'
+    | 'linkedin_page'
+    | 'fb_page'
+    | 'instagram'
+    | 'tiktok'
+    | 'youtube'
+    | 'scheduler';
+  status:
+    | 'draft'
+    | 'in_review'
+    | 'changes_requested'
+    | 'approved_1'
+    | 'approved'
+    | 'scheduled'
+    | 'published'
+    | 'failed';
+  revision: number;
+  scheduledAt: string;
+  /** The date in the brand's time zone. */
+  localDate: string;
+  timeReason: 'default_time' | 'best_hour' | 'manual' | 'immediate';
+  materialKind:
+    | 'manual'
+    | 'idea'
+    | 'voice_note'
+    | 'article'
+    | 'deal'
+    | 'meeting'
+    | 'note'
+    | 'news'
+    | 'mail'
+    | 'topic';
+  materialLabel: string;
+  failureReason: string;
+  excerpt: string;
+  thumbnailUrl: string | null;
+  missingMedia: ('image' | 'video' | null) | null;
+  isWaitingForMe: boolean;
+  isWithClient: boolean;
+};
+export type CalendarPeriod = {
+  holidays: Holiday[];
+  blockedDays: BlockedDay[];
+  travelDays: TravelDay[];
+  rejections: Location[];
+  posts: PostSummary[];
+};
 export type ChannelAuthorizationRequest = {
   brandId: string;
   network:
@@ -2606,6 +2877,9 @@ export type TikTokCreator = {
   isDuetDisabled: boolean;
   isStitchDisabled: boolean;
   maxVideoSeconds: number;
+};
+export type CityList = {
+  results: City[];
 };
 export type Competitor = {
   id: string;
@@ -2833,6 +3107,33 @@ export type NewInvitationRequest = {
   role: 'admin' | 'approver' | 'editor';
   email: string;
 };
+export type LocationSettings = {
+  homeCity: City | null;
+  /** Reported in the last 24 hours. */
+  deviceCity: City | null;
+  manualStays: Location[];
+};
+export type NewStayRequest = {
+  cityId: number;
+  startDate: string;
+  /** Inclusive. */
+  endDate: string;
+  replacedLocationId?: string;
+};
+export type DeviceReadingRequest = {
+  latitude: number;
+  longitude: number;
+  /** The IANA zone that defines today. */
+  timezone: string;
+};
+export type HomeCityRequest = {
+  cityId: number;
+};
+export type RejectionRequest = {
+  /** Null for a flight day without a city. */
+  cityId: number | null;
+  date: string;
+};
 export type MaskingPreview = {
   text: string;
 };
@@ -2990,51 +3291,6 @@ export type NotionPage = {
 };
 export type NotionPageList = {
   results: NotionPage[];
-};
-export type PostSummary = {
-  id: string;
-  brandId: string;
-  channelId: string;
-  network:
-    | 'linkedin_profile'
-    | 'linkedin_page'
-    | 'fb_page'
-    | 'instagram'
-    | 'tiktok'
-    | 'youtube'
-    | 'scheduler';
-  status:
-    | 'draft'
-    | 'in_review'
-    | 'changes_requested'
-    | 'approved_1'
-    | 'approved'
-    | 'scheduled'
-    | 'published'
-    | 'failed';
-  revision: number;
-  scheduledAt: string;
-  /** The date in the brand's time zone. */
-  localDate: string;
-  timeReason: 'default_time' | 'best_hour' | 'manual' | 'immediate';
-  materialKind:
-    | 'manual'
-    | 'idea'
-    | 'voice_note'
-    | 'article'
-    | 'deal'
-    | 'meeting'
-    | 'note'
-    | 'news'
-    | 'mail'
-    | 'topic';
-  materialLabel: string;
-  failureReason: string;
-  excerpt: string;
-  thumbnailUrl: string | null;
-  missingMedia: ('image' | 'video' | null) | null;
-  isWaitingForMe: boolean;
-  isWithClient: boolean;
 };
 export type PostList = {
   results: PostSummary[];
@@ -3824,6 +4080,20 @@ export type PostResultPage = {
   results: PostResult[];
   nextOffset: number | null;
 };
+export type PostMove = {
+  postId: string;
+  movedFrom: string;
+  /** False for a blocked day. */
+  isForTravel: boolean;
+};
+export type FlaggedPost = {
+  postId: string;
+  cityName: string;
+};
+export type TravelNotices = {
+  moves: PostMove[];
+  flaggedPosts: FlaggedPost[];
+};
 export type UpcomingPost = {
   id: string;
   scheduledAt: string;
@@ -3922,6 +4192,8 @@ export const {
   useGetBillingStatusQuery,
   useLazyGetBillingStatusQuery,
   useReceiveBillingWebhookMutation,
+  useBlockDayMutation,
+  useUnblockDayMutation,
   useGetBrandOptionsQuery,
   useLazyGetBrandOptionsQuery,
   useListBrandsQuery,
@@ -3940,6 +4212,8 @@ export const {
   useImportPastedPostsMutation,
   useDeleteAllVoiceSamplesMutation,
   useDeleteVoiceSampleMutation,
+  useGetCalendarQuery,
+  useLazyGetCalendarQuery,
   useStartChannelAuthorizationMutation,
   useListAuthorizedAccountsMutation,
   useListChannelConnectionsQuery,
@@ -3953,6 +4227,8 @@ export const {
   useImportChannelHistoryMutation,
   useGetTikTokCreatorQuery,
   useLazyGetTikTokCreatorQuery,
+  useSearchCitiesQuery,
+  useLazySearchCitiesQuery,
   useListCompetitorsQuery,
   useLazyListCompetitorsQuery,
   useAddCompetitorMutation,
@@ -3999,6 +4275,14 @@ export const {
   useLazyListInvitationsQuery,
   useInviteMemberMutation,
   useCancelInvitationMutation,
+  useGetLocationSettingsQuery,
+  useLazyGetLocationSettingsQuery,
+  useAddStayMutation,
+  useDeleteLocationMutation,
+  useReportDeviceReadingMutation,
+  useDeleteDeviceReadingMutation,
+  useSetHomeCityMutation,
+  useRejectPlaceMutation,
   usePreviewMaskingMutation,
   useGetMeQuery,
   useLazyGetMeQuery,
@@ -4037,6 +4321,7 @@ export const {
   useLazyGetPostQuery,
   useDeletePostMutation,
   useApprovePostMutation,
+  useDismissCityFlagsMutation,
   useAddReviewCommentMutation,
   useDismissPostMaterialMutation,
   useDuplicatePostMutation,
@@ -4044,6 +4329,7 @@ export const {
   useLazyGetPostHistoryQuery,
   useMarkPostPublishedMutation,
   useChooseOpeningLineMutation,
+  useRevertPostMoveMutation,
   useListPromptRecordsQuery,
   useLazyListPromptRecordsQuery,
   useGetPublicationQuery,
@@ -4100,6 +4386,8 @@ export const {
   useListPostResultsQuery,
   useLazyListPostResultsQuery,
   useSubmitPostsMutation,
+  useGetTravelNoticesQuery,
+  useLazyGetTravelNoticesQuery,
   useListUpcomingPostsQuery,
   useLazyListUpcomingPostsQuery,
   useGenerateWeekMutation,

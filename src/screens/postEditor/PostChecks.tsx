@@ -12,6 +12,7 @@ import {
 import {useFormatters} from '../../lib/hooks/useFormatters';
 import type {MediaEditor} from '../../lib/hooks/useMediaEditor';
 import TextPromptSheet from './TextPromptSheet';
+import TravelNotices from './TravelNotices';
 import type {PostActions} from './usePostActions';
 
 const MAX_REPLACEMENT_LENGTH = 200;
@@ -29,7 +30,7 @@ interface PostChecksProps {
   mediaEditor: MediaEditor;
 }
 
-/** What blocks approval, each with its remedy, and the figures that deserve a second look. */
+/** What blocks approval, each with its remedy, and what else deserves a second look. */
 const PostChecks: React.FC<PostChecksProps> = ({
   post,
   actions,
@@ -98,6 +99,7 @@ const PostChecks: React.FC<PostChecksProps> = ({
           })}
         />
       )}
+      <TravelNotices post={post} actions={actions} />
       <TextPromptSheet
         isVisible={isSheetVisible}
         title={t('placeholder.title', {placeholder})}

@@ -7,6 +7,7 @@ import {ACTION_ICONS} from '../../components/approval/actionIcons';
 import ChangeRequestSheet from '../../components/approval/ChangeRequestSheet';
 import ReviewThread from '../../components/approval/ReviewThread';
 import {usePostReview} from '../../components/approval/usePostReview';
+import TravelFootnotes from '../../components/location/TravelFootnotes';
 import BlockerList from '../../components/posts/BlockerList';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
@@ -63,6 +64,7 @@ const ReviewStep: React.FC<ReviewStepProps> = ({
       </View>
       <BlockerList blockers={post.blockers} network={post.network} />
       <ReviewCard post={post} />
+      <TravelFootnotes postId={post.id} timeZone={post.timezone} />
       {post.isLate && <Footnote icon={faClock}>{t('flow.late')}</Footnote>}
       {post.isWithClient && (
         <Footnote icon={ACTION_ICONS.send_review_link}>

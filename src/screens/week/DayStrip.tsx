@@ -1,8 +1,8 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import DayButton from '../../components/calendar/DayButton';
 import {listWeekDates} from '../../lib/helpers/dates';
-import DayButton from './DayButton';
 import type {WeekData} from './useWeekData';
 
 interface DayStripProps {
@@ -31,9 +31,10 @@ const DayStrip: React.FC<DayStripProps> = ({
           key={date}
           date={date}
           posts={week?.posts.filter(post => post.localDate === date) ?? []}
-          unavailableDay={week?.overview.unavailableDays.find(
-            day => day.localDate === date,
-          )}
+          unavailableKind={
+            week?.overview.unavailableDays.find(day => day.localDate === date)
+              ?.kind
+          }
           isToday={date === today}
           isSelected={date === selectedDate}
           onPress={() => onSelect(date)}

@@ -1,13 +1,13 @@
 import React, {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {UNAVAILABLE_APPEARANCES} from '../../components/calendar/unavailableAppearances';
 import PostCard from '../../components/posts/PostCard';
 import AppText from '../../components/ui/AppText';
 import Footnote from '../../components/ui/Footnote';
 import Skeleton from '../../components/ui/Skeleton';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
 import {useFormatters} from '../../lib/hooks/useFormatters';
-import {UNAVAILABLE_APPEARANCES} from './unavailableAppearances';
 import type {PostSelection} from './usePostSelection';
 import type {WeekRow} from './weekRows';
 

@@ -21,15 +21,14 @@ class CityIdField(serializers.IntegerField):
 
 class CitySerializer(Serializer):
     id = serializers.IntegerField()
-    name = serializers.SerializerMethodField()
-    area = serializers.SerializerMethodField(help_text="The country, after the state in the US.")
+    name = serializers.CharField()
+    area = serializers.CharField(help_text="The country, after the state in the US.")
 
-    def get_name(self, city: City) -> str:
-        return city.get_name(self.context["language"])
-
-    def get_area(self, city: City) -> str:
-        country_name = Locale(self.context["language"]).territories.get(city.country, city.country)
-        return ", ".join(filter(None, [city.region, country_name]))
+    def to_representation(self, instance: City) -> dict[str, Any]:
+        language = self.context["language"]
+        country_name = Locale(language).territories.get(instance.country, instance.country)
+        area = ", ".join(filter(None, [instance.region, country_name]))
+        return {"id": instance.id, "name": instance.get_name(language), "area": area}
 
 
 class CityListSerializer(Serializer):

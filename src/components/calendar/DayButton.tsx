@@ -1,9 +1,9 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import {STATUS_APPEARANCES} from '../../components/posts/statusAppearances';
-import AppText from '../../components/ui/AppText';
-import Icon from '../../components/ui/Icon';
+import {STATUS_APPEARANCES} from '../posts/statusAppearances';
+import AppText from '../ui/AppText';
+import Icon from '../ui/Icon';
 import type {PostSummary, UnavailableDate} from '../../lib/api/generatedApi';
 import {joinClasses} from '../../lib/helpers/classNames';
 import {getWeekday} from '../../lib/helpers/dates';
@@ -17,7 +17,9 @@ const MAX_FONT_SCALE = 1.3;
 interface DayButtonProps {
   date: string;
   posts: readonly PostSummary[];
-  unavailableDay?: UnavailableDate;
+  unavailableKind?: UnavailableDate['kind'];
+  /** Pass false in a grid, whose header names the weekdays. */
+  hasWeekday?: boolean;
   isToday: boolean;
   isSelected: boolean;
   onPress: () => void;
@@ -26,7 +28,8 @@ interface DayButtonProps {
 const DayButton: React.FC<DayButtonProps> = ({
   date,
   posts,
-  unavailableDay,
+  unavailableKind,
+  hasWeekday = true,
   isToday,
   isSelected,
   onPress,
@@ -37,12 +40,12 @@ const DayButton: React.FC<DayButtonProps> = ({
 
   const getColor = (color: TextColor): TextColor =>
     isSelected ? 'onPrimary' : color;
-  const marker = unavailableDay && UNAVAILABLE_APPEARANCES[unavailableDay.kind];
+  const marker = unavailableKind && UNAVAILABLE_APPEARANCES[unavailableKind];
   const labelParts = [
     isToday && t('today'),
     formatDate(date, 'weekdayLong'),
     t('postCount', {count: posts.length}),
-    unavailableDay && t(`unavailableDays.${unavailableDay.kind}`),
+    unavailableKind && t(`unavailableDays.${unavailableKind}`),
   ];
 
   return (
@@ -54,16 +57,18 @@ const DayButton: React.FC<DayButtonProps> = ({
       className="flex-1 items-center active:opacity-70">
       <View
         className={joinClasses(
-          'w-full max-w-[46px] items-center rounded-control py-1.5',
+          'min-h-11 w-full max-w-[46px] items-center rounded-control py-1.5',
           isSelected && 'bg-primary',
           isToday && !isSelected && 'bg-primary-subtle',
         )}>
-        <AppText
-          variant="caption"
-          color={getColor('textMuted')}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {formatWeekday(getWeekday(date), 'short')}
-        </AppText>
+        {hasWeekday && (
+          <AppText
+            variant="caption"
+            color={getColor('textMuted')}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {formatWeekday(getWeekday(date), 'short')}
+          </AppText>
+        )}
         <AppText
           variant="bodyStrong"
           color={getColor('text')}
