@@ -44,6 +44,8 @@ export class LiveConnection {
   private openSocket(workspaceId: string): void {
     const {url, openSocket, getAccessToken, onEvent, onDisconnect, onRefusal} =
       this.options;
+    // onDisconnect can call connect again, which leaves a socket open.
+    this.socket?.close();
     this.socket = openSocket(url, {
       onOpen: () =>
         this.socket?.send(

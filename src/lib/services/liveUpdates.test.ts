@@ -95,3 +95,12 @@ it('passes notifications to subscribers', async () => {
 
   expect(listener).toHaveBeenCalledWith(notification);
 });
+
+it('keeps one socket open after the network returns', async () => {
+  const {controls, server} = await startConnectedRuntime();
+
+  controls.setValue('isOnline', false);
+  controls.setValue('isOnline', true);
+
+  expect(server.sockets.filter(({isClosed}) => !isClosed)).toHaveLength(1);
+});
