@@ -2,12 +2,7 @@
 const assert = require('node:assert/strict');
 const {existsSync, readdirSync} = require('node:fs');
 const {test} = require('node:test');
-const {
-  findMatches,
-  listMissing,
-  listNativeFiles,
-  readJson,
-} = require('./files');
+const {findMatches, listNativeFiles, readJson} = require('./files');
 
 const CODEGEN_DIRECTORY = 'build/native/codegen';
 const UNLINKED_LIBRARIES = {android: [], ios: ['react-native-share-menu']};
