@@ -137,6 +137,7 @@ const SettingsScreen: React.FC<StackRouteProps<'Settings'>> = ({
         <ListRow
           icon={faBell}
           title={t('settings.phone')}
+          subtitle={t('settings.phoneHint')}
           onPress={() => navigate('PhoneSettings')}
         />
         <ListRow
