@@ -17,6 +17,7 @@ from weekvoice.locations.place_text import find_place_city, names_city
         ("becs", "Vienna"),
         ("Münc", "Munich"),
         ("Muenchen", "Munich"),
+        ("Roma", "Rome"),
         ("gyor", "Győr"),
         ("Kolozsv", "Cluj-Napoca"),
         ("wroclaw", "Wrocław"),
@@ -99,13 +100,15 @@ def test_unknown_flight_end_has_no_city(city_name):
         ("Hotel Amsterdam, Hamburg", ("Hamburg", "DE")),
         ("Rua Augusta 1, 1100-048 Lisboa, Portugal", ("Lisbon", "PT")),
         ("6720 Szeged, Dóm tér 1.", ("Szeged", "HU")),
+        ("Passau", ("Passau", "DE")),
+        ("Seestraße 1, 6900 Bregenz", ("Bregenz", "AT")),
         ("Redwood City, CA", ("Redwood City", "US")),
         ("Paris, TX 75460", ("Paris", "US")),
         ("Seattle, Washington, USA", ("Seattle", "US")),
     ],
 )
 def test_place_text_resolves_to_its_city(text, expected_city):
-    city = find_place_city(text)
+    city = find_place_city(text, "DE")
 
     assert (str(city), city.country) == expected_city
 
@@ -117,6 +120,9 @@ def test_place_text_resolves_to_its_city(text, expected_city):
         "Zoom",
         "Germany",
         "Mexico",
+        "Holiday",
+        "University",
+        "Hotel Bristol",
         "Home office",
         "Microsoft Teams",
         "Room Tokyo",
@@ -125,7 +131,7 @@ def test_place_text_resolves_to_its_city(text, expected_city):
     ],
 )
 def test_place_text_without_a_city_resolves_to_none(text):
-    assert find_place_city(text) is None
+    assert find_place_city(text, "DE") is None
 
 
 @pytest.mark.parametrize(

@@ -34,9 +34,9 @@ def list_flights(user_id: UUID) -> list[Flight]:
     return flights
 
 
-def list_bookings(user_id: UUID) -> list[Period]:
+def list_bookings(user_id: UUID, home_country: str) -> list[Period]:
     return [
-        Period(find_place_city(trip.place), trip.start_date, trip.end_date)
+        Period(find_place_city(trip.place, home_country), trip.start_date, trip.end_date)
         for trip in Trip.objects.filter(user_id=user_id)
     ]
 
@@ -48,7 +48,7 @@ def rebuild_calendar_locations(user_id: UUID) -> None:
     Location.objects.filter(user_id=user_id, origin=LocationOrigin.CALENDAR).delete()
     if not (home := find_home_city(user_id)):
         return
-    periods = derive_periods(list_flights(user_id), list_bookings(user_id), home)
+    periods = derive_periods(list_flights(user_id), list_bookings(user_id, home.country), home)
     save_cities(*(period.place for period in periods))
     Location.objects.bulk_create(
         Location(user_id=user_id, origin=LocationOrigin.CALENDAR, **vars(period))

@@ -8,6 +8,7 @@ from weekvoice.locations.geometry import Position, compute_distance_km
 from weekvoice.locations.models import City
 
 MAX_SEARCH_RESULT_COUNT = 20
+MIN_ALIAS_PREFIX_LENGTH = 5
 MAX_CITY_DISTANCE_KM = 100
 KM_PER_DEGREE = 111
 URBAN_INHABITANTS_PER_KM2 = 3000
@@ -21,12 +22,15 @@ def get_city(city_id: int) -> City:
 
 
 def search_cities(text: str) -> list[City]:
-    """Matches the start of a name. English, German and Hungarian names precede other aliases."""
+    """Matches the start of a name. A short `text` has to match an alias in full."""
     if not (key := build_name_key(text)):
         return []
     return query_cities(
         """JOIN name ON city_id = id WHERE key GLOB :pattern
-        GROUP BY id ORDER BY min(is_alias), population DESC LIMIT :limit""",
+        AND (NOT is_alias OR key = :key OR :matches_alias_prefix)
+        GROUP BY id ORDER BY min(is_alias AND key != :key), population DESC LIMIT :limit""",
+        key=key,
+        matches_alias_prefix=len(key) >= MIN_ALIAS_PREFIX_LENGTH,
         pattern=f"{key}*",
         limit=MAX_SEARCH_RESULT_COUNT,
     )

@@ -11,12 +11,15 @@ from weekvoice.locations.cities import list_cities_named
 from weekvoice.locations.city_index import build_name_key
 from weekvoice.locations.models import City
 
-# Many small towns share their name with an ordinary word or a hotel.
-MIN_VENUE_CITY_POPULATION = 100_000
+# Many small towns share their name with an ordinary word, such as Holiday in Florida.
+MIN_LARGE_CITY_POPULATION = 100_000
 MAX_NAME_WORD_COUNT = 3
 COUNTRY_ABBREVIATIONS = {"usa": "US", "uk": "GB", "uae": "AE"}
-# Meeting rooms are often named after cities.
-NO_CITY_PATTERN = re.compile(r"://|\broom\b|raum\b|terem\b|tárgyaló", re.IGNORECASE)
+# Meeting rooms and hotels are often named after other cities.
+NO_CITY_PATTERN = re.compile(
+    r"://|\broom\b|raum\b|terem\b|tárgyaló|^\s*(hotel|caf[eé]|restaurant) \w+\s*$", re.IGNORECASE
+)
+POSTAL_CODE_PATTERN = re.compile(r"\b\d{4,5}\b")
 PART_SEPARATOR_PATTERN = re.compile(r"[,;()\n]| [-–] ")
 NUMBER_PATTERN = re.compile(r"\S*\d\S*")
 
@@ -58,11 +61,19 @@ def list_venue_cities(part: str) -> list[City]:
         city
         for word_count in range(MAX_NAME_WORD_COUNT, 0, -1)
         for city in list_cities_named(" ".join(words[-word_count:]), includes_aliases=False)
-        if city.population >= MIN_VENUE_CITY_POPULATION
+        if city.population >= MIN_LARGE_CITY_POPULATION
     ]
 
 
-def find_place_city(text: str) -> City | None:
+def is_likely_without_area(city: City, text: str, home_country: str) -> bool:
+    """A small town needs a postal code or the home country; one in the US needs its state."""
+    if city.population >= MIN_LARGE_CITY_POPULATION:
+        return True
+    has_postal_code = POSTAL_CODE_PATTERN.search(text) is not None
+    return not city.region and (has_postal_code or city.country == home_country)
+
+
+def find_place_city(text: str, home_country: str) -> City | None:
     """Returns the city of an address, venue or city name; None for "Zoom" or "Germany"."""
     if not (parts := split_address(text)):
         return None
@@ -78,6 +89,8 @@ def find_place_city(text: str) -> City | None:
     cities += [city for part in parts for city in list_venue_cities(part)]
     if area_codes:
         cities = [city for city in cities if area_codes & {city.country, f"US-{city.region}"}]
+    else:
+        cities = [city for city in cities if is_likely_without_area(city, text, home_country)]
     return cities[0] if cities else None
 
 
