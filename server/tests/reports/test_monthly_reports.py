@@ -11,6 +11,7 @@ from tests.factories import BrandFactory, ChannelFactory, MembershipFactory
 from tests.stats.support import connect_channel, create_stat
 from weekvoice.notifications.models import Notification
 from weekvoice.reports.pdf.charts import compute_ticks
+from weekvoice.reports.pdf.overview import is_light_logo
 from weekvoice.reports.tasks import build_due_reports
 
 BUILD_TIME = datetime(2027, 2, 2, 7, tzinfo=UTC)
@@ -154,3 +155,14 @@ def test_report_shows_the_agency_logo(client, workspace, brand):
 )
 def test_ticks_enclose_the_values(minimum, maximum, expected):
     assert list(compute_ticks(minimum, maximum)) == expected
+
+
+@pytest.mark.parametrize(
+    ("mark_color", "background_color", "expected"),
+    [("white", "#00000000", True), ("navy", "#FFFFFF00", False), ("navy", "white", False)],
+)
+def test_only_a_light_transparent_logo_needs_the_color(mark_color, background_color, expected):
+    logo = Image.new("RGBA", (10, 10), background_color)
+    logo.paste(mark_color, (3, 3, 6, 6))
+
+    assert is_light_logo(logo) == expected

@@ -4,7 +4,7 @@ from dataclasses import dataclass, replace
 from io import BytesIO
 
 from fpdf import Align
-from PIL import Image
+from PIL import Image, ImageStat
 
 from weekvoice.core.colors import compute_contrast_ratio
 from weekvoice.reports.months import format_month
@@ -32,6 +32,8 @@ SENDER_HEIGHT = 26
 TITLE_HEIGHT = 42
 MAX_LOGO_WIDTH = 50
 MAX_LOGO_HEIGHT = 12
+# Of 255. A brighter logo is one made for a dark background.
+MAX_LOGO_BRIGHTNESS = 225
 TILE_COLUMN_COUNT = 3
 TILE_GAP = 4
 TILE_WIDTH = (CONTENT_WIDTH - (TILE_COLUMN_COUNT - 1) * TILE_GAP) / TILE_COLUMN_COUNT
@@ -47,14 +49,30 @@ class Tile:
     note_color: str = MUTED_COLOR
 
 
+def choose_text_color(background_color: str) -> str:
+    return max((WHITE, BLACK), key=lambda color: compute_contrast_ratio(color, background_color))
+
+
+def is_light_logo(image: Image.Image) -> bool:
+    """An opaque logo brings its own background, and is never light."""
+    alpha = image.convert("RGBA").getchannel("A")
+    is_transparent = ImageStat.Stat(alpha).extrema[0][0] == 0
+    return (
+        is_transparent and ImageStat.Stat(image.convert("L"), alpha).median[0] > MAX_LOGO_BRIGHTNESS
+    )
+
+
 def draw_sender(canvas: Canvas) -> None:
-    logo = canvas.content.logo
+    logo, style = canvas.content.logo, replace(STRONG, size=11)
     if logo:
         image = Image.open(BytesIO(logo))
+        if is_light_logo(image):
+            canvas.set_fill_color(canvas.content.color)
+            canvas.rect(0, 0, PAGE_WIDTH, SENDER_HEIGHT + TITLE_HEIGHT, "F")
+            style = replace(style, color=choose_text_color(canvas.content.color))
         height = min(MAX_LOGO_HEIGHT, MAX_LOGO_WIDTH * image.height / image.width)
         canvas.image(image, x=MARGIN, y=(SENDER_HEIGHT - height) / 2, h=height)
     x = MARGIN + MAX_LOGO_WIDTH + 5 if logo else MARGIN
-    style = replace(STRONG, size=11)
     canvas.draw_line_of_text(
         canvas.content.sender_name,
         style,
@@ -67,7 +85,7 @@ def draw_sender(canvas: Canvas) -> None:
 
 def draw_title(canvas: Canvas) -> None:
     content, top = canvas.content, SENDER_HEIGHT
-    color = max((WHITE, BLACK), key=lambda option: compute_contrast_ratio(option, content.color))
+    color = choose_text_color(content.color)
     canvas.set_fill_color(content.color)
     canvas.rect(0, top, PAGE_WIDTH, TITLE_HEIGHT, "F")
     canvas.draw_line_of_text(canvas.wording.translate("title"), TextStyle(10, color), y=top + 6.5)
