@@ -50,7 +50,10 @@ def dismiss_material(membership: Membership, post: Post) -> GenerationJob:
         delete_post(draft.id)
 
     week_start = get_week_start(get_local_date(post.scheduled_at, post.brand.timezone))
-    week_slots = list_week_slots(list_active_channels(post.workspace_id), week_start)
+    freed_channel_ids = {channel_id for channel_id, _ in freed_slots}
+    channels = list_active_channels(post.workspace_id)
+    freed_channels = [channel for channel in channels if channel.id in freed_channel_ids]
+    week_slots = list_week_slots(freed_channels, week_start)
     slots = [slot for slot in week_slots if (slot.channel.id, slot.local_date) in freed_slots]
     job = GenerationJob(
         workspace_id=post.workspace_id,

@@ -4,8 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import timedelta
-from fractions import Fraction
-from statistics import mean
+from statistics import fmean
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -17,9 +16,10 @@ from weekvoice.stats.models import PostStat
 HISTORY_PERIOD = timedelta(days=90)
 MIN_CHANNEL_POST_COUNT = 10
 MIN_HOUR_POST_COUNT = 2
+# Rounding keeps floating-point error from deciding between equal means.
+MEAN_DIGIT_COUNT = 9
 
-# Fractions keep equal means equal, which floats would not.
-RatesByHour = dict[int, list[Fraction]]
+RatesByHour = dict[int, list[float]]
 
 
 @dataclass(frozen=True)
@@ -36,8 +36,9 @@ def choose_best_hour(rates_by_hour: RatesByHour, default_hour: int) -> BestHour 
     if sample_count < MIN_CHANNEL_POST_COUNT or not hours:
         return None
 
-    def get_sort_key(hour: int) -> tuple[Fraction, int, int]:
-        return -mean(rates_by_hour[hour]), abs(hour - default_hour), hour
+    def get_sort_key(hour: int) -> tuple[float, int, int]:
+        mean_rate = round(fmean(rates_by_hour[hour]), MEAN_DIGIT_COUNT)
+        return -mean_rate, abs(hour - default_hour), hour
 
     return BestHour(min(hours, key=get_sort_key), sample_count)
 
@@ -55,7 +56,7 @@ def compute_best_hours(channels: Collection[Channel]) -> dict[UUID, BestHour | N
     rates: dict[UUID, RatesByHour] = {channel_id: defaultdict(list) for channel_id in zones}
     for channel_id, published_at, reactions, reach in rows:
         hour = timezone.localtime(published_at, zones[channel_id]).hour
-        rates[channel_id][hour].append(Fraction(reactions or 0, reach))
+        rates[channel_id][hour].append((reactions or 0) / (reach or 1))
     return {
         channel.id: choose_best_hour(rates[channel.id], channel.brand.default_times[0].hour)
         for channel in channels
