@@ -2,6 +2,8 @@ import gzip
 import random
 from datetime import datetime
 
+import pytest
+
 from dev.sample_article import SECTIONS
 from tests.factories import ChannelFactory, MediaFactory, PostFactory, PublishedPostFactory
 from weekvoice.brands.models import Network
@@ -60,6 +62,13 @@ def test_list_posts_links_thumbnail_of_first_media(client, channel, workspace):
     assert f"/media/{media_ids[0]}/thumbnail/" in list_week(client)[0]["thumbnailUrl"]
 
 
+@pytest.mark.parametrize(("length", "expected"), [(100, "a" * 100), (101, "a" * 99 + "…")])
+def test_list_posts_marks_truncated_excerpt(client, channel, length, expected):
+    PostFactory(channel=channel, text="a" * length)
+
+    assert list_week(client)[0]["excerpt"] == expected
+
+
 def test_list_posts_refuses_reversed_range(client):
     response = client.get("/api/v1/posts?startDate=2027-01-11&endDate=2027-01-10")
 
@@ -75,19 +84,19 @@ def create_full_week(channel):
             status=generator.choice(PostStatus.values),
             text=" ".join(generator.choices(words, k=150)),
             material_label=" ".join(generator.choices(words, k=15)),
-            media_ids=[MediaFactory.build(workspace=None).id] if index % 4 == 0 else [],
+            media_ids=[MediaFactory.build(workspace=None).id] if index % 2 == 0 else [],
             first_revision=None,
         )
         for index in range(95)
     )
 
 
-def test_list_posts_makes_three_queries_after_reading_session(
+def test_list_posts_makes_two_queries_after_reading_session(
     client, channel, django_assert_num_queries
 ):
     create_full_week(channel)
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(2):
         assert len(list_week(client)) == 95
 
 

@@ -17,6 +17,7 @@ LOCAL_DATE = Func(
     template="timezone(%(expressions)s)::date",
     output_field=DateField(),
 )
+SCHEDULE_ORDERING = ("scheduled_at", "brand__created_at", "channel__created_at", "id")
 
 
 def list_visible_posts(workspace_id: UUID) -> QuerySet[Post]:
@@ -24,16 +25,21 @@ def list_visible_posts(workspace_id: UUID) -> QuerySet[Post]:
     return Post.objects.filter(IS_VISIBLE, workspace_id=workspace_id)
 
 
-def list_posts_between(workspace_id: UUID, start_date: date, end_date: date) -> QuerySet[Post]:
-    """Returns the visible posts of the inclusive, brand-local dates, earliest first."""
+def build_date_condition(start_date: date, end_date: date) -> Q:
+    """Matches the inclusive, brand-local dates. The queryset needs `local_date=LOCAL_DATE`."""
     # A range that is a day wider on both sides covers every zone and lets the index be used.
     earliest = datetime.combine(start_date - timedelta(days=1), time.min, UTC)
     latest = datetime.combine(end_date + timedelta(days=1), time.max, UTC)
+    return Q(scheduled_at__range=(earliest, latest), local_date__range=(start_date, end_date))
+
+
+def list_posts_between(workspace_id: UUID, start_date: date, end_date: date) -> QuerySet[Post]:
+    """Returns the visible posts of the inclusive, brand-local dates, earliest first."""
     return (
         list_visible_posts(workspace_id)
         .alias(local_date=LOCAL_DATE)
-        .filter(scheduled_at__range=(earliest, latest), local_date__range=(start_date, end_date))
-        .order_by("scheduled_at", "brand__created_at", "channel__created_at", "id")
+        .filter(build_date_condition(start_date, end_date))
+        .order_by(*SCHEDULE_ORDERING)
     )
 
 

@@ -44,7 +44,7 @@ def list_review_queue(
     open_posts = week_posts.filter(status__in=OPEN_STATUSES).select_related(
         "workspace", "brand", "channel"
     )
-    states = load_review_states((post.id, post.revision, post.status) for post in open_posts)
+    states = load_review_states(list(open_posts))
     media_ids = [media_id for post in open_posts for media_id in post.media_ids]
     media_by_id = get_media_by_id(membership.workspace_id, media_ids)
     items = []

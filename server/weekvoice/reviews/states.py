@@ -1,74 +1,60 @@
-"""Whose turn it is, for many posts at once.
+"""Whose turn it is, for many posts at once."""
 
-A flat query over the few posts in review costs less than subqueries on a whole list of posts.
-"""
-
-from collections import defaultdict
 from collections.abc import Collection, Iterable
-from dataclasses import dataclass, field
+from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
-from django.db.models import Value
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import OuterRef
 from django.utils import timezone
 
-from weekvoice.posts.models import PostStatus
+from weekvoice.posts.models import Post, PostStatus
 from weekvoice.posts.transitions import IN_REVIEW_STATUSES
-from weekvoice.reviews.models import CLIENT_KEY, Approval, Submission
-from weekvoice.reviews.selectors import IS_VALID_APPROVAL
+from weekvoice.reviews.models import CLIENT_KEY, Submission
+from weekvoice.reviews.selectors import build_approval_subquery
 from weekvoice.workspaces.access import APPROVER_ROLES
 from weekvoice.workspaces.models import Membership
 
-
-@dataclass
-class ReviewState:
-    """`is_sent` says that a valid review link shows the current revision."""
-
-    approver_keys: set[str] = field(default_factory=set)
-    is_sent: bool = False
-
-    @property
-    def is_with_client(self) -> bool:
-        return self.is_sent and CLIENT_KEY not in self.approver_keys
-
-
-def list_review_rows(
-    pending_ids: Collection[UUID], approved_ids: Collection[UUID]
-) -> Iterable[tuple[UUID, int, str]]:
-    """Returns post id, revision and `reviewer_key`, which is empty for a revision on a link."""
-    rows = Submission.objects.filter(
-        post_id__in=pending_ids,
+# The arguments of `build_review_state`, as expressions for a queryset of posts.
+APPROVER_KEYS = ArraySubquery(build_approval_subquery().values("reviewer_key"))
+LINK_EXPIRY_TIMES = ArraySubquery(
+    Submission.objects.filter(
+        post_id=OuterRef("id"),
+        revision=OuterRef("revision"),
         is_for_client=True,
         post__review_links__revoked=False,
-        post__review_links__expires_at__gt=timezone.now(),
-    ).values_list("post_id", "revision", Value(""))
-    if not approved_ids:
-        return rows
-    approvals = Approval.objects.filter(IS_VALID_APPROVAL, post_id__in=approved_ids)
-    return rows.union(approvals.values_list("post_id", "revision", "reviewer_key"), all=True)
+    ).values("post__review_links__expires_at")
+)
 
 
-def load_review_states(posts: Iterable[tuple[UUID, int, str]]) -> defaultdict[UUID, ReviewState]:
-    """Takes each post's id, revision and status. A post that is not in review has an empty state.
+@dataclass(frozen=True)
+class ReviewState:
+    """A post `is_with_client` while a valid link shows its revision, until the client approves."""
 
-    Makes one query, or none without a post in review.
-    """
-    revisions: dict[UUID, int] = {}
-    approved_ids: list[UUID] = []
-    for post_id, revision, status in posts:
-        if status in IN_REVIEW_STATUSES:
-            revisions[post_id] = revision
-        if status == PostStatus.APPROVED_1:
-            approved_ids.append(post_id)
-    states: defaultdict[UUID, ReviewState] = defaultdict(ReviewState)
-    if not revisions:
-        return states
-    for post_id, revision, reviewer_key in list_review_rows(revisions, approved_ids):
-        if revision != revisions[post_id]:
-            continue
-        if reviewer_key:
-            states[post_id].approver_keys.add(reviewer_key)
-        else:
-            states[post_id].is_sent = True
+    approver_keys: Collection[str] = ()
+    is_with_client: bool = False
+
+
+NOT_IN_REVIEW = ReviewState()
+
+
+def build_review_state(
+    status: str, approver_keys: Collection[str], link_expiry_times: Iterable[datetime]
+) -> ReviewState:
+    if status not in IN_REVIEW_STATUSES:
+        return NOT_IN_REVIEW
+    is_sent = any(expires_at > timezone.now() for expires_at in link_expiry_times)
+    return ReviewState(approver_keys, is_with_client=is_sent and CLIENT_KEY not in approver_keys)
+
+
+def load_review_states(posts: Collection[Post]) -> dict[UUID, ReviewState]:
+    """Makes one query, or none without a post in review."""
+    states = {post.id: NOT_IN_REVIEW for post in posts}
+    post_ids = [post.id for post in posts if post.status in IN_REVIEW_STATUSES]
+    rows = Post.objects.filter(id__in=post_ids)
+    for post_id, *fields in rows.values_list("id", "status", APPROVER_KEYS, LINK_EXPIRY_TIMES):
+        states[post_id] = build_review_state(*fields)
     return states
 
 

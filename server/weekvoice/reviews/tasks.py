@@ -26,7 +26,7 @@ def send_client_review_reminders() -> None:
         .select_related("brand")
         .prefetch_related(Prefetch("review_links", list_valid_links().select_related("created_by")))
     )
-    states = load_review_states((post.id, post.revision, post.status) for post in posts)
+    states = load_review_states(list(posts))
     for post in posts:
         if not states[post.id].is_with_client:
             continue

@@ -2,6 +2,7 @@
 
 import time
 from enum import StrEnum
+from functools import lru_cache
 from uuid import UUID
 
 from django.conf import settings
@@ -10,6 +11,10 @@ from django.utils.crypto import constant_time_compare
 
 # A URL is the same throughout one window, which keeps image caches valid, and lasts one more.
 SIGNING_WINDOW_SECONDS = 24 * 60 * 60
+# 132 bits in Base64; RFC 2104 allows truncating an HMAC to half. Signatures do not compress.
+SIGNATURE_LENGTH = 22
+# The app refetches a list, with the same thumbnails, after every change to one of its posts.
+MAX_CACHED_SIGNATURE_COUNT = 4096
 
 
 class FileVariant(StrEnum):
@@ -18,11 +23,12 @@ class FileVariant(StrEnum):
     ORIGINAL = "original"
 
 
+@lru_cache(maxsize=MAX_CACHED_SIGNATURE_COUNT)
 def compute_signature(
     media_id: UUID, variant: str, expiry_timestamp: int, secret_key: str | None = None
 ) -> str:
     signer = Signer(key=secret_key, salt=__name__)
-    return signer.signature(f"{media_id}:{variant}:{expiry_timestamp}")
+    return signer.signature(f"{media_id}:{variant}:{expiry_timestamp}")[:SIGNATURE_LENGTH]
 
 
 def build_media_url(media_id: UUID, variant: FileVariant = FileVariant.FILE) -> str:

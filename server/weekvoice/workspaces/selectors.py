@@ -9,23 +9,22 @@ from weekvoice.accounts.models import User
 from weekvoice.core.errors import NotFoundError
 from weekvoice.workspaces.models import Invitation, Membership, Role
 
+MEMBERSHIPS = Membership.objects.select_related("workspace__owner")
+
 
 def list_memberships(user: User) -> QuerySet[Membership]:
     """Returns the user's memberships, the default one first: the oldest that the user owns."""
-    return (
-        Membership.objects.filter(user=user)
-        .select_related("workspace__owner")
-        .alias(is_owner=Q(role=Role.OWNER))
-        .order_by("-is_owner", "created_at")
-    )
+    memberships = MEMBERSHIPS.filter(user=user).alias(is_owner=Q(role=Role.OWNER))
+    return memberships.order_by("-is_owner", "created_at")
 
 
 def get_membership(user: User, workspace_id: UUID | None) -> Membership:
     """Returns the membership in `workspace_id`, or the default one when it is None."""
-    memberships = list_memberships(user)
     if workspace_id:
-        memberships = memberships.filter(workspace_id=workspace_id)
-    membership = memberships.first()
+        memberships = MEMBERSHIPS.filter(user_id=user.id, workspace_id=workspace_id)
+    else:
+        memberships = list_memberships(user)[:1]
+    membership = next(iter(memberships), None)
     if membership is None:
         raise NotFoundError(f"user is not a member of workspace_id={workspace_id}")
     membership.user = user

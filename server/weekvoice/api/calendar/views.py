@@ -16,7 +16,7 @@ from weekvoice.api.locations.serializers import MovedPostCountSerializer
 from weekvoice.api.posts.representations import list_post_summaries, serialize_post
 from weekvoice.api.posts.serializers import PostSerializer
 from weekvoice.brands.selectors import get_brand, list_brands
-from weekvoice.posts.selectors import get_post, list_posts_between
+from weekvoice.posts.selectors import get_post
 from weekvoice.scheduling.calendar_days import list_calendar_days
 from weekvoice.scheduling.post_moves import revert_post_move
 from weekvoice.scheduling.special_days import block_day, unblock_day
@@ -37,15 +37,13 @@ class CalendarView(WorkspaceView):
     def get(self, request: Request) -> Response:
         query = self.read_query(CalendarQuerySerializer)
         start_date, end_date = query["start_date"], query["end_date"]
-        posts = list_posts_between(self.membership.workspace_id, start_date, end_date)
         if "brand_id" in query:
             brands = [get_brand(self.membership, query["brand_id"])]
-            posts = posts.filter(brand__in=brands)
         else:
             brands = list(list_brands(self.membership).filter(is_archived=False))
         days = list_calendar_days(self.membership, brands, start_date, end_date)
         day_data = CalendarDaysSerializer(days, context={"language": self.user.locale}).data
-        return Response({**day_data, "posts": list_post_summaries(posts, self.membership)})
+        return Response({**day_data, "posts": list_post_summaries(self.membership, **query)})
 
 
 class BlockedDayListView(WorkspaceView):

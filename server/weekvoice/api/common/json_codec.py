@@ -18,6 +18,7 @@ from weekvoice.core.errors import RequestTooLargeError
 
 MAX_JSON_DEPTH = 16
 MAX_KEY_LENGTH = 100
+CONTAINER_TYPES = (dict, list)
 
 
 @lru_cache(maxsize=2048)
@@ -33,7 +34,13 @@ def convert_to_snake_case(name: str) -> str:
 
 def camelize_keys(value: Any) -> Any:
     if isinstance(value, dict):
-        return {convert_to_camel_case(key): camelize_keys(item) for key, item in value.items()}
+        # Most items are scalars, and a call for each slows a long list down.
+        return {
+            convert_to_camel_case(key): camelize_keys(item)
+            if isinstance(item, CONTAINER_TYPES)
+            else item
+            for key, item in value.items()
+        }
     if isinstance(value, list):
         return [camelize_keys(item) for item in value]
     return value

@@ -1,6 +1,8 @@
+from datetime import date
 from typing import Any
+from uuid import UUID
 
-from django.db.models import F, QuerySet
+from django.db.models import F, Q
 from django.db.models.fields.json import KeyTextTransform
 from django.db.models.functions import Substr
 
@@ -17,51 +19,71 @@ from weekvoice.posts.blockers import list_content_blockers
 from weekvoice.posts.locking import is_editable
 from weekvoice.posts.models import Post
 from weekvoice.posts.revisions import can_undo
-from weekvoice.posts.selectors import LOCAL_DATE
+from weekvoice.posts.selectors import (
+    IS_VISIBLE,
+    LOCAL_DATE,
+    SCHEDULE_ORDERING,
+    build_date_condition,
+)
 from weekvoice.reviews.actions import list_review_actions
-from weekvoice.reviews.states import is_waiting_for, load_review_states
+from weekvoice.reviews.states import (
+    APPROVER_KEYS,
+    LINK_EXPIRY_TIMES,
+    build_review_state,
+    is_waiting_for,
+)
 from weekvoice.uploads.links import build_thumbnail_url
 from weekvoice.uploads.models import MediaKind
 from weekvoice.uploads.selectors import list_media
 from weekvoice.workspaces.models import Membership
 
-EXCERPT_LENGTH = 120
-SUMMARY_LABEL_LENGTH = 60
-SUMMARY_FIELD_NAMES = (
-    "id",
-    "brand_id",
-    "channel_id",
-    "status",
-    "revision",
-    "scheduled_at",
-    "time_reason",
-    "material_kind",
-    "material_label",
-    "failure_reason",
-)
+# What a card shows on a large phone: two lines of text, and one that names the material.
+EXCERPT_LENGTH = 100
+SUMMARY_LABEL_LENGTH = 40
 REQUIRED_MEDIA_KINDS = {
     RequiredMedia.NONE: None,
     RequiredMedia.IMAGE_OR_VIDEO: MediaKind.IMAGE,
     RequiredMedia.VIDEO: MediaKind.VIDEO,
 }
-
-
-def list_post_summaries(posts: QuerySet[Post], membership: Membership) -> list[dict[str, Any]]:
-    """Returns rows in the shape of `PostSummarySerializer`, without building models."""
-    rows: list[dict[str, Any]] = list(
-        posts.values(
-            *SUMMARY_FIELD_NAMES,
-            "created_by_id",
-            local_date=LOCAL_DATE,
-            network=F("channel__network"),
-            service=KeyTextTransform("service", "channel__external_details"),
-            excerpt=Substr("text", 1, EXCERPT_LENGTH),
-            media_id=F("media_ids__0"),
-        )
+# Built once, because resolving these expressions takes as long as PostgreSQL needs for a week.
+SUMMARY_ROWS = (
+    Post.objects.filter(IS_VISIBLE)
+    .order_by(*SCHEDULE_ORDERING)
+    .annotate(local_date=LOCAL_DATE, network=F("channel__network"))
+    .values(
+        # Fields that repeat together are adjacent, which makes the gzipped list smaller.
+        *("id", "brand_id", "channel_id", "network"),
+        *("scheduled_at", "local_date", "time_reason"),
+        *("status", "revision", "failure_reason"),
+        *("material_kind", "material_label", "created_by_id"),
+        service=KeyTextTransform("service", "channel__external_details"),
+        excerpt=Substr("text", 1, EXCERPT_LENGTH + 1),
+        media_id=F("media_ids__0"),
+        approver_keys=APPROVER_KEYS,
+        link_expiry_times=LINK_EXPIRY_TIMES,
     )
-    states = load_review_states((row["id"], row["revision"], row["status"]) for row in rows)
+)
+
+
+def truncate_text(text: str, max_length: int) -> str:
+    """Django's `Truncator` inspects every character, which is too slow for a month of posts."""
+    return text if len(text) <= max_length else f"{text[: max_length - 1]}…"
+
+
+def list_post_summaries(
+    membership: Membership, start_date: date, end_date: date, brand_id: UUID | None = None
+) -> list[dict[str, Any]]:
+    """Returns rows in the shape of `PostSummarySerializer`, without building models."""
+    condition = build_date_condition(start_date, end_date)
+    if brand_id:
+        condition &= Q(brand_id=brand_id)
+    rows: list[dict[str, Any]] = list(
+        SUMMARY_ROWS.filter(condition, workspace_id=membership.workspace_id)
+    )
     for row in rows:
-        state = states[row["id"]]
+        state = build_review_state(
+            row["status"], row.pop("approver_keys"), row.pop("link_expiry_times")
+        )
         row["is_with_client"] = state.is_with_client
         row["is_waiting_for_me"] = is_waiting_for(
             membership, state, status=row["status"], author_id=row.pop("created_by_id")
@@ -70,7 +92,8 @@ def list_post_summaries(posts: QuerySet[Post], membership: Membership) -> list[d
         limits = SCHEDULER_SERVICE_LIMITS.get(row.pop("service"), NETWORK_LIMITS[row["network"]])
         row["thumbnail_url"] = build_thumbnail_url(media_id) if media_id else None
         row["missing_media"] = None if media_id else REQUIRED_MEDIA_KINDS[limits.required_media]
-        row["material_label"] = row["material_label"][:SUMMARY_LABEL_LENGTH]
+        row["material_label"] = truncate_text(row["material_label"], SUMMARY_LABEL_LENGTH)
+        row["excerpt"] = truncate_text(row["excerpt"], EXCERPT_LENGTH)
     return rows
 
 

@@ -19,7 +19,7 @@ from weekvoice.brands.selectors import get_channel
 from weekvoice.core.time_zones import convert_to_utc
 from weekvoice.drafting.duplication import duplicate_post
 from weekvoice.posts.revisions import PostContent
-from weekvoice.posts.selectors import get_post, list_posts_between
+from weekvoice.posts.selectors import get_post
 from weekvoice.posts.services import PostTime, create_post, delete_post
 from weekvoice.scheduling.rescheduling import move_post_to_slot, move_post_to_time
 from weekvoice.scheduling.slots import reserve_next_slots
@@ -34,8 +34,7 @@ class PostListView(WorkspaceView):
     )
     def get(self, request: Request) -> Response:
         dates = self.read_query(PostQuerySerializer)
-        posts = list_posts_between(self.membership.workspace_id, **dates)
-        return Response({"results": list_post_summaries(posts, self.membership)})
+        return Response({"results": list_post_summaries(self.membership, **dates)})
 
     @extend_schema(
         operation_id="createPost",
