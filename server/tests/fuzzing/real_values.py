@@ -18,6 +18,22 @@ from weekvoice.uploads.models import DesignConnection, Media
 
 SEEDED_VALUE_PROBABILITY = 0.9
 VALID_VALUE_PROBABILITY = 0.5
+BOUNDARY_VALUE_PROBABILITY = 0.2
+# Random generation rarely reaches the limits of `datetime` and of PostgreSQL's types.
+BOUNDARY_VALUES_BY_TYPE = {
+    int: [-1, 0, 2**15, 2**31, 2**63],
+    str: [
+        "a\0b",
+        "x" * 3000,
+        "0000-01",
+        "9999-12",
+        "0001-01-01",
+        "2100-12-31",
+        "9999-12-31",
+        "0001-01-01T00:00:00+14:00",
+        "9999-12-31T23:59:59Z",
+    ],
+}
 MODELS_BY_NAME = {
     "brandId": Brand,
     "brandIds": Brand,
@@ -47,6 +63,11 @@ def list_seeded_values():
 
 def build_valid_values(operation, workspace):
     """Returns the values of the request that succeeds in the role matrix, and creates its rows."""
+    if operation.path.startswith("/reviews/"):
+        post = (
+            workspace.review_links.get().posts.filter(status="in_review").earliest("scheduled_at")
+        )
+        return {"postId": str(post.id), "revision": post.revision}
     # The rules create their own rows of these models, which would collide with the seeded ones.
     for model in (DesignConnection, NotionExport, Report):
         model.objects.all().delete()
@@ -65,6 +86,8 @@ class RealValues:
         self.valid_values = build_valid_values(operation, workspace)
 
     def replace_values(self, value, random, name=None):
+        if type(value) in BOUNDARY_VALUES_BY_TYPE and random.random() < BOUNDARY_VALUE_PROBABILITY:
+            return random.choice(BOUNDARY_VALUES_BY_TYPE[type(value)])
         if name in self.valid_values and random.random() < VALID_VALUE_PROBABILITY:
             return self.valid_values[name]
         if isinstance(value, dict):

@@ -27,6 +27,10 @@ SCHEMA.config.generation.update(with_security_parameters=False)
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
 
 
+def has_input(operation):
+    return "parameters" in operation.definition.raw or "requestBody" in operation.definition.raw
+
+
 @pytest.fixture(autouse=True)
 def _replace_resolver(monkeypatch, settings, standins, db):
     """Resolves only the stand-in server, so no generated host is looked up or contacted."""
@@ -62,7 +66,7 @@ def test_operation_answers_as_documented(operation, application, demo_workspace)
 
     @hypothesis.given(case=cases, random=strategies.randoms(use_true_random=True))
     @hypothesis.settings(
-        max_examples=EXAMPLE_COUNT,
+        max_examples=EXAMPLE_COUNT if has_input(operation) else 1,
         phases=[hypothesis.Phase.generate],
         suppress_health_check=list(hypothesis.HealthCheck),
     )
