@@ -13,7 +13,6 @@ from weekvoice.accounts.models import User
 from weekvoice.connections.models import Credential
 from weekvoice.masking.models import SensitiveTerm
 from weekvoice.reviews.selectors import build_approval_condition
-from weekvoice.reviews.states import is_waiting_for, load_review_states
 from weekvoice.uploads.models import DesignConnection
 from weekvoice.workspaces.members import transfer_ownership
 from weekvoice.workspaces.models import Workspace
@@ -142,8 +141,9 @@ def test_post_on_link_of_a_deleted_member_returns_to_team(owner, approver, post,
 
     delete_account(approver)
 
-    state = load_review_states([(post.id, post.revision, get_status(post))])[post.id]
-    assert is_waiting_for(owner, state, status=get_status(post), author_id=None)
+    response = create_client(owner).get("/api/v1/posts?startDate=2027-01-11&endDate=2027-01-17")
+    waiting_ids = [item["id"] for item in response.json()["results"] if item["isWaitingForMe"]]
+    assert str(post.id) in waiting_ids
 
 
 def test_command_deletes_the_account(workspace):
