@@ -1,6 +1,8 @@
 from dataclasses import dataclass
 from datetime import date, timedelta
 
+from weekvoice.core.time_zones import list_dates
+
 
 @dataclass(frozen=True)
 class Period:
@@ -18,7 +20,7 @@ class Period:
         return (self.end_date - self.start_date).days + 1
 
     def list_dates(self) -> list[date]:
-        return [self.start_date + timedelta(days=index) for index in range(self.day_count)]
+        return list_dates(self.start_date, self.end_date)
 
 
 def build_period(*, end_date: date, day_count: int) -> Period:

@@ -10,6 +10,7 @@ from uuid import UUID, uuid4
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from weekvoice.accounts.billing import build_active_plan_filter
 from weekvoice.connections.credentials import call_with_token
 from weekvoice.core.database import release_connection
 from weekvoice.core.translation import translate_message
@@ -139,7 +140,11 @@ def execute_run(run_id: UUID) -> None:
 
 
 def list_resumable_exports() -> QuerySet[NotionExport]:
-    return NotionExport.objects.filter(status=ExportStatus.WAITING, deadline_at__lte=timezone.now())
+    return NotionExport.objects.filter(
+        build_active_plan_filter("workspace__owner"),
+        status=ExportStatus.WAITING,
+        deadline_at__lte=timezone.now(),
+    )
 
 
 def fail_abandoned_runs() -> None:
