@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import type {
   NewInvitationRequest,
   Post,
-  ReviewLinkAddressRead,
+  ReviewLinkAddress,
 } from '../../src/lib/api/generatedApi';
 import {addDays, getToday, getWeekStart} from '../../src/lib/helpers/dates';
 import {createAccount, generateEmail, type Account, type Api} from './api';
@@ -46,10 +46,9 @@ export const createReviewLink = async (
   posts: Post[],
 ): Promise<string> => {
   const references = posts.map(({id, revision}) => ({id, revision}));
-  const {link} = await api.post<{link: ReviewLinkAddressRead}>(
-    '/review-links',
-    {posts: references},
-  );
+  const {link} = await api.post<{link: ReviewLinkAddress}>('/review-links', {
+    posts: references,
+  });
   return link.url;
 };
 

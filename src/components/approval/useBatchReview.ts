@@ -4,7 +4,7 @@ import {
   useApprovePostsMutation,
   useCreateReviewLinkMutation,
   useSubmitPostsMutation,
-  type CreatedReviewLinkRead,
+  type CreatedReviewLink,
   type PostSummary,
   type ReviewBatch,
 } from '../../lib/api/generatedApi';
@@ -18,7 +18,7 @@ export type BatchPost = Pick<
 export type BatchAction = 'approve' | 'submit' | 'send_review_link';
 
 export interface BatchReport
-  extends ReviewBatch, Partial<Pick<CreatedReviewLinkRead, 'link'>> {
+  extends ReviewBatch, Partial<Pick<CreatedReviewLink, 'link'>> {
   action: BatchAction;
   posts: readonly BatchPost[];
 }

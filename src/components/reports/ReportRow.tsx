@@ -2,10 +2,7 @@ import {faFilePdf} from '@fortawesome/free-solid-svg-icons/faFilePdf';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
-import {
-  useBuildReportsMutation,
-  type ReportRead,
-} from '../../lib/api/generatedApi';
+import {useBuildReportsMutation, type Report} from '../../lib/api/generatedApi';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
 import {useCanWrite} from '../../lib/hooks/useConnectivity';
 import {useToast} from '../../lib/hooks/useToast';
@@ -14,7 +11,7 @@ import Button from '../ui/Button';
 import ListRow from '../ui/ListRow';
 
 interface ReportRowProps {
-  report: ReportRead;
+  report: Report;
   title: string;
   /** Replaced by the state while the report is not ready. */
   subtitle: string;

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useListReportsQuery, type ReportRead} from '../../lib/api/generatedApi';
+import {useListReportsQuery, type Report} from '../../lib/api/generatedApi';
 import {useBrands} from '../../lib/hooks/useBrands';
 import {useFallbackPollingInterval} from '../../lib/hooks/useConnectivity';
 import {useFormatters} from '../../lib/hooks/useFormatters';
@@ -15,7 +15,7 @@ interface ReportLabels {
   /** "December 2026" for `2026-12`. */
   formatMonth: (month: string) => string;
   /** The brand's name, or "All brands". */
-  getSubject: (report: ReportRead) => string;
+  getSubject: (report: Report) => string;
 }
 
 export const useReportLabels = (): ReportLabels => {

@@ -2126,9 +2126,9 @@ export type DownloadReportApiResponse = /** status 200  */ Blob;
 export type DownloadReportApiArg = {
   reportId: string;
 };
-export type ListReportsApiResponse = /** status 200  */ ReportListRead;
+export type ListReportsApiResponse = /** status 200  */ ReportList;
 export type ListReportsApiArg = void;
-export type ListMonthReportsApiResponse = /** status 200  */ ReportListRead;
+export type ListMonthReportsApiResponse = /** status 200  */ ReportList;
 export type ListMonthReportsApiArg = {
   month: string;
 };
@@ -2136,10 +2136,9 @@ export type BuildReportsApiResponse = unknown;
 export type BuildReportsApiArg = {
   month: string;
 };
-export type ListReviewLinksApiResponse = /** status 200  */ ReviewLinkListRead;
+export type ListReviewLinksApiResponse = /** status 200  */ ReviewLinkList;
 export type ListReviewLinksApiArg = void;
-export type CreateReviewLinkApiResponse =
-  /** status 200  */ CreatedReviewLinkRead;
+export type CreateReviewLinkApiResponse = /** status 200  */ CreatedReviewLink;
 export type CreateReviewLinkApiArg = {
   revisionReferenceListRequest: RevisionReferenceListRequest;
 };
@@ -2147,32 +2146,31 @@ export type RevokeReviewLinkApiResponse = unknown;
 export type RevokeReviewLinkApiArg = {
   linkId: string;
 };
-export type GetReviewQueueApiResponse = /** status 200  */ ReviewQueueRead;
+export type GetReviewQueueApiResponse = /** status 200  */ ReviewQueue;
 export type GetReviewQueueApiArg = {
   brandId?: string;
   weekStart: string;
 };
-export type GetClientReviewApiResponse = /** status 200  */ ClientReviewRead;
+export type GetClientReviewApiResponse = /** status 200  */ ClientReview;
 export type GetClientReviewApiArg = {
   token: string;
 };
-export type ApproveAsClientApiResponse = /** status 200  */ ClientReviewRead;
+export type ApproveAsClientApiResponse = /** status 200  */ ClientReview;
 export type ApproveAsClientApiArg = {
   token: string;
   clientApprovalRequest: ClientApprovalRequest;
 };
-export type ApproveAllAsClientApiResponse = /** status 200  */ ClientReviewRead;
+export type ApproveAllAsClientApiResponse = /** status 200  */ ClientReview;
 export type ApproveAllAsClientApiArg = {
   token: string;
   clientBatchApprovalRequest: ClientBatchApprovalRequest;
 };
-export type CommentAsClientApiResponse = /** status 200  */ ClientReviewRead;
+export type CommentAsClientApiResponse = /** status 200  */ ClientReview;
 export type CommentAsClientApiArg = {
   token: string;
   newClientCommentRequest: NewClientCommentRequest;
 };
-export type RequestChangesAsClientApiResponse =
-  /** status 200  */ ClientReviewRead;
+export type RequestChangesAsClientApiResponse = /** status 200  */ ClientReview;
 export type RequestChangesAsClientApiArg = {
   token: string;
   clientChangeRequestRequest: ClientChangeRequestRequest;
@@ -2244,8 +2242,7 @@ export type SubmitPostsApiArg = {
 };
 export type GetTravelNoticesApiResponse = /** status 200  */ TravelNotices;
 export type GetTravelNoticesApiArg = void;
-export type ListUpcomingPostsApiResponse =
-  /** status 200  */ UpcomingPostListRead;
+export type ListUpcomingPostsApiResponse = /** status 200  */ UpcomingPostList;
 export type ListUpcomingPostsApiArg = void;
 export type GenerateWeekApiResponse = /** status 202  */ GenerationJob;
 export type GenerateWeekApiArg = {
@@ -2263,13 +2260,13 @@ export type GetWeekOverviewApiArg = {
   /** Any date stands for the week that contains it. */
   weekStart: string;
 };
-export type GetWorkspaceApiResponse = /** status 200  */ WorkspaceRead;
+export type GetWorkspaceApiResponse = /** status 200  */ Workspace;
 export type GetWorkspaceApiArg = void;
-export type UpdateWorkspaceApiResponse = /** status 200  */ WorkspaceRead;
+export type UpdateWorkspaceApiResponse = /** status 200  */ Workspace;
 export type UpdateWorkspaceApiArg = {
   patchedWorkspaceSettingsRequest: PatchedWorkspaceSettingsRequest;
 };
-export type UploadLogoApiResponse = /** status 200  */ WorkspaceRead;
+export type UploadLogoApiResponse = /** status 200  */ Workspace;
 export type UploadLogoApiArg = {
   logoUploadRequest: LogoUploadRequest;
 };
@@ -3622,14 +3619,6 @@ export type Report = {
   brandId: string | null;
   status: 'building' | 'ready' | 'failed';
   builtAt: string | null;
-};
-export type ReportRead = {
-  id: string;
-  month: string;
-  /** Null for the whole workspace. */
-  brandId: string | null;
-  status: 'building' | 'ready' | 'failed';
-  builtAt: string | null;
   fileName: string;
   /** Requires the bearer token. */
   pdfUrl: string | null;
@@ -3637,23 +3626,7 @@ export type ReportRead = {
 export type ReportList = {
   results: Report[];
 };
-export type ReportListRead = {
-  results: ReportRead[];
-};
 export type ReviewLink = {
-  id: string;
-  token: string;
-  expiresAt: string;
-  brandId: string;
-  brandName: string;
-  timezone: string;
-  creatorName: string;
-  postCount: number;
-  approvedCount: number;
-  firstScheduledAt: string | null;
-  lastScheduledAt: string | null;
-};
-export type ReviewLinkRead = {
   id: string;
   token: string;
   url: string;
@@ -3670,15 +3643,7 @@ export type ReviewLinkRead = {
 export type ReviewLinkList = {
   results: ReviewLink[];
 };
-export type ReviewLinkListRead = {
-  results: ReviewLinkRead[];
-};
 export type ReviewLinkAddress = {
-  id: string;
-  token: string;
-  expiresAt: string;
-};
-export type ReviewLinkAddressRead = {
   id: string;
   token: string;
   url: string;
@@ -3690,43 +3655,7 @@ export type CreatedReviewLink = {
   /** Null if every post is refused. */
   link: ReviewLinkAddress | null;
 };
-export type CreatedReviewLinkRead = {
-  results: ReviewResult[];
-  refusals: Refusal[];
-  /** Null if every post is refused. */
-  link: ReviewLinkAddressRead | null;
-};
 export type ReviewQueueItem = {
-  id: string;
-  revision: number;
-  brandId: string;
-  brandName: string;
-  timezone: string;
-  network:
-    | 'linkedin_profile'
-    | 'linkedin_page'
-    | 'fb_page'
-    | 'instagram'
-    | 'tiktok'
-    | 'youtube'
-    | 'scheduler';
-  status:
-    | 'draft'
-    | 'in_review'
-    | 'changes_requested'
-    | 'approved_1'
-    | 'approved'
-    | 'scheduled'
-    | 'published'
-    | 'failed';
-  scheduledAt: string;
-  text: string;
-  media: Media[];
-  blockers: Blocker[];
-  isWithClient: boolean;
-  isLate: boolean;
-};
-export type ReviewQueueItemRead = {
   id: string;
   revision: number;
   brandId: string;
@@ -3760,9 +3689,6 @@ export type ReviewQueueItemRead = {
 export type ReviewQueue = {
   results: ReviewQueueItem[];
 };
-export type ReviewQueueRead = {
-  results: ReviewQueueItemRead[];
-};
 export type ClientComment = {
   author: string;
   isByClient: boolean;
@@ -3794,15 +3720,6 @@ export type ClientPost = {
   comments: ClientComment[];
 };
 export type ClientReview = {
-  workspaceName: string;
-  whiteLabelColor: string;
-  brandName: string;
-  language: string;
-  timezone: string;
-  expiresAt: string;
-  posts: ClientPost[];
-};
-export type ClientReviewRead = {
   workspaceName: string;
   whiteLabelColor: string;
   whiteLabelLogoUrl: string | null;
@@ -4107,27 +4024,10 @@ export type UpcomingPost = {
     | 'tiktok'
     | 'youtube'
     | 'scheduler';
-};
-export type UpcomingPostRead = {
-  id: string;
-  scheduledAt: string;
-  timezone: string;
-  brandName: string;
-  network:
-    | 'linkedin_profile'
-    | 'linkedin_page'
-    | 'fb_page'
-    | 'instagram'
-    | 'tiktok'
-    | 'youtube'
-    | 'scheduler';
   firstLine: string;
 };
 export type UpcomingPostList = {
   results: UpcomingPost[];
-};
-export type UpcomingPostListRead = {
-  results: UpcomingPostRead[];
 };
 export type WeekSelectionRequest = {
   /** Without it, every brand. */
@@ -4152,12 +4052,6 @@ export type WeekOverview = {
   job: GenerationJob | null;
 };
 export type Workspace = {
-  id: string;
-  name: string;
-  twoStepApproval: boolean;
-  whiteLabelColor: string;
-};
-export type WorkspaceRead = {
   id: string;
   name: string;
   twoStepApproval: boolean;

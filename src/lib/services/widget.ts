@@ -1,4 +1,4 @@
-import type {UpcomingPostListRead} from '../api/generatedApi';
+import type {UpcomingPostList} from '../api/generatedApi';
 import {createFormatters} from '../helpers/formatters';
 import {findSupportedLanguage} from '../helpers/languages';
 import {moment} from '../helpers/moment';
@@ -10,7 +10,7 @@ export const refreshWidget = async (
   {store, device, apiClient, i18n}: PhoneContext,
   workspaceId: string,
 ): Promise<void> => {
-  const {data} = await apiClient.sendRequest<UpcomingPostListRead>({
+  const {data} = await apiClient.sendRequest<UpcomingPostList>({
     url: '/upcoming-posts',
   });
   if (!data || selectSignedInWorkspaceId(store.getState()) !== workspaceId) {

@@ -12,7 +12,7 @@ import FormTextField from '../../components/ui/FormTextField';
 import Notice from '../../components/ui/Notice';
 import {
   useUpdateWorkspaceMutation,
-  type WorkspaceRead,
+  type Workspace,
 } from '../../lib/api/generatedApi';
 import {useCanWrite} from '../../lib/hooks/useConnectivity';
 import {useToast} from '../../lib/hooks/useToast';
@@ -22,7 +22,7 @@ import BrandingPreview from './BrandingPreview';
 import LogoField from './LogoField';
 
 interface BrandingFormProps {
-  workspace: WorkspaceRead;
+  workspace: Workspace;
 }
 
 const BrandingForm: React.FC<BrandingFormProps> = ({workspace}) => {

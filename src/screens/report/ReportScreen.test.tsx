@@ -1,11 +1,11 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {ErrorResponse} from '../../../dev/testing/fakeServer';
 import {renderScreen} from '../../../dev/testing/renderScreen';
-import type {ReportRead} from '../../lib/api/generatedApi';
+import type {Report} from '../../lib/api/generatedApi';
 import ReportScreen from './ReportScreen';
 
 const FILE_ROUTE = 'GET /report-files/report-1';
-const REPORT: ReportRead = {
+const REPORT: Report = {
   id: 'report-1',
   month: '2026-12',
   brandId: null,

@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import type {ReportRead} from '../../lib/api/generatedApi';
+import type {Report} from '../../lib/api/generatedApi';
 import {useDevice} from '../../lib/hooks/useDevice';
 import {useRuntime} from '../../lib/hooks/useRuntime';
 
@@ -11,7 +11,7 @@ interface ReportFile {
 }
 
 /** Downloads the PDF with the session's token into a local file, and again after each rebuild. */
-export const useReportFile = (report: ReportRead | undefined): ReportFile => {
+export const useReportFile = (report: Report | undefined): ReportFile => {
   const {apiClient} = useRuntime();
   const {pdfFiles} = useDevice();
   const [attemptCount, setAttemptCount] = useState(0);

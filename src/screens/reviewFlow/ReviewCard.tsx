@@ -4,12 +4,12 @@ import NetworkIcon from '../../components/channels/NetworkIcon';
 import StatusChip from '../../components/posts/StatusChip';
 import AppText from '../../components/ui/AppText';
 import Card from '../../components/ui/Card';
-import type {ReviewQueueItemRead} from '../../lib/api/generatedApi';
+import type {ReviewQueueItem} from '../../lib/api/generatedApi';
 import {useFormatters} from '../../lib/hooks/useFormatters';
 import ReviewMedia from './ReviewMedia';
 
 interface ReviewCardProps {
-  post: ReviewQueueItemRead;
+  post: ReviewQueueItem;
 }
 
 const ReviewCard: React.FC<ReviewCardProps> = ({post}) => {

@@ -6,11 +6,11 @@ import {ACTION_ICONS} from '../../components/approval/actionIcons';
 import {canAddTextCard} from '../../components/approval/arrangeActions';
 import {usePostReview} from '../../components/approval/usePostReview';
 import Button, {type ButtonProps} from '../../components/ui/Button';
-import type {ReviewQueueItemRead} from '../../lib/api/generatedApi';
+import type {ReviewQueueItem} from '../../lib/api/generatedApi';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
 
 interface ReviewFooterProps {
-  post: ReviewQueueItemRead;
+  post: ReviewQueueItem;
   action: 'approve' | 'submit';
   isDisabled: boolean;
   onComplete: () => void;

@@ -13,13 +13,13 @@ import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import Footnote from '../../components/ui/Footnote';
 import ProgressBar from '../../components/ui/ProgressBar';
-import type {ReviewQueueItemRead} from '../../lib/api/generatedApi';
+import type {ReviewQueueItem} from '../../lib/api/generatedApi';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
 import {useCanWrite} from '../../lib/hooks/useConnectivity';
 import ReviewCard from './ReviewCard';
 
 interface ReviewStepProps {
-  post: ReviewQueueItemRead;
+  post: ReviewQueueItem;
   position: number;
   totalCount: number;
   onChangesRequested: () => void;

@@ -10,7 +10,7 @@ import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import IconButton from '../../components/ui/IconButton';
 import ProgressBar from '../../components/ui/ProgressBar';
-import type {ReviewLinkRead} from '../../lib/api/generatedApi';
+import type {ReviewLink} from '../../lib/api/generatedApi';
 import {getLocalDate} from '../../lib/helpers/dates';
 import {useBrands} from '../../lib/hooks/useBrands';
 import {useIsOnline} from '../../lib/hooks/useConnectivity';
@@ -19,7 +19,7 @@ import {useFormatters} from '../../lib/hooks/useFormatters';
 import {useToast} from '../../lib/hooks/useToast';
 
 interface ReviewLinkCardProps {
-  link: ReviewLinkRead;
+  link: ReviewLink;
   onRevoke: () => void;
 }
 
