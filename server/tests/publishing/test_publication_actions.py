@@ -7,6 +7,7 @@ from tests.factories import MembershipFactory
 from tests.publishing.support import reload_row
 from tests.support import create_client
 from weekvoice.brands.models import Brand, Channel, Network
+from weekvoice.posts.revisions import save_revision
 from weekvoice.posts.services import PostTime, change_post_time
 from weekvoice.publishing.dispatcher import claim_due_posts
 from weekvoice.publishing.tasks import dispatch_posts
@@ -115,6 +116,17 @@ def test_retry_does_not_publish_a_scheduled_post_early(client, harness):
 
 def test_retry_of_an_unknown_outcome_needs_the_users_check(client, unknown_post):
     assert retry_post(client, unknown_post).json()["code"] == "outcome_check_required"
+
+
+def test_edit_and_new_approval_do_not_skip_the_users_check(client, harness, unknown_post, clock):
+    save_revision(unknown_post.id, author=None, base_revision=1, text="Edited")
+    client.post(f"/api/v1/posts/{unknown_post.id}/approve", {"revision": 2})
+    clock.move_to(reload_row(unknown_post).scheduled_at + timedelta(seconds=1))
+
+    dispatch_posts()
+
+    assert reload_row(unknown_post).failure_reason == "outcome_unknown"
+    assert len(harness.remote_posts) == 1
 
 
 def test_retry_on_an_expired_channel_asks_to_reconnect(client, missed_post):

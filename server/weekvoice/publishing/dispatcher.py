@@ -63,8 +63,13 @@ def list_due_posts(now: datetime) -> QuerySet[Post]:
 
 def build_decision(now: datetime) -> Case:
     """Yields a due post's `FailureReason`, or the `AttemptState` to start in. Order matters."""
+    # An edit and a new approval do not answer whether an earlier revision is live.
+    unresolved_attempts = PublishAttempt.objects.filter(
+        post=OuterRef("id"), state=AttemptState.FAILED, reason=FailureReason.OUTCOME_UNKNOWN
+    )
     rules = (
         (~build_approval_condition(), FailureReason.APPROVAL_MISSING),
+        (Exists(unresolved_attempts), FailureReason.OUTCOME_UNKNOWN),
         (IS_PAUSED, FailureReason.BRAND_PAUSED),
         (~build_active_plan_filter("workspace__owner"), FailureReason.PLAN_EXPIRED),
         (Q(scheduled_at__lt=now - MAX_PUBLISH_DELAY), FailureReason.MISSED),

@@ -17,6 +17,8 @@ class AttemptState(models.TextChoices):
     DEFERRED = "deferred"
     PUBLISHED = "published"
     FAILED = "failed"
+    # Its outcome was unknown, and the user has confirmed that the post is not on the network.
+    ABSENT = "absent"
     # The channel was not connected, so the members were asked to post by hand.
     REMINDED = "reminded"
 

@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from weekvoice.brands.models import ChannelStatus
 from weekvoice.connections.errors import ReconnectRequiredError
+from weekvoice.integrations.networks.errors import FailureReason
 from weekvoice.posts.locking import lock_post, require_not_publishing, require_revision
 from weekvoice.posts.models import Post, TimeReason
 from weekvoice.posts.transitions import PostEvent, apply_event, update_post_fields
@@ -14,6 +15,7 @@ from weekvoice.publishing.errors import (
     ChannelNotConnectedError,
     OutcomeCheckRequiredError,
 )
+from weekvoice.publishing.models import AttemptState
 from weekvoice.publishing.selectors import PublicationPhase, get_publication
 from weekvoice.workspaces.access import APPROVER_ROLES, require_role
 from weekvoice.workspaces.models import Membership
@@ -42,6 +44,9 @@ def retry_post(
         phase = get_publication(post).phase
         if phase in POSSIBLY_LIVE_PHASES and not is_confirmed_absent:
             raise OutcomeCheckRequiredError(f"phase={phase} requires is_confirmed_absent=True")
+        post.publish_attempts.filter(reason=FailureReason.OUTCOME_UNKNOWN).update(
+            state=AttemptState.ABSENT
+        )
         time_fields = {"scheduled_at": timezone.now(), "time_reason": TimeReason.IMMEDIATE}
         if phase == PublicationPhase.DUE_BY_HAND:
             update_post_fields(post, **time_fields)

@@ -35,7 +35,7 @@ class Migration(migrations.Migration):
                 ('created_at', models.DateTimeField(default=django.utils.timezone.now)),
                 ('revision', models.PositiveIntegerField()),
                 ('scheduled_at', models.DateTimeField()),
-                ('state', models.CharField(choices=[('preparing', 'Preparing'), ('sending', 'Sending'), ('confirming', 'Confirming'), ('deferred', 'Deferred'), ('published', 'Published'), ('failed', 'Failed'), ('reminded', 'Reminded')], max_length=10)),
+                ('state', models.CharField(choices=[('preparing', 'Preparing'), ('sending', 'Sending'), ('confirming', 'Confirming'), ('deferred', 'Deferred'), ('published', 'Published'), ('failed', 'Failed'), ('absent', 'Absent'), ('reminded', 'Reminded')], max_length=10)),
                 ('due_at', models.DateTimeField(null=True)),
                 ('claim_id', models.UUIDField(null=True)),
                 ('progress', models.JSONField(default=dict)),
