@@ -15,6 +15,7 @@ from tests.locations.support import (
     reject_place,
     report_reading,
 )
+from weekvoice.locations.tasks import delete_old_locations
 from weekvoice.scheduling.tasks import dispatch_travel_changes
 from weekvoice.sources.models import TravelChange
 
@@ -182,3 +183,14 @@ def test_travel_day_blocks_no_posting_for_a_brand_that_allows_it(client, travell
     [travel_day] = get_calendar(client)["travelDays"]
 
     assert travel_day["blocksPosting"] is False
+
+
+@pytest.mark.parametrize(("origin", "retention_days"), [("device", 7), ("manual", 60)])
+def test_location_is_deleted_after_its_retention(traveller, origin, retention_days):
+    oldest_date = TODAY - timedelta(days=retention_days)
+    retained_location = create_location(traveller, "Rome", oldest_date, origin=origin)
+    create_location(traveller, "Rome", oldest_date - timedelta(days=1), origin=origin)
+
+    delete_old_locations()
+
+    assert traveller.locations.get() == retained_location

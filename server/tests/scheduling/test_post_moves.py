@@ -76,6 +76,15 @@ def test_move_notifies_the_traveller_once(client, post, traveller):
     assert notification.title == "Post moved to Wed, Jan 13"
 
 
+def test_move_in_an_expired_workspace_notifies_nobody(post, traveller):
+    traveller.trial_ends_at = MONDAY - timedelta(days=30)
+    traveller.save()
+    create_location(traveller, "Vienna", MONDAY.date())
+
+    assert apply_travel(traveller.id) == 1
+    assert not Notification.objects.exists()
+
+
 def test_many_moves_share_one_notification(client, brand):
     for channel in ChannelFactory.create_batch(4, brand=brand):
         create_post(channel)

@@ -9,6 +9,7 @@ from weekvoice.core.time_zones import get_local_date, get_week_start
 from weekvoice.notifications.models import NotificationKind
 from weekvoice.notifications.services import NotificationTarget, notify_user
 from weekvoice.scheduling.models import PostMove
+from weekvoice.workspaces.access import has_active_plan
 
 MAX_SEPARATE_NOTIFICATION_COUNT = 3
 
@@ -48,10 +49,14 @@ def notify_move_summary(user: User, brand: Brand, moves: list[PostMove]) -> None
 
 
 def notify_moves(moves: list[PostMove]) -> None:
-    """Tells the travelling member of each moved post, or once per brand if there are many."""
+    """Tells the travelling member of each moved post, or once per brand if there are many.
+
+    An expired workspace is not notified. Its posts still move, in case the plan is renewed.
+    """
     moves_by_brand = defaultdict(list)
     for move in moves:
-        moves_by_brand[move.post.brand].append(move)
+        if has_active_plan(move.post.workspace):
+            moves_by_brand[move.post.brand].append(move)
     for brand, brand_moves in moves_by_brand.items():
         if not (user := brand.followed_user):
             continue
