@@ -25,7 +25,7 @@ class FileVariant(StrEnum):
 
 @lru_cache(maxsize=MAX_CACHED_SIGNATURE_COUNT)
 def compute_signature(
-    media_id: UUID, variant: str, expiry_timestamp: int, secret_key: str | None = None
+    media_id: UUID, variant: str, expiry_timestamp: int, secret_key: str | bytes
 ) -> str:
     signer = Signer(key=secret_key, salt=__name__)
     return signer.signature(f"{media_id}:{variant}:{expiry_timestamp}")[:SIGNATURE_LENGTH]
@@ -35,7 +35,7 @@ def build_media_url(media_id: UUID, variant: FileVariant = FileVariant.FILE) -> 
     """Returns an absolute URL that is valid for 24 to 48 hours. Makes no query."""
     window_index = int(time.time()) // SIGNING_WINDOW_SECONDS
     expiry_timestamp = (window_index + 2) * SIGNING_WINDOW_SECONDS
-    signature = compute_signature(media_id, variant, expiry_timestamp)
+    signature = compute_signature(media_id, variant, expiry_timestamp, settings.SECRET_KEY)
     return f"{settings.PUBLIC_URL}/api/v1/media/{media_id}/{variant}/{expiry_timestamp}/{signature}"
 
 
