@@ -1,9 +1,10 @@
 from collections.abc import Callable
 from datetime import timedelta
-from typing import TYPE_CHECKING
+from typing import TYPE_CHECKING, Any
 
 from celery import current_app, shared_task
 from celery.schedules import crontab
+from celery.signals import celeryd_after_setup
 
 if TYPE_CHECKING:
     from celery import Task
@@ -25,3 +26,15 @@ def register_periodic_task(
         return shared_task(name=name)(function)
 
     return register_task
+
+
+def run_at_worker_start(function: Callable[[], None]) -> Callable[[], None]:
+    """Calls `function` before a worker of the default queue takes its first task."""
+
+    def handle_setup(instance: Any, **_arguments: Any) -> None:
+        application = instance.app
+        if application.conf.task_default_queue in application.amqp.queues.consume_from:
+            function()
+
+    celeryd_after_setup.connect(handle_setup, weak=False)
+    return function

@@ -1,13 +1,25 @@
 from datetime import timedelta
 
 from celery.schedules import crontab
+from django.template.loader import get_template
 from django.utils import timezone
 
-from weekvoice.core.jobs import register_periodic_task
+from weekvoice.core.jobs import register_periodic_task, run_at_worker_start
 from weekvoice.drafting.automatic_generation import start_automatic_jobs
+from weekvoice.drafting.drafts import DRAFT_PROMPT
 from weekvoice.drafting.job_runner import dispatch_slots, fail_stalled_jobs
 from weekvoice.drafting.material_selection import HISTORY_PERIOD
 from weekvoice.drafting.models import UNFINISHED_STATUSES, GenerationJob, JobSlot
+from weekvoice.integrations.http import get_client
+from weekvoice.scheduling.public_holidays import load_holiday_calendars
+
+
+@run_at_worker_start
+def preload_drafting() -> None:
+    """Each thread of a worker's first job would otherwise load these for itself."""
+    get_client()
+    get_template(DRAFT_PROMPT.template_name)
+    load_holiday_calendars()
 
 
 @register_periodic_task(timedelta(minutes=10))

@@ -1,11 +1,17 @@
 from datetime import date
 from functools import lru_cache
+from importlib import import_module
 
 import holidays
 
 from weekvoice.brands.models import Brand
 
 ENGLISH_CATALOG = "en_US"
+
+
+def load_holiday_calendars() -> None:
+    """`holidays` imports the calendars of all countries when the first one is used."""
+    import_module("holidays.countries")
 
 
 @lru_cache(maxsize=1024)
