@@ -22,6 +22,7 @@ def test_masks_amount(amount):
         ("en", "I charged {300} for my first logo"),
         ("en", "3 more reels at {450} each"),
         ("de", "Stundensatz von {90} auf {120} angehoben"),
+        ("de", "Unter {4,5k} geht nichts"),
         ("hu", "Tavaly {120 000}-ről {150 000}-re emeltem"),
         ("hu", "Az óradíjam {15000} lett"),
     ],

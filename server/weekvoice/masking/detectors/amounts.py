@@ -7,7 +7,9 @@ from enum import IntEnum
 from functools import lru_cache
 
 from weekvoice.masking.detectors.number_words import NUMBER_WORD
+from weekvoice.masking.folding import fold_word
 from weekvoice.masking.lexicon.inflection import HUNGARIAN_CASE_ENDINGS, list_stems
+from weekvoice.masking.lexicon.language import detect_language
 from weekvoice.masking.lexicon.vocabulary import LANGUAGES, Words, load_vocabulary
 from weekvoice.masking.placeholders import PlaceholderKind
 from weekvoice.masking.spans import Span
@@ -131,6 +133,10 @@ def contains_any(words: list[str], listed_words: Words) -> bool:
     return any(not listed_words.isdisjoint(list_stems(word, "hu")) for word in words)
 
 
+def is_english_plural(word: str) -> bool:
+    return word.endswith("s") and detect_language([fold_word(word)], "en") == "en"
+
+
 def counts_something(context: NumberContext) -> bool:
     """Matches "85 new followers", "120 Zuhörer" and "12 000 embert"."""
     words = context.following_words[: len(context.noun_phrase)]
@@ -138,7 +144,7 @@ def counts_something(context: NumberContext) -> bool:
         return False
     if contains_any(words, VOCABULARY.count_nouns) or words[0] in VOCABULARY.calendar_words:
         return True
-    has_noun = any(word.istitle() or word.endswith("s") for word in context.noun_phrase)
+    has_noun = any(word.istitle() or is_english_plural(word) for word in context.noun_phrase)
     return has_noun and not any(map(is_money_noun, words))
 
 

@@ -104,16 +104,24 @@ def is_date_word(token: Token) -> bool:
     return is_in_month_list or not (token.key == "jan" or token.casing is Casing.MARKED_CAPITAL)
 
 
-def is_lone_capital(token: Token) -> bool:
-    """Matches "we asked Blunt about it": no article, and no title that the word belongs to."""
+def has_capitalized_neighbor(token: Token) -> bool:
     previous, following = token.previous, token.next
-    has_capitalized_neighbor = (previous and token.is_attached and previous.is_capitalized) or (
-        following and following.is_attached and following.is_capitalized
+    return bool(
+        (previous and token.is_attached and previous.is_capitalized)
+        or (following and following.is_attached and following.is_capitalized)
     )
+
+
+def is_lone_capital(token: Token) -> bool:
+    """Matches "we asked Blunt about it": no title that the word belongs to, and no article.
+
+    A very rare word counts after an article too: "the Tidewater pitch".
+    """
     return (
         token.casing is Casing.MARKED_CAPITAL
         and token.word.frequency < VERY_COMMON_FREQUENCY
-        and not (has_capitalized_neighbor or has_determiner(token) or is_cue(token))
+        and not (has_capitalized_neighbor(token) or is_cue(token))
+        and not (has_determiner(token) and token.word.frequency)
         and not token.next_key[:1].isdigit()
     )
 

@@ -15,6 +15,7 @@ from weekvoice.masking.lexicon.words import (
 from weekvoice.masking.tokens import Casing, Token
 
 MAX_NICKNAME_LENGTH = 5
+MAX_ABBREVIATION_LENGTH = 3
 GENERATION_PATTERN = re.compile(r"[IVX]{2,5}|[JjSs]r")
 NAME_GAP_PATTERN = re.compile(r"[ \u00a0]{0,2}[&+]?[ \u00a0]?|-")
 INFLECTION_ENDINGS = {
@@ -42,12 +43,22 @@ def continues_name(token: Token) -> bool:
     )
 
 
+def is_abbreviation_homonym(token: Token) -> bool:
+    """Matches a listed name that only its letter case tells from an abbreviation: Lan, not LAN."""
+    return (
+        len(token.key) <= MAX_ABBREVIATION_LENGTH
+        and token.key in token.vocabulary.public_names
+        and token.text.istitle()
+        and bool(token.word.uninflected_name)
+    )
+
+
 def can_be_name_part(token: Token) -> bool:
     vocabulary = token.vocabulary
     return not (
         token.is_protected
         or not token.key[0].isalpha()
-        or token.word.is_reserved
+        or (token.word.is_reserved and not is_abbreviation_homonym(token))
         or is_title(token)
         or (token.key in vocabulary.person_verbs and not (token.is_capitalized and token.word.name))
         or is_hyphenated_suffix(token)
@@ -146,7 +157,7 @@ def is_name_affix(token: Token, name: Token) -> bool:
 def is_place_a_name_part(token: Token, name: Token) -> bool:
     """An inflected place belongs to the sentence: "Annával Szegeden", "der Berliner Uwe Lang"."""
     if has_place_cue(token):
-        return False
+        return is_hyphenated(token, name) and bool(token.word.name)
     return bool(token.word.entry.place) or (
         bool(name.word.entry.given_name) if token.previous is name else token.word.language == "hu"
     )

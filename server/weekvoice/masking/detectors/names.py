@@ -48,6 +48,14 @@ def starts_full_name(token: Token) -> bool:
     )
 
 
+def is_german_family_name(token: Token) -> bool:
+    """Matches "die Schusters". The ordinary noun has that ending only in "des Schusters"."""
+    word = token.word
+    is_plural = token.previous_key in ("die", "den") and len(word.stems) > 1
+    is_surname = word.surname == Prevalence.MAJOR and word.frequency < RARE_FREQUENCY
+    return word.language == "de" and is_plural and is_surname
+
+
 def is_marked_word_a_name(token: Token) -> bool:
     """English also capitalizes ordinary words in titles and places: Main Street, Good Friday."""
     word = token.word
@@ -85,6 +93,8 @@ def is_ambiguous_word_a_name(token: Token) -> bool:
     if is_cue(token) or token.key in token.vocabulary.business_words:
         return is_speaker(token)
     if has_greeting(token) or starts_full_name(token) or is_speaker(token):
+        return True
+    if is_german_family_name(token):
         return True
     if word.place > word.name or (word.place and has_place_cue(token)):
         return has_person_cue(token) and word.given_name == Prevalence.MAJOR

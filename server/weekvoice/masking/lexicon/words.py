@@ -11,6 +11,7 @@ from weekvoice.masking.lexicon.index import get_entry, get_frequency
 from weekvoice.masking.lexicon.inflection import list_stems
 from weekvoice.masking.lexicon.ordinary_words import (
     DERIVED_WORD_PATTERNS,
+    get_usual_spelling,
     is_dictionary_word,
     resembles_ordinary_word,
 )
@@ -129,7 +130,11 @@ class Word:
         """Whether writers of this language mention the place. Many small towns are names too."""
         stems = [stem for stem in self.stems if get_entry(stem).place]
         is_frequent = any(get_frequency(stem, self.language) for stem in (self.key, *stems))
-        return is_frequent or (self.place >= Prevalence.MAJOR and self.is_proper_noun)
+        if self.place >= Prevalence.MAJOR:
+            return is_frequent or self.is_proper_noun
+        # A frequent word that no dictionary lists is a nickname, even if a town shares it: Basti.
+        spelling = get_usual_spelling(self.text, self.language)
+        return is_frequent and is_in_dictionary(spelling.title(), self.language)
 
     @cached_property
     def category(self) -> Category:
