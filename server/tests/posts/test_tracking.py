@@ -8,7 +8,7 @@ from weekvoice.posts.revisions import save_revision
 from weekvoice.posts.tracking import has_tracked_link, tag_site_links
 
 POST_ID = UUID(int=1)
-UTM = f"utm_medium=social&utm_campaign=weekvoice&utm_source=linkedin&utm_content={POST_ID}"
+UTM = f"utm_medium=social&utm_campaign=posts&utm_source=linkedin&utm_content={POST_ID}"
 
 
 def tag_text(text, network=Network.LINKEDIN_PAGE, post_id=POST_ID):
@@ -46,7 +46,7 @@ def test_tag_site_links_ignores_other_addresses(text):
 
 
 def test_tag_site_links_keeps_campaign_of_user():
-    assert "weekvoice" not in tag_text("https://site.example/?utm_campaign=spring")
+    assert "utm_campaign=posts" not in tag_text("https://site.example/?utm_campaign=spring")
 
 
 def test_tag_site_links_retags_link_of_another_post():
@@ -62,3 +62,7 @@ def test_replay_of_edit_with_site_link_stores_one_tagged_revision(db):
     post = save_revision(post.id, author=None, base_revision=1, text="https://site.example")
 
     assert (post.revision, has_tracked_link(post.text, post.id)) == (2, True)
+
+
+def test_tagged_link_does_not_name_the_product():
+    assert "weekvoice" not in tag_text("https://site.example/").lower()

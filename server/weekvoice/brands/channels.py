@@ -2,6 +2,8 @@ from django.db import transaction
 
 from weekvoice.brands.errors import TooManyChannelsError
 from weekvoice.brands.models import Brand, Channel, ChannelStatus
+from weekvoice.connections.credentials import release_credential
+from weekvoice.core.models import save_fields
 from weekvoice.notifications.live import broadcast_change
 from weekvoice.workspaces.access import MANAGER_ROLES, require_role
 from weekvoice.workspaces.models import Membership
@@ -25,18 +27,14 @@ def create_channel(membership: Membership, *, brand: Brand, network: str) -> Cha
 def disconnect_channel(membership: Membership, channel: Channel) -> None:
     """Keeps the channel and its posts. Deletes its credential unless another channel shares it."""
     require_role(membership, MANAGER_ROLES)
-    credential = channel.token_ref
-    channel.token_ref = None
-    channel.status = ChannelStatus.DISCONNECTED
-    channel.save(update_fields=["token_ref", "status"])
-    if credential and not credential.channels.exists():
-        credential.delete()
+    credential_id = channel.token_ref_id
+    save_fields(channel, token_ref=None, status=ChannelStatus.DISCONNECTED)
+    release_credential(credential_id)
     broadcast_change(membership.workspace_id, "channels", [channel.id])
 
 
 @transaction.atomic
 def remove_channel(membership: Membership, channel: Channel) -> None:
     disconnect_channel(membership, channel)
-    channel.is_archived = True
-    channel.save(update_fields=["is_archived"])
+    save_fields(channel, is_archived=True)
     broadcast_change(membership.workspace_id, "posts")

@@ -72,5 +72,7 @@ def update_brand(membership: Membership, brand: Brand, fields: dict[str, Any]) -
         setattr(brand, name, value)
     validate_brand(brand)
     brand.save(update_fields=fields)
-    broadcast_change(brand.workspace_id, "brands", [brand.id])
+    # Archiving hides the brand's channels and posts, and with them its comments and statistics.
+    for resource in ("brands", "channels", "posts"):
+        broadcast_change(brand.workspace_id, resource)
     return brand

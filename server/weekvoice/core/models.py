@@ -1,4 +1,5 @@
 import uuid
+from typing import Any
 
 from django.db import models
 from django.utils import timezone
@@ -16,3 +17,10 @@ class BaseModel(models.Model):
 
     class Meta:
         abstract = True
+
+
+def save_fields(row: models.Model, /, **fields: Any) -> None:
+    """Writes only `fields`, so that a concurrent change of the row's other fields is kept."""
+    for name, value in fields.items():
+        setattr(row, name, value)
+    row.save(update_fields=fields)

@@ -9,6 +9,7 @@ from django.shortcuts import get_object_or_404
 
 from weekvoice.brands.models import Brand, Channel
 from weekvoice.core.errors import NotFoundError
+from weekvoice.core.models import save_fields
 from weekvoice.ideas.errors import IdeaClosedError
 from weekvoice.ideas.links import find_shared_url
 from weekvoice.ideas.models import Idea, IdeaOrigin, IdeaStatus, LinkStatus
@@ -19,9 +20,7 @@ from weekvoice.workspaces.models import Membership
 
 
 def update_idea_fields(idea: Idea, **fields: Any) -> None:
-    for name, value in fields.items():
-        setattr(idea, name, value)
-    idea.save(update_fields=fields)
+    save_fields(idea, **fields)
     broadcast_change(idea.workspace_id, "ideas", [idea.id])
 
 

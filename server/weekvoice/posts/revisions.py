@@ -7,8 +7,8 @@ from uuid import UUID
 from weekvoice.accounts.models import User
 from weekvoice.brands.models import Brand, Channel
 from weekvoice.posts.errors import ChannelUnavailableError, NothingToUndoError
-from weekvoice.posts.locking import lock_post, require_editable, require_revision
-from weekvoice.posts.models import Post, PostRevision
+from weekvoice.posts.locking import lock_post, lock_posts, require_editable, require_revision
+from weekvoice.posts.models import Post, PostRevision, PostStatus
 from weekvoice.posts.tracking import tag_site_links
 from weekvoice.posts.transitions import PostEvent, apply_event
 from weekvoice.uploads.selectors import list_media
@@ -89,11 +89,23 @@ def restore_revision(post: Post, revision: PostRevision, *, author: User) -> Non
         content = replace(content, channel=post.channel, network_options=post.network_options)
     append_revision(
         post,
-        content,
+        tag_content_links(content, post.brand, post.id),
         author=author,
         is_generated=revision.is_generated,
         restored_number=revision.content_number,
     )
+
+
+def tag_draft_links(brand: Brand, *, author: User) -> None:
+    """Applies a new website to the drafts. A submitted post keeps the text that is reviewed."""
+    draft_ids = list(brand.posts.filter(status=PostStatus.DRAFT).values_list("id", flat=True))
+    with lock_posts(draft_ids) as posts:
+        for post in posts:
+            has_untagged_link = (
+                tag_content_links(get_content(post), brand, post.id).text != post.text
+            )
+            if post.status == PostStatus.DRAFT and has_untagged_link:
+                restore_revision(post, get_current_revision(post), author=author)
 
 
 def save_revision(

@@ -8,7 +8,8 @@ from weekvoice.brands.models import Network
 from weekvoice.core.links import find_links
 
 POST_ID_PARAMETER = "utm_content"
-CAMPAIGN = "weekvoice"
+# Not the product's name, because a white-labelled review page shows the link.
+CAMPAIGN = "posts"
 NETWORK_SOURCES = {f"utm_source={label.lower()}" for label in map(str, Network.labels)}
 
 

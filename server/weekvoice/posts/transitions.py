@@ -3,6 +3,7 @@
 from enum import StrEnum, auto
 from typing import Any, NamedTuple
 
+from weekvoice.core.models import save_fields
 from weekvoice.notifications.live import broadcast_change
 from weekvoice.posts.errors import InvalidTransitionError
 from weekvoice.posts.models import Post
@@ -68,9 +69,7 @@ def get_next_status(status: str, event: PostEvent) -> Status:
 
 def update_post_fields(post: Post, **fields: Any) -> None:
     """Saves `fields` of a locked `post` and tells the workspace's open apps after commit."""
-    for name, value in fields.items():
-        setattr(post, name, value)
-    post.save(update_fields=fields)
+    save_fields(post, **fields)
     broadcast_change(post.workspace_id, "posts", [post.id])
 
 

@@ -3,6 +3,7 @@ from typing import Any
 from django.db import transaction
 
 from weekvoice.accounts.models import User
+from weekvoice.core.models import save_fields
 from weekvoice.notifications.live import broadcast_change
 from weekvoice.workspaces.access import MANAGER_ROLES, require_role
 from weekvoice.workspaces.invitations import accept_invitation
@@ -33,8 +34,6 @@ def update_workspace(membership: Membership, fields: dict[str, Any]) -> None:
     """Changes no post: `two_step_approval` applies from each post's next approval."""
     require_role(membership, MANAGER_ROLES)
     workspace = membership.workspace
-    for name, value in fields.items():
-        setattr(workspace, name, value)
-    workspace.save(update_fields=fields)
+    save_fields(workspace, **fields)
     for resource in ("workspace", "me", "posts"):
         broadcast_change(workspace.id, resource)

@@ -16,8 +16,8 @@ from weekvoice.api.brands.serializers import (
 from weekvoice.api.common.views import WorkspaceView
 from weekvoice.brands.channels import create_channel, remove_channel
 from weekvoice.brands.selectors import get_brand, get_channel, list_brands, list_channels
-from weekvoice.brands.services import create_brand, update_brand
-from weekvoice.scheduling.post_moves import update_post_times
+from weekvoice.brands.services import create_brand
+from weekvoice.scheduling.brand_settings import change_brand_settings
 
 
 class BrandListView(WorkspaceView):
@@ -39,14 +39,13 @@ class BrandListView(WorkspaceView):
 class BrandView(WorkspaceView):
     @extend_schema(
         operation_id="updateBrand",
-        tags=["brands"],
+        tags=["brands", "channels", "posts"],
         request=BrandSettingsSerializer,
         responses=BrandSerializer,
     )
     def patch(self, request: Request, brand_id: UUID) -> Response:
         brand = get_brand(self.membership, brand_id)
-        update_brand(self.membership, brand, self.read_body(BrandSettingsSerializer))
-        update_post_times([brand])
+        change_brand_settings(self.membership, brand, self.read_body(BrandSettingsSerializer))
         return Response(BrandSerializer(brand).data)
 
 

@@ -61,7 +61,7 @@ class PostListView(WorkspaceView):
 
 class PostView(WorkspaceView):
     @extend_schema(
-        operation_id="getPost", tags=["posts", "brands", "workspaces"], responses=PostSerializer
+        operation_id="getPost", tags=["posts", "brands", "channels"], responses=PostSerializer
     )
     def get(self, request: Request, post_id: UUID) -> Response:
         return Response(serialize_post(get_post(self.membership, post_id), self.membership))
