@@ -1,9 +1,11 @@
 from datetime import date, timedelta
 
 import pytest
+from django.utils import timezone
 
 from tests.factories import PostFactory
 from tests.reviews.support import build_batch_body, send_client_decision, send_decision
+from weekvoice.core.models import save_fields
 from weekvoice.notifications.models import Notification
 from weekvoice.reviews.tasks import send_client_review_reminders
 
@@ -96,6 +98,24 @@ def test_sender_is_reminded_once_a_day_ahead(clock, link, post, hours_before_slo
 
 def test_answered_post_causes_no_reminder(clock, anonymous_client, link, post):
     send_client_decision(anonymous_client, link, post, "approve")
+    clock.move_to(post.scheduled_at - timedelta(hours=23))
+
+    send_client_review_reminders()
+
+    assert list_recipients("client_review_pending") == []
+
+
+def test_paused_brand_causes_no_reminder(clock, link, post):
+    save_fields(post.brand, is_paused=True)
+    clock.move_to(post.scheduled_at - timedelta(hours=23))
+
+    send_client_review_reminders()
+
+    assert list_recipients("client_review_pending") == []
+
+
+def test_expired_plan_causes_no_reminder(clock, link, post):
+    save_fields(post.workspace.owner, trial_ends_at=timezone.now())
     clock.move_to(post.scheduled_at - timedelta(hours=23))
 
     send_client_review_reminders()
