@@ -447,6 +447,8 @@ paths:
         required: true
       tags:
       - brands
+      - channels
+      - posts
       requestBody:
         content:
           application/json:
@@ -2890,7 +2892,7 @@ paths:
       tags:
       - posts
       - brands
-      - workspaces
+      - channels
       security:
       - bearerAuth: []
       responses:

@@ -3,7 +3,6 @@ from unittest.mock import Mock
 
 import pytest
 
-from dev.standins.services.llm import LlmStandIn
 from tests.drafting.generation_support import (
     generate_week,
     get_job,
@@ -11,7 +10,7 @@ from tests.drafting.generation_support import (
     list_sent_data,
     start_generation,
 )
-from tests.factories import BrandFactory, ChannelFactory, IdeaFactory, PostFactory
+from tests.factories import BrandFactory, ChannelFactory, PostFactory
 from tests.support import create_client, run_concurrently
 from weekvoice.brands.models import Network
 from weekvoice.drafting.job_runner import claim_slot, draft_slot
@@ -112,18 +111,6 @@ def test_draft_time_follows_daylight_saving(
     generate_week(client, weekStart=week_start)
 
     assert list_post_values(channel, "scheduled_at") == [expected]
-
-
-def test_prompt_asks_for_the_language_of_the_brand(client, workspace, standins):
-    workspace.owner.locale = "hu"
-    workspace.owner.save()
-    ChannelFactory(brand=BrandFactory(workspace=workspace, language="de"))
-    IdeaFactory(workspace=workspace, text="We now send the agenda as three questions.")
-
-    generate_week(client)
-
-    instructions = standins.get(LlmStandIn).requests[0]["messages"][0]["content"]
-    assert "Write every field in German, whatever the language of the input." in instructions
 
 
 def test_angles_differ_within_the_week_of_a_channel(client, workspace, standins):

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from difflib import SequenceMatcher
 from enum import StrEnum
 
-from weekvoice.core.text import count_utf16_units
+from weekvoice.core.text import count_utf16_units, get_opening_line
 from weekvoice.drafting.figures import find_unsupported_figures
 from weekvoice.masking.placeholders import find_placeholders
 
@@ -38,10 +38,6 @@ class DraftRules:
     banned_words: Sequence[str] = ()
     material_text: str = ""
     original_text: str = ""
-
-
-def get_opening_line(text: str) -> str:
-    return text.strip().partition("\n")[0]
 
 
 def is_repeat(text: str, other_text: str) -> bool:

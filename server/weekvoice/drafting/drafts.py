@@ -1,5 +1,6 @@
 """Writes a new post from material, and saves it."""
 
+from collections.abc import Sequence
 from dataclasses import replace
 from datetime import date, timedelta
 from enum import StrEnum
@@ -8,9 +9,8 @@ from django.db import transaction
 
 from weekvoice.accounts.models import User
 from weekvoice.brands.models import Channel, Network
-from weekvoice.core.text import count_utf16_units
+from weekvoice.core.text import count_utf16_units, get_opening_line
 from weekvoice.core.time_zones import get_week_start
-from weekvoice.drafting.checks import get_opening_line
 from weekvoice.drafting.context import build_draft_context
 from weekvoice.drafting.material import Material, build_material_label
 from weekvoice.drafting.prompt_records import save_prompt_records
@@ -64,23 +64,31 @@ def describe_task(channel: Channel, post_date: date, material: Material) -> dict
 
 
 def write_draft(
-    channel: Channel, post_date: date, material: Material, voice: VoiceContext | None = None
+    channel: Channel,
+    post_date: date,
+    material: Material,
+    voice: VoiceContext | None = None,
+    *,
+    first_attempt: Draft | None = None,
+    unsaved_texts: Sequence[str] = (),
 ) -> Draft:
-    """Calls the model, so it must not run inside a transaction. `post_date` is brand-local."""
+    """Calls the model, so it must not run inside a transaction. `post_date` is brand-local.
+
+    The draft must repeat neither the brand's posts of that week nor `unsaved_texts`.
+    """
     context = build_draft_context(channel, post_date, material.excerpt, voice)
-    citation = f"\n\n{material.url}" if material.url else ""
-    draft = write_checked_draft(
+    return write_checked_draft(
         DRAFT_PROMPT,
         context,
         data=describe_task(channel, post_date, material),
         rules=replace(
             context.rules,
-            max_length=context.rules.max_length - count_utf16_units(citation),
+            max_length=context.rules.max_length - count_utf16_units(material.citation),
             material_text=join_known_facts(channel, material),
         ),
-        list_other_texts=lambda: list_week_texts(channel, post_date),
+        list_other_texts=lambda: [*list_week_texts(channel, post_date), *unsaved_texts],
+        first_attempt=first_attempt,
     )
-    return replace(draft, text=draft.text + citation)
 
 
 def join_known_facts(channel: Channel, material: Material) -> str:
@@ -92,9 +100,8 @@ def join_known_facts(channel: Channel, material: Material) -> str:
 
 def build_network_options(draft: Draft, channel: Channel) -> dict[str, str]:
     title = get_opening_line(draft.text)
-    is_usable = count_utf16_units(title) <= MAX_YOUTUBE_TITLE_LENGTH and not find_placeholders(
-        title
-    )
+    is_short = count_utf16_units(title) <= MAX_YOUTUBE_TITLE_LENGTH
+    is_usable = is_short and not find_placeholders(title)
     return {"title": title} if channel.network == Network.YOUTUBE and is_usable else {}
 
 
@@ -111,7 +118,9 @@ def save_draft(
         opening_lines=draft.opening_lines,
     )
     content = PostContent(
-        channel=channel, text=draft.text, network_options=build_network_options(draft, channel)
+        channel=channel,
+        text=draft.text + material.citation,
+        network_options=build_network_options(draft, channel),
     )
     post = create_post(content, time, author=author, origin=origin, is_generated=True)
     save_prompt_records(post, draft.completions, join_known_facts(channel, material))

@@ -9,7 +9,7 @@ from django.db import transaction
 from weekvoice.brands.models import Channel
 from weekvoice.core.rate_limits import enforce_rate_limit
 from weekvoice.core.time_zones import get_week_start
-from weekvoice.drafting.generation_errors import NoActiveChannelError
+from weekvoice.drafting.errors import NoActiveChannelError
 from weekvoice.drafting.job_runner import dispatch_slots, fail_stalled_jobs, lock_workspace_jobs
 from weekvoice.drafting.material_selection import assign_material
 from weekvoice.drafting.models import UNFINISHED_STATUSES, GenerationJob, JobSlot, JobSlotStatus

@@ -15,15 +15,17 @@ from django.db import transaction
 from django.db.models import Exists, OuterRef, Q
 from django.utils import timezone
 
-from weekvoice.brands.models import Brand
+from weekvoice.brands.models import Brand, Channel
 from weekvoice.core.errors import ApplicationError
-from weekvoice.drafting.drafts import save_draft, write_draft
-from weekvoice.drafting.generation_errors import GenerationInterruptedError
+from weekvoice.drafting.drafts import list_week_texts, save_draft, write_draft
+from weekvoice.drafting.errors import GenerationInterruptedError
 from weekvoice.drafting.job_notifications import notify_job_result
 from weekvoice.drafting.material import Material, build_event_material, build_idea_material
 from weekvoice.drafting.models import UNFINISHED_STATUSES, JobSlot, JobSlotStatus
-from weekvoice.drafting.writing import Draft
-from weekvoice.ideas.models import Idea, IdeaStatus
+from weekvoice.drafting.writing import Draft, is_repairable_repeat
+from weekvoice.ideas.errors import IdeaClosedError
+from weekvoice.ideas.models import IdeaStatus
+from weekvoice.ideas.services import lock_idea, update_idea_fields
 from weekvoice.notifications.live import broadcast_change
 from weekvoice.posts.models import MaterialKind
 from weekvoice.posts.services import PostTime
@@ -72,10 +74,14 @@ def load_job_voice(_job_id: UUID, brand: Brand) -> VoiceContext:
     return load_voice_context(brand)
 
 
-def write_slot_draft(job_slot: JobSlot, material: Material) -> Draft:
+def write_slot_draft(
+    job_slot: JobSlot, material: Material, first_attempt: Draft | None = None
+) -> Draft:
     with voice_cache_lock:
         voice = load_job_voice(job_slot.job_id, job_slot.channel.brand)
-    return write_draft(job_slot.channel, job_slot.local_date, material, voice)
+    return write_draft(
+        job_slot.channel, job_slot.local_date, material, voice, first_attempt=first_attempt
+    )
 
 
 def finish_slot(job_slot: JobSlot, status: JobSlotStatus, reason: str = "") -> bool:
@@ -84,24 +90,42 @@ def finish_slot(job_slot: JobSlot, status: JobSlotStatus, reason: str = "") -> b
     return running_slots.update(status=status, reason=reason) == 1
 
 
-def mark_idea_used(idea: Idea) -> None:
-    """An idea that can be split stays in the ideas box, because one draft does not exhaust it."""
-    unsplittable_ideas = Idea.objects.filter(id=idea.id, status=IdeaStatus.NEW, split_count=0)
-    if unsplittable_ideas.update(status=IdeaStatus.USED):
-        broadcast_change(idea.workspace_id, "ideas", [idea.id])
+def mark_idea_used(idea_id: UUID, channel: Channel) -> None:
+    """Raises if the idea was dismissed, reassigned or accepted while the model was writing.
+
+    An idea that can be split stays in the ideas box, because one draft does not exhaust it. It
+    gets the brand of `channel`, so that a later edit cannot suggest it to another brand.
+    """
+    with lock_idea(idea_id) as idea:
+        is_dismissed = idea.status == IdeaStatus.DISMISSED
+        is_reassigned = idea.brand_id not in (None, channel.brand_id)
+        if is_dismissed or is_reassigned or idea.posts.filter(channel=channel).exists():
+            raise IdeaClosedError(f"idea_id={idea.id} is no longer open to channel_id={channel.id}")
+        if idea.status == IdeaStatus.NEW:
+            status = IdeaStatus.NEW if idea.split_count else IdeaStatus.USED
+            update_idea_fields(idea, status=status, brand=channel.brand)
 
 
 @transaction.atomic
-def fill_slot(job_slot: JobSlot, draft: Draft, material: Material) -> None:
-    """Saves `draft` unless the slot was taken while the model was writing."""
-    slot = reserve_slot(job_slot.channel, job_slot.local_date)
+def fill_slot(job_slot: JobSlot, draft: Draft, material: Material) -> bool:
+    """Saves `draft` unless the slot was taken while the model was writing.
+
+    Returns False, and leaves the slot running, if `draft` needs a repair first.
+    """
+    channel = job_slot.channel
+    # Of two drafts that finish together, the one that gets this lock second sees the other.
+    Brand.objects.select_for_update(no_key=True).filter(id=channel.brand_id).values("id").first()
+    if is_repairable_repeat(draft, list_week_texts(channel, job_slot.local_date)):
+        return False
+    slot = reserve_slot(channel, job_slot.local_date)
     if slot is None:
         finish_slot(job_slot, JobSlotStatus.SKIPPED, FILLED)
     elif finish_slot(job_slot, JobSlotStatus.CREATED):
+        if material.idea_id:
+            mark_idea_used(material.idea_id, channel)
         time = PostTime(**slot.get_time_fields())
-        save_draft(draft, material, job_slot.channel, time, author=job_slot.job.requested_by)
-        if job_slot.source_idea:
-            mark_idea_used(job_slot.source_idea)
+        save_draft(draft, material, channel, time, author=job_slot.job.requested_by)
+    return True
 
 
 def claim_slot(job_slot_id: str) -> JobSlot | None:
@@ -120,7 +144,9 @@ def draft_slot(job_slot_id: str) -> None:
         return
     try:
         material = build_slot_material(job_slot)
-        fill_slot(job_slot, write_slot_draft(job_slot, material), material)
+        draft = write_slot_draft(job_slot, material)
+        while not fill_slot(job_slot, draft, material):
+            draft = write_slot_draft(job_slot, material, first_attempt=draft)
     except ApplicationError as error:
         finish_slot(job_slot, JobSlotStatus.FAILED, error.code)
     except Exception:

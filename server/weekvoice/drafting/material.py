@@ -18,7 +18,7 @@ MAX_LABEL_LENGTH = 120
 
 @dataclass(frozen=True, kw_only=True)
 class Material:
-    """The post ends with `url`, which code appends so that the model cannot alter it."""
+    """The post ends with `citation`, which code appends so that the model cannot alter it."""
 
     kind: MaterialKind
     text: str
@@ -27,6 +27,10 @@ class Material:
     url: str = ""
     idea_id: UUID | None = None
     event_id: UUID | None = None
+
+    @property
+    def citation(self) -> str:
+        return f"\n\n{self.url}" if self.url else ""
 
     @property
     def excerpt(self) -> str:

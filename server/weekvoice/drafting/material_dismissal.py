@@ -4,8 +4,8 @@ from django.db import transaction
 from django.db.models import Q
 
 from weekvoice.core.time_zones import get_local_date, get_week_start
+from weekvoice.drafting.errors import NoMaterialError
 from weekvoice.drafting.generation import list_active_channels, list_week_slots, start_job
-from weekvoice.drafting.generation_errors import NoMaterialError
 from weekvoice.drafting.job_runner import lock_workspace_jobs
 from weekvoice.drafting.models import UNFINISHED_STATUSES, DismissedEvent, GenerationJob, JobSlot
 from weekvoice.ideas.models import Idea, IdeaStatus

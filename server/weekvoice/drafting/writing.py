@@ -10,12 +10,13 @@ from weekvoice.drafting.checks import (
     DraftRules,
     Problem,
     find_problems,
+    find_repeated_openings,
     list_distinct_lines,
 )
 from weekvoice.drafting.context import DraftContext
 from weekvoice.llm.errors import LlmError, LlmInvalidOutputError
 from weekvoice.llm.gateway import Completion, request_completion
-from weekvoice.llm.prompts import Prompt, PromptOption, PromptOutput
+from weekvoice.llm.prompts import Prompt, PromptOutput
 from weekvoice.masking.placeholders import PLACEHOLDER_PATTERN
 
 MAX_TOPIC_LENGTH = 100
@@ -38,6 +39,12 @@ class Draft:
     completions: list[Completion[DraftOutput]]
 
 
+def is_repairable_repeat(draft: Draft, other_texts: Sequence[str]) -> bool:
+    """Whether `draft` repeats one of `other_texts` and has not used its one repair."""
+    has_used_repair = bool(draft.problems) or len(draft.completions) > 1
+    return not has_used_repair and bool(find_repeated_openings(draft.text, other_texts))
+
+
 def describe_rejection(draft: Draft) -> dict[str, object]:
     problems = [{"kind": problem.kind, "values": problem.values} for problem in draft.problems]
     return {"rejected_draft": {"text": draft.text, "problems": problems}}
@@ -49,24 +56,27 @@ def write_checked_draft(
     *,
     data: Mapping[str, object],
     rules: DraftRules,
-    options: Mapping[str, PromptOption] | None = None,
     list_other_texts: Callable[[], Sequence[str]] = list,
+    first_attempt: Draft | None = None,
 ) -> Draft:
     """Returns the attempt with the fewest problems; the caller decides about those that remain.
 
     Values that were masked in `rules.original_text` are restored. `list_other_texts` is called
     after each reply, so that it includes the drafts that were written in the meantime.
+    A `first_attempt` is checked again in place of the first request.
     """
-    brand = context.channel.brand
-    completions: list[Completion[DraftOutput]] = []
+    completions = list(first_attempt.completions) if first_attempt else []
+
+    def check_draft(text: str, opening_lines: list[str], topic: str) -> Draft:
+        problems = find_problems(text, opening_lines, rules, list_other_texts())
+        return Draft(text, opening_lines, topic, problems, completions)
 
     def request_draft(repair_data: Mapping[str, object]) -> Draft:
         completion = request_completion(
             prompt=prompt,
-            workspace_id=brand.workspace_id,
-            language=brand.language,
+            brand=context.channel.brand,
             data={**context.data, **data, **repair_data},
-            options={**context.options, **(options or {})},
+            options=context.options,
         )
         completions.append(completion)
         output, session = completion.output, completion.session
@@ -77,10 +87,12 @@ def write_checked_draft(
         body = session.restore_values(output.body, rules.original_text).removeprefix(first_line)
         text = f"{first_line}\n\n{body.strip()}".strip()
         topic = PLACEHOLDER_PATTERN.sub("", output.topic).strip()[:MAX_TOPIC_LENGTH]
-        problems = find_problems(text, opening_lines, rules, list_other_texts())
-        return Draft(text, opening_lines, topic, problems, completions)
+        return check_draft(text, opening_lines, topic)
 
-    drafts = [request_draft({})]
+    if first_attempt:
+        drafts = [check_draft(first_attempt.text, first_attempt.opening_lines, first_attempt.topic)]
+    else:
+        drafts = [request_draft({})]
     if drafts[0].problems:
         # A failed repair must not lose the first draft, which the user can still edit.
         with suppress(LlmError, RateLimitedError):

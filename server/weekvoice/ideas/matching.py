@@ -87,7 +87,7 @@ def match_channel(text: str, channels: Sequence[Channel]) -> Channel | None:
 def build_suggestion_fields(
     workspace_id: UUID, text: str, chosen_brand_id: UUID | None
 ) -> dict[str, Brand | Channel | None]:
-    """Returns the `Idea` fields for `text`. A brand without a channel is the last resort."""
+    """Returns the `Idea` fields for `text`. Of equal matches, a brand with a channel wins."""
     brands = Brand.objects.filter(workspace_id=workspace_id, is_archived=False)
     if chosen_brand_id:
         brands = brands.filter(id=chosen_brand_id)
@@ -96,6 +96,6 @@ def build_suggestion_fields(
         "created_at"
     )
     brand_ids = {channel.brand_id for channel in channels}
-    brand = match_brand(text, [item for item in all_brands if item.id in brand_ids] or all_brands)
+    brand = match_brand(text, sorted(all_brands, key=lambda item: item.id not in brand_ids))
     brand_channels = [channel for channel in channels if brand and channel.brand_id == brand.id]
     return {"suggested_brand": brand, "suggested_channel": match_channel(text, brand_channels)}

@@ -47,8 +47,7 @@ def write_suggestion(comment: InboxComment, voice: VoiceContext) -> str:
     text = MENTION_PATTERN.sub(format_placeholder(PlaceholderKind.CLIENT, 1), comment.text)
     completion = request_completion(
         prompt=REPLY_PROMPT,
-        workspace_id=comment.workspace_id,
-        language=brand.language,
+        brand=brand,
         data={
             "brand": {
                 "name": brand.name,

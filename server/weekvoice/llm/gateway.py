@@ -6,11 +6,11 @@ from dataclasses import dataclass
 from datetime import date
 from enum import Enum
 from typing import Generic
-from uuid import UUID
 
 import orjson
 from django.conf import settings
 
+from weekvoice.brands.models import Brand
 from weekvoice.core.database import release_connection
 from weekvoice.core.rate_limits import enforce_rate_limit
 from weekvoice.integrations.errors import ProviderError, RetryableError
@@ -23,7 +23,7 @@ from weekvoice.llm.errors import (
     LlmRefusedError,
 )
 from weekvoice.llm.prompts import OutputT, Prompt, PromptOption
-from weekvoice.masking.selectors import get_workspace_masker
+from weekvoice.masking.selectors import get_brand_masker
 from weekvoice.masking.session import MaskingSession
 
 logger = logging.getLogger(__name__)
@@ -48,10 +48,6 @@ class Completion(Generic[OutputT]):
     @property
     def hidden_counts(self) -> dict[str, int]:
         return {kind.value: count for kind, count in self.session.counts.items()}
-
-    @property
-    def placeholders(self) -> dict[str, str]:
-        return self.session.values
 
 
 def mask_value(value: object, session: MaskingSession) -> object:
@@ -87,17 +83,16 @@ def convert_provider_error(error: ProviderError) -> LlmError:
 def request_completion(
     *,
     prompt: Prompt[OutputT],
-    workspace_id: UUID,
-    language: str,
+    brand: Brand,
     data: Mapping[str, object],
     options: Mapping[str, PromptOption] | None = None,
 ) -> Completion[OutputT]:
     """Sends the masked `data` with the prompt's instructions. Call it outside a transaction.
 
-    `language` is the brand's. Put the stable fields of `data` first: servers cache a common prefix.
+    Put the stable fields of `data` first: servers cache a common prefix.
     """
-    enforce_rate_limit(scope="llm", key=str(workspace_id), rate=settings.LLM_WORKSPACE_RATE)
-    session = MaskingSession(get_workspace_masker(workspace_id), language)
+    enforce_rate_limit(scope="llm", key=str(brand.workspace_id), rate=settings.LLM_WORKSPACE_RATE)
+    session = MaskingSession(get_brand_masker(brand), brand.language)
     release_connection()
     request = ChatRequest(
         system_message=prompt.render_instructions(options or {}),

@@ -8,7 +8,12 @@ from weekvoice.masking.detectors.contacts import find_contact_spans
 from weekvoice.masking.detectors.name_groups import extend_names, find_repeated_names, join_names
 from weekvoice.masking.detectors.names import is_name
 from weekvoice.masking.detectors.places import find_compound_place_tokens
-from weekvoice.masking.detectors.terms import KnownNameIndex, PhraseIndex, split_term
+from weekvoice.masking.detectors.terms import (
+    KnownNameIndex,
+    PhraseIndex,
+    WholeNameIndex,
+    split_term,
+)
 from weekvoice.masking.folding import fold_text
 from weekvoice.masking.placeholders import PLACEHOLDER_PATTERN, PlaceholderKind
 from weekvoice.masking.spans import Span, blank_spans, merge_spans
@@ -28,19 +33,24 @@ class Masker:
     """Finds the sensitive values of a text. Threads can share one.
 
     `known_names` also match by their parts, `hidden_terms` match whole and win over everything,
-    and `allowed_terms` stay unless they are part of a longer value.
+    and `allowed_terms` stay unless they are part of a longer value. `whole_names` match whole and
+    yield to `allowed_terms`.
     """
 
     def __init__(
         self,
         *,
-        known_names: Iterable[str] = (),
+        known_names: Iterable[str] | KnownNameIndex = (),
+        whole_names: Iterable[str] = (),
         hidden_terms: Iterable[str] = (),
         allowed_terms: Iterable[str] = (),
     ) -> None:
         hidden_phrases = set(map(split_term, hidden_terms))
         self._allowed_phrases = set(map(split_term, allowed_terms)) - hidden_phrases
-        self._known_names = KnownNameIndex(known_names)
+        self._known_names = (
+            known_names if isinstance(known_names, KnownNameIndex) else KnownNameIndex(known_names)
+        )
+        self._whole_names = WholeNameIndex(whole_names)
         self._hidden_terms = PhraseIndex(hidden_phrases)
         self._allowed_terms = PhraseIndex(self._allowed_phrases)
         self._detect_cached_spans = lru_cache(MAX_CACHED_TEXT_COUNT)(self._detect_spans)
@@ -78,7 +88,7 @@ class Masker:
     def _find_name_spans(self, tokens: Sequence[Token]) -> list[Span]:
         for token in self._find_allowed_tokens(tokens):
             token.is_protected = True
-        names = set(self._known_names.find_tokens(tokens))
+        names = {*self._known_names.find_tokens(tokens), *self._whole_names.find_tokens(tokens)}
         for token in find_compound_place_tokens(tokens):
             token.is_protected = True
         names = extend_names(names.union(filter(is_name, tokens)))

@@ -13,6 +13,7 @@ from django.utils import timezone
 from django.utils.text import Truncator
 
 from weekvoice.brands.models import Channel
+from weekvoice.core.text import get_opening_line
 from weekvoice.stats.models import PostStat
 from weekvoice.stats.periods import Period
 from weekvoice.stats.selectors import list_post_stats
@@ -57,7 +58,7 @@ class Rankings:
 
 
 def extract_opening_line(text: str) -> str:
-    return Truncator(text.strip().partition("\n")[0].strip()).chars(MAX_OPENING_LINE_LENGTH)
+    return Truncator(get_opening_line(text)).chars(MAX_OPENING_LINE_LENGTH)
 
 
 def filter_rankable(stats: QuerySet[PostStat]) -> QuerySet[PostStat]:

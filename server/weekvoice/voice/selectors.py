@@ -7,12 +7,11 @@ from django.shortcuts import get_object_or_404
 
 from weekvoice.brands.models import Brand
 from weekvoice.posts.models import Post, PostStatus
+from weekvoice.stats.rankings import MIN_RANKED_REACH
 from weekvoice.voice.models import VoiceProfile, VoiceSample
 
 MAX_IMPORTED_TEXT_COUNT = 200
 MAX_PUBLISHED_TEXT_COUNT = 100
-# Below this reach, a single reaction decides the ranking.
-MIN_RANKED_REACH = 50
 
 
 @dataclass(frozen=True)

@@ -10,8 +10,8 @@ export const addTagTypes = [
   'calendar',
   'options',
   'brands',
-  'voice',
   'channels',
+  'voice',
   'competitors',
   'designConnection',
   'designs',
@@ -26,7 +26,6 @@ export const addTagTypes = [
   'members',
   'notifications',
   'notionExport',
-  'workspaces',
   'reviews',
   'quickPostChecks',
   'reports',
@@ -191,7 +190,7 @@ const injectedRtkApi = api
           method: 'PATCH',
           body: queryArg.patchedBrandSettingsRequest,
         }),
-        invalidatesTags: ['brands'],
+        invalidatesTags: ['brands', 'channels', 'posts'],
       }),
       connectAnalytics: build.mutation<
         ConnectAnalyticsApiResponse,
@@ -994,7 +993,7 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/posts/${encodeURIComponent(String(queryArg.postId))}`,
         }),
-        providesTags: ['posts', 'brands', 'workspaces'],
+        providesTags: ['posts', 'brands', 'channels'],
       }),
       deletePost: build.mutation<DeletePostApiResponse, DeletePostApiArg>({
         query: queryArg => ({

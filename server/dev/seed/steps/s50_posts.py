@@ -21,7 +21,7 @@ from weekvoice.drafting.prompt_records import save_prompt_records
 from weekvoice.drafting.writing import DraftOutput
 from weekvoice.ideas.models import Idea, IdeaStatus
 from weekvoice.llm.gateway import Completion, build_user_message
-from weekvoice.masking.selectors import get_workspace_masker
+from weekvoice.masking.selectors import get_brand_masker
 from weekvoice.masking.session import MaskingSession
 from weekvoice.posts.models import MaterialKind, Post, PostRevision, PostStatus, TimeReason
 from weekvoice.scheduling.slots import PAST, Slot, list_slots
@@ -116,7 +116,7 @@ def save_posts(posts: list[Post], *, is_generated: bool) -> None:
 def save_demo_prompt(post: Post, slot: Slot, text: DemoText, voice: VoiceContext) -> None:
     """Records the request that generation would have sent for `post`."""
     context = build_draft_context(slot.channel, slot.local_date, text.material.text, voice)
-    session = MaskingSession(get_workspace_masker(post.workspace_id), post.brand.language)
+    session = MaskingSession(get_brand_masker(post.brand), post.brand.language)
     data = context.data | describe_task(slot.channel, slot.local_date, text.material)
     instructions = DRAFT_PROMPT.render_instructions(context.options)
     completion = Completion(text.output, instructions, build_user_message(data, session), session)

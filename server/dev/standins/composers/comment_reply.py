@@ -1,13 +1,9 @@
-"""Answers a comment in its language, which is guessed from letters and common words."""
+"""Answers a comment in its language."""
 
-import re
 from typing import Any
 
-LANGUAGE_PATTERNS = {
-    "hu": re.compile(r"[őűáéíóú]|\b(?:van|nem|hogy|egy|ez|nagyon|mennyi)\b"),
-    "de": re.compile(r"[äß]|\b(?:und|der|die|das|ist|ich|ihr|wie|gibt|sehr|danke)\b"),
-    "en": re.compile(r"\b(?:the|you|this|that|how|what|is|we|it|thanks|great)\b"),
-}
+from dev.standins.prose.language import detect_text_language
+
 QUESTION_REPLIES = {
     "informal": {
         "en": "Good question. Send us a message and we’ll gladly tell you more.",
@@ -28,10 +24,6 @@ REMARK_REPLIES = {
 
 
 def compose_reply(data: dict[str, Any]) -> dict[str, Any]:
-    comment, brand = data["comment"].lower(), data["brand"]
-
-    def score_language(language: str) -> tuple[int, bool]:
-        return len(LANGUAGE_PATTERNS[language].findall(comment)), language == brand["language"]
-
+    comment, brand = data["comment"], data["brand"]
     replies = QUESTION_REPLIES[brand["form_of_address"]] if "?" in comment else REMARK_REPLIES
-    return {"reply": replies[max(LANGUAGE_PATTERNS, key=score_language)]}
+    return {"reply": replies[detect_text_language(comment, brand["language"])]}

@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from dev.standins.prose.language import detect_text_language
 from dev.standins.prose.neutral_wording import list_neutral_sentences
 from dev.standins.prose.phrases import load_phrases
 from weekvoice.masking.placeholders import PLACEHOLDER_PATTERN
@@ -21,32 +22,24 @@ HASHTAG_NETWORKS = {"linkedin_profile", "linkedin_page", "instagram", "tiktok"}
 MAX_QUOTED_SENTENCE_COUNT = 4
 MAX_QUOTED_SENTENCE_LENGTH = 400
 STEM_LENGTH = 5
-FUNCTION_WORDS = {
-    "en": {"the", "and", "with", "we", "our", "of", "to", "for", "that"},
-    "de": {"der", "die", "das", "und", "mit", "wir", "für", "nicht", "ein", "eine"},
-    "hu": {"az", "és", "hogy", "nem", "egy", "volt", "meg", "ma"},
-}
-
-
-def is_foreign_text(text: str, language: str) -> bool:
-    words = set(text.lower().split())
-    match_counts = {name: len(words & known) for name, known in FUNCTION_WORDS.items()}
-    return match_counts[language] < max(match_counts.values())
 
 
 def quote_material(data: Data) -> str:
-    """Returns "" for a topic, and for a text in another language, which rules cannot translate."""
-    language, material = data["brand"]["language"], data["material"]
-    if material["kind"] == "topic" or is_foreign_text(material["text"], language):
-        return ""
+    """Returns "" for a topic. Rules cannot translate, so another language stays in quotes."""
+    material, phrases = data["material"], load_phrases(data["brand"]["language"])
+    language = detect_text_language(material["text"], data["brand"]["language"])
     sentences = [
         sentence
         for sentence in list_neutral_sentences(material["text"], language)
         if len(sentence) <= MAX_QUOTED_SENTENCE_LENGTH and not sentence.startswith(("#", "Http"))
     ]
+    if material["kind"] == "topic" or not sentences:
+        return ""
     quotation = " ".join(sentences[:MAX_QUOTED_SENTENCE_COUNT])
-    lead: str = load_phrases(language)["leads"].get(material["kind"], "{title}")
-    return lead.format(title=quotation) if quotation else ""
+    lead: str = phrases["leads"].get(material["kind"], "{title}")
+    if language != data["brand"]["language"]:
+        lead = phrases["foreign_lead"]
+    return lead.format(title=quotation)
 
 
 def choose_topic(data: Data, slot_index: int) -> str:

@@ -5,11 +5,15 @@ import re
 from weekvoice.masking.placeholders import PLACEHOLDER_PATTERN
 
 SENTENCE_END_PATTERN = re.compile(r"(?<=[^\d\s][.!?])\s+|\s*\n\s*")
-ONE_CLIENT = r"\[CLIENT(?:_\d+)?\]"
+TITLE = r"\b(?:mrs?|ms|dr|prof|frau|herrn?|familie|firma)\.? "
+ONE_CLIENT = rf"(?:{TITLE})*\[CLIENT(?:_\d+)?\](?: úr\b)?"
 # A person and their company, as in "[CLIENT] from [CLIENT_2]", count as one client.
 CLIENT = rf"{ONE_CLIENT}(?:,? (?:(?:from|at|of|and|von|von der|bei|und|és) )?{ONE_CLIENT})*"
 AMOUNT = r"\[AMOUNT(?:_\d+)?\]"
 HUNGARIAN_CLIENT = rf"(?:\baz? )?{CLIENT}-?"
+# Masking hides a Hungarian name with its case ending. A verb of the same clause implies it.
+DATIVE_CLAUSE = r"(?=[^,.!?]*(?:küldt|írt|mondt|adt|mutatt|segített)(?:[ae]m|[uü]nk)\b)"
+COMITATIVE_CLAUSE = r"(?=[^,.!?]*t(?:[ae]m|[uü]nk)\b)"
 
 REPLACEMENTS = {
     "en": [
@@ -21,18 +25,25 @@ REPLACEMENTS = {
     "de": [
         (rf"\b(mit|bei|von|zu|nach) (?:der |dem )?{CLIENT}", r"\1 einem Kunden"),
         (rf"\b(für|an|über|ohne) (?:die |den )?{CLIENT}", r"\1 einen Kunden"),
+        # Before a noun it can be a genitive, whose article depends on the gender of that noun.
+        (rf"{CLIENT}s?(?= (?-i:[A-ZÄÖÜ]))", "[…]"),
         (rf"(?:\b(?:die|der) )?{CLIENT}s?", "ein Kunde"),
+        (rf", (Auftrag|Angebot|Projekt|Vertrag) (?:für|über) {AMOUNT}(?=\.|$)", r", dazu ein \1"),
         (rf",? (?:für|über|im Wert von) {AMOUNT}|\s*[,:–(-]\s*{AMOUNT}\)?", ""),
         (AMOUNT, "eine faire Summe"),
     ],
     "hu": [
+        # The period of "Kft." does not end the sentence.
+        (rf"({CLIENT})\.(?=-|(?: {AMOUNT})? (?-i:[a-záéíóöőúüű]))", r"\1"),
         (rf"{HUNGARIAN_CLIENT}n[ae]k\b", "egy ügyfélnek"),
         (rf"{HUNGARIAN_CLIENT}n[áé]l\b", "egy ügyfélnél"),
         (rf"{HUNGARIAN_CLIENT}t[óő]l\b", "egy ügyféltől"),
         (rf"{HUNGARIAN_CLIENT}\w{{0,2}}[ae]l\b", "egy ügyféllel"),
         (rf"{HUNGARIAN_CLIENT}\w?t\b", "egy ügyfelet"),
+        (rf"{HUNGARIAN_CLIENT}{DATIVE_CLAUSE}", "egy ügyfélnek"),
+        (rf"{HUNGARIAN_CLIENT}{COMITATIVE_CLAUSE}", "egy ügyféllel"),
         (rf"(?:^|(?<=[.!?,] )){HUNGARIAN_CLIENT}\w*", "egy ügyfél"),
-        # Masking can hide the suffix too. Inside a sentence, "with" is the likeliest one.
+        # Inside a sentence, "with" is the likeliest ending.
         (rf"{HUNGARIAN_CLIENT}\w*", "egy ügyféllel"),
         (rf"\s*[,:–(]?\s*{AMOUNT}-?\w*\)?(?: értékben)?", ""),
     ],

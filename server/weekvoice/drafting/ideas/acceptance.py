@@ -14,7 +14,7 @@ from weekvoice.core.time_zones import get_local_date
 from weekvoice.drafting.drafts import save_draft, write_draft
 from weekvoice.drafting.ideas.suggestions import resolve_channel
 from weekvoice.drafting.material import Material, build_idea_material
-from weekvoice.drafting.writing import Draft
+from weekvoice.drafting.writing import Draft, is_repairable_repeat
 from weekvoice.ideas.errors import (
     IdeaClosedError,
     IdeaNeedsChannelError,
@@ -28,7 +28,7 @@ from weekvoice.ideas.splitting import split_text
 from weekvoice.posts.models import Post
 from weekvoice.posts.services import PostTime
 from weekvoice.scheduling.rescheduling import reserve_slots_from
-from weekvoice.scheduling.slots import Slot
+from weekvoice.scheduling.slots import Slot, lock_channel_slots
 from weekvoice.workspaces.models import Membership
 
 
@@ -47,6 +47,19 @@ def write_drafts(slots: Sequence[Slot], materials: Sequence[Material]) -> list[D
     release_connection()
     with ThreadPoolExecutor(len(slots)) as executor:
         return list(executor.map(write_slot_draft, slots, materials))
+
+
+def write_distinct_drafts(slots: Sequence[Slot], materials: Sequence[Material]) -> list[Draft]:
+    """Repairs each draft that repeats an earlier one, which its own check could not see."""
+    drafts: list[Draft] = []
+    for slot, material, draft in zip(slots, materials, write_drafts(slots, materials), strict=True):
+        texts = [earlier_draft.text for earlier_draft in drafts]
+        if is_repairable_repeat(draft, texts):
+            draft = write_draft(
+                slot.channel, slot.local_date, material, first_attempt=draft, unsaved_texts=texts
+            )
+        drafts.append(draft)
+    return drafts
 
 
 def list_materials(idea: Idea, channel: Channel, *, is_split: bool) -> list[Material]:
@@ -96,13 +109,17 @@ def accept_idea(
     start_date = get_start_date(idea, channel, slot)
     with transaction.atomic():
         slots = reserve_slots_from(channel, start_date, len(materials))
-    drafts = write_drafts(slots, materials)
-    with lock_idea(idea.id) as locked_idea:
-        if locked_idea.status == IdeaStatus.NEW:
-            # A slot may have been filled while the model was writing.
-            slots = reserve_slots_from(channel, start_date, len(materials))
-            for draft, material, free_slot in zip(drafts, materials, slots, strict=True):
-                time = PostTime(**free_slot.get_time_fields())
-                save_draft(draft, material, channel, time, author=membership.user)
-            update_idea_fields(locked_idea, status=IdeaStatus.USED, brand=channel.brand)
-        return list_idea_posts(locked_idea)
+    drafts = write_distinct_drafts(slots, materials)
+
+    with transaction.atomic():
+        # A generation job also locks the channel before the idea, which prevents a deadlock.
+        lock_channel_slots(channel.id)
+        with lock_idea(idea.id) as locked_idea:
+            if locked_idea.status == IdeaStatus.NEW:
+                # A slot may have been filled while the model was writing.
+                slots = reserve_slots_from(channel, start_date, len(materials))
+                for draft, material, free_slot in zip(drafts, materials, slots, strict=True):
+                    time = PostTime(**free_slot.get_time_fields())
+                    save_draft(draft, material, channel, time, author=membership.user)
+                update_idea_fields(locked_idea, status=IdeaStatus.USED, brand=channel.brand)
+            return list_idea_posts(locked_idea)

@@ -127,3 +127,16 @@ class KnownNameIndex:
             is_city = token.word.category is Category.PLACE and not token.word.name
             return is_distinctive(token) and not (is_city and token.word.frequency)
         return token.word.category in (Category.NAME, Category.UNKNOWN)
+
+
+class WholeNameIndex:
+    """Names whose single words say nothing: the brand Leadership Lab must not hide a topic."""
+
+    def __init__(self, names: Iterable[str]) -> None:
+        self.phrases = PhraseIndex(remove_affixes(split_term(name)) for name in names)
+
+    def find_tokens(self, tokens: Sequence[Token]) -> Iterator[Token]:
+        for match in self.phrases.find_matches(tokens):
+            is_allowed = all(token.is_protected for token in match)
+            if not is_allowed and (len(match) > 1 or is_distinctive(match[0])):
+                yield from match
