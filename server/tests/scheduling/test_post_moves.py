@@ -42,6 +42,34 @@ def test_travel_day_moves_post_to_the_next_slot_and_keeps_its_status(client, pos
     assert (reload_post(post).scheduled_at, post.status) == (WEDNESDAY, "scheduled")
 
 
+def test_posts_of_one_channel_move_to_separate_slots_in_order(client, channel, post):
+    later_post = create_post(channel, scheduled_at=MONDAY + timedelta(hours=1))
+
+    add_stay(client, "Vienna", MONDAY.date())
+
+    times = [reload_post(item).scheduled_at for item in (post, later_post)]
+    assert times == [WEDNESDAY, NEXT_MONDAY]
+
+
+def test_only_one_post_returns_to_a_shared_slot(client, channel, post):
+    later_post = create_post(channel, scheduled_at=MONDAY + timedelta(hours=1))
+    add_stay(client, "Vienna", MONDAY.date())
+
+    reject_place(client, "Vienna", MONDAY.date())
+
+    times = [reload_post(item).scheduled_at for item in (post, later_post)]
+    assert times == [MONDAY, NEXT_MONDAY]
+
+
+def test_moves_have_a_constant_query_count(brand, traveller, django_assert_max_num_queries):
+    for channel in ChannelFactory.create_batch(20, brand=brand):
+        create_post(channel)
+    create_location(traveller, "Vienna", MONDAY.date())
+
+    with django_assert_max_num_queries(35):
+        assert apply_travel(traveller.id) == 20
+
+
 def test_move_skips_a_filled_slot(client, channel, post):
     create_post(channel, scheduled_at=WEDNESDAY)
 

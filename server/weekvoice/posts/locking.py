@@ -20,7 +20,10 @@ def lock_posts(post_ids: Collection[UUID]) -> Iterator[list[Post]]:
         # The fixed order prevents deadlocks between overlapping calls.
         rows = Post.objects.select_for_update(no_key=True).filter(id__in=post_ids).order_by("id")
         posts = Post.objects.filter(id__in=list(rows.values_list("id", flat=True)))
-        yield list(posts.select_related("brand", "channel", "workspace__owner"))
+        locked_posts = list(posts.select_related("brand", "channel", "workspace__owner"))
+        for post in locked_posts:
+            post.channel.brand = post.brand
+        yield locked_posts
 
 
 @contextmanager

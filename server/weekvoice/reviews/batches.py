@@ -56,10 +56,9 @@ def lock_revision(post_id: UUID, revision: int) -> Iterator[Post]:
 
 
 def lock_late_channels(posts: Sequence[Post]) -> None:
-    """Approving a late post locks its channel to reserve a slot. The order prevents deadlocks."""
+    """Approving a late post locks its channel, and locking them one by one could deadlock."""
     now = timezone.now()
-    for channel_id in sorted({post.channel_id for post in posts if post.scheduled_at <= now}):
-        lock_channel_slots(channel_id)
+    lock_channel_slots(*{post.channel_id for post in posts if post.scheduled_at <= now})
 
 
 def get_referenced_post(posts_by_id: Mapping[UUID, Post], reference: RevisionReference) -> Post:

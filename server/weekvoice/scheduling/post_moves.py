@@ -1,10 +1,13 @@
 """Keeps automatically timed posts off travel days and blocked days, and moves them back.
 
-Call these outside a transaction: each post is locked on its own, and then its channel.
+Call these outside a transaction: they lock posts, and then their channels.
 """
 
-from collections.abc import Collection
-from contextlib import suppress
+from collections import defaultdict
+from collections.abc import Collection, Iterator
+from contextlib import contextmanager
+from dataclasses import fields
+from datetime import date
 from uuid import UUID
 
 from django.db.models import F, QuerySet
@@ -13,21 +16,25 @@ from django.utils import timezone
 from weekvoice.brands.models import Brand
 from weekvoice.core.errors import NotFoundError
 from weekvoice.core.time_zones import get_local_date
+from weekvoice.notifications.live import broadcast_changes
 from weekvoice.posts.errors import TimeInPastError
-from weekvoice.posts.locking import lock_post
+from weekvoice.posts.locking import lock_post, lock_posts
 from weekvoice.posts.models import Post, TimeReason
 from weekvoice.posts.selectors import IS_VISIBLE, LOCAL_DATE
-from weekvoice.posts.services import PostTime, change_post_time, set_post_time
+from weekvoice.posts.services import PostTime, change_post_time
 from weekvoice.posts.transitions import OPEN_STATUSES, PUBLISHABLE_STATUSES
 from weekvoice.scheduling.availability import (
     UnavailableKind,
-    find_unavailable_day,
     list_unavailable_days,
 )
-from weekvoice.scheduling.errors import NoFreeSlotError
 from weekvoice.scheduling.models import PostMove
 from weekvoice.scheduling.move_notifications import notify_moves
-from weekvoice.scheduling.slots import list_filled_slots, lock_channel_slots, reserve_next_slots
+from weekvoice.scheduling.slots import (
+    SEARCH_HORIZONS,
+    count_slot_posts,
+    find_free_slots,
+    lock_channel_slots,
+)
 from weekvoice.workspaces.models import Membership
 
 AUTOMATIC_TIME_REASONS = (TimeReason.DEFAULT_TIME, TimeReason.BEST_HOUR)
@@ -48,73 +55,141 @@ def list_current_moves() -> QuerySet[PostMove]:
     return PostMove.objects.filter(post__in=list_movable_posts(), moved_to=F("post__scheduled_at"))
 
 
-def is_previous_slot_free(post: Post, move: PostMove) -> bool:
-    day = get_local_date(move.moved_from, post.brand.timezone)
-    is_filled = (post.channel_id, day) in list_filled_slots([post.channel], day, day, post.id)
-    return not is_filled and find_unavailable_day(post.brand, day) is None
+@contextmanager
+def lock_movable_posts(post_ids: Collection[UUID]) -> Iterator[list[Post]]:
+    """Yields those that can still be moved once they are locked, earliest first."""
+    with lock_posts(post_ids) as posts:
+        lock_channel_slots(*{post.channel_id for post in posts})
+        movable_ids = set(list_movable_posts().filter(id__in=post_ids).values_list("id", flat=True))
+        posts.sort(key=lambda post: post.scheduled_at)
+        yield [post for post in posts if post.id in movable_ids]
 
 
-def restore_post(post_id: UUID) -> None:
-    """Returns the post to the earliest of its previous times that is free again."""
-    with lock_post(post_id) as post:
-        if not list_current_moves().filter(post=post).exists():
-            return
-        lock_channel_slots(post.channel_id)
-        moves = post.moves.filter(moved_from__gt=timezone.now()).order_by("moved_from")
-        if move := next((item for item in moves if is_previous_slot_free(post, item)), None):
-            set_post_time(post, PostTime(move.moved_from, move.time_reason, move.time_sample_count))
-            post.moves.filter(moved_from__gte=move.moved_from).delete()
+def get_post_date(post: Post) -> date:
+    return get_local_date(post.scheduled_at, post.brand.timezone)
 
 
-def move_post(post_id: UUID) -> PostMove | None:
-    """Returns None if the post, once locked, no longer has to move."""
-    with lock_post(post_id) as post:
-        day = get_local_date(post.scheduled_at, post.brand.timezone)
-        unavailable_day = find_unavailable_day(post.brand, day)
-        if not unavailable_day or not list_movable_posts().filter(id=post.id).exists():
-            return None
-        [slot] = reserve_next_slots(post.channel, after=post.scheduled_at, ignored_post_id=post.id)
-        if not list_current_moves().filter(post=post).exists():
-            # A member has chosen another slot since, so the earlier times no longer apply.
-            post.moves.all().delete()
-        move = post.moves.create(
-            is_for_travel=unavailable_day.kind == UnavailableKind.TRAVEL,
-            moved_from=post.scheduled_at,
-            moved_to=slot.scheduled_at,
-            time_reason=post.time_reason,
-            time_sample_count=post.time_sample_count,
+def save_post_times(times: dict[Post, PostTime]) -> None:
+    ids_by_workspace = defaultdict(list)
+    for post, time in times.items():
+        for name, value in vars(time).items():
+            setattr(post, name, value)
+        ids_by_workspace[post.workspace_id].append(post.id)
+    # An upsert, because `bulk_update` builds a CASE branch per value and is several times slower.
+    Post.objects.bulk_create(
+        list(times),
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=[field.name for field in fields(PostTime)],
+    )
+    broadcast_changes("posts", ids_by_workspace)
+
+
+def choose_reverted_moves(posts: list[Post]) -> dict[Post, PostMove]:
+    """Gives each post in turn the move from the earliest of its previous slots that is free."""
+    moves = PostMove.objects.filter(post__in=posts, moved_from__gt=timezone.now())
+    zone_names = {post.id: post.brand.timezone for post in posts}
+    candidates = defaultdict(list)
+    for move in moves.order_by("moved_from"):
+        day = get_local_date(move.moved_from, zone_names[move.post_id])
+        candidates[move.post_id].append((day, move))
+    if not candidates:
+        return {}
+    dates = [day for post_candidates in candidates.values() for day, _ in post_candidates]
+    unavailable_days = list_unavailable_days({post.brand for post in posts}, min(dates), max(dates))
+    post_counts = count_slot_posts({post.channel for post in posts}, min(dates), max(dates))
+    reverted_moves = {}
+    for post in posts:
+        for day, move in candidates[post.id]:
+            if not post_counts[post.channel_id, day] and day not in unavailable_days[post.brand_id]:
+                post_counts[post.channel_id, get_post_date(post)] -= 1
+                post_counts[post.channel_id, day] += 1
+                reverted_moves[post] = move
+                break
+    return reverted_moves
+
+
+def restore_posts(post_ids: Collection[UUID]) -> None:
+    with lock_movable_posts(post_ids) as posts:
+        posts_by_id = {post.id: post for post in posts}
+        current_moves = list_current_moves().filter(post__in=posts).order_by("moved_from")
+        moves = choose_reverted_moves([posts_by_id[move.post_id] for move in current_moves])
+        save_post_times(
+            {
+                post: PostTime(move.moved_from, move.time_reason, move.time_sample_count)
+                for post, move in moves.items()
+            }
         )
-        set_post_time(post, PostTime(**slot.get_time_fields()))
-        return move
+        PostMove.objects.filter(post__in=moves, moved_from__gte=F("post__scheduled_at")).delete()
 
 
-def list_conflicting_post_ids(brands: Collection[Brand]) -> list[UUID]:
-    """Returns the movable posts that are on a travel day or a blocked day, earliest first."""
-    posts = list_movable_posts().filter(brand__in=brands).order_by("scheduled_at")
+def choose_next_times(posts: list[Post], end_date: date) -> dict[Post, PostTime]:
+    """Gives each post in turn the next free slot after it, if there is one until `end_date`."""
+    start_date = min(map(get_post_date, posts))
+    slots_by_channel = defaultdict(list)
+    for free_slot in find_free_slots({post.channel for post in posts}, start_date, end_date):
+        slots_by_channel[free_slot.channel.id].append(free_slot)
+    times = {}
+    for post in posts:
+        slots = slots_by_channel[post.channel_id]
+        if slot := next((slot for slot in slots if slot.scheduled_at > post.scheduled_at), None):
+            slots.remove(slot)
+            times[post] = PostTime(**slot.get_time_fields())
+    return times
+
+
+def build_move(post: Post, time: PostTime, cause: UnavailableKind) -> PostMove:
+    return PostMove(
+        post=post,
+        is_for_travel=cause == UnavailableKind.TRAVEL,
+        moved_from=post.scheduled_at,
+        moved_to=time.scheduled_at,
+        time_reason=post.time_reason,
+        time_sample_count=post.time_sample_count,
+    )
+
+
+def move_posts(post_ids: Collection[UUID]) -> list[PostMove]:
+    """Skips a post that no longer has to move once it is locked, or that has no free slot."""
+    with lock_movable_posts(post_ids) as locked_posts:
+        causes = find_conflicts({post.brand for post in locked_posts})
+        if not (posts := [post for post in locked_posts if post.id in causes]):
+            return []
+        for horizon in SEARCH_HORIZONS:
+            times = choose_next_times(posts, get_post_date(posts[-1]) + horizon)
+            if len(times) == len(posts):
+                break
+        # Where a member has chosen another slot since, the earlier times no longer apply.
+        current_ids = list_current_moves().filter(post__in=times).values("post")
+        PostMove.objects.filter(post__in=times).exclude(post__in=current_ids).delete()
+        moves = [build_move(post, time, causes[post.id]) for post, time in times.items()]
+        save_post_times(times)
+        return PostMove.objects.bulk_create(moves)
+
+
+def find_conflicts(brands: Collection[Brand]) -> dict[UUID, UnavailableKind]:
+    """Maps the id of each movable post on a travel day or a blocked day to the kind of that day."""
+    posts = list_movable_posts().filter(brand__in=brands)
     rows = list(posts.values_list("id", "brand_id", LOCAL_DATE))
     if not rows:
         return []
     dates = [day for _, _, day in rows]
     days_by_brand = list_unavailable_days(brands, min(dates), max(dates))
-    return [
-        post_id
+    return {
+        post_id: unavailable_day.kind
         for post_id, brand_id, day in rows
         if (unavailable_day := days_by_brand[brand_id].get(day))
         and unavailable_day.kind != UnavailableKind.HOLIDAY
-    ]
+    }
 
 
 def update_post_times(brands: Collection[Brand]) -> int:
     """Applies the brands' current travel and blocked days. Returns the count of posts moved off."""
-    current_moves = list_current_moves().filter(post__brand__in=brands).order_by("moved_from")
-    for post_id in current_moves.values_list("post_id", flat=True):
-        with suppress(NotFoundError):
-            restore_post(post_id)
-    moves = []
-    for post_id in list_conflicting_post_ids(brands):
-        with suppress(NotFoundError, NoFreeSlotError):
-            if move := move_post(post_id):
-                moves.append(move)
+    current_moves = list_current_moves().filter(post__brand__in=brands)
+    if moved_ids := list(current_moves.values_list("post_id", flat=True)):
+        restore_posts(moved_ids)
+    conflicting_ids = list(find_conflicts(brands))
+    moves = move_posts(conflicting_ids) if conflicting_ids else []
     notify_moves([move for move in moves if move.is_for_travel])
     return len(moves)
 

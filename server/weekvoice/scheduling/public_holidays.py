@@ -1,6 +1,5 @@
 from datetime import date
 from functools import lru_cache
-from importlib import import_module
 
 import holidays
 
@@ -10,8 +9,8 @@ ENGLISH_CATALOG = "en_US"
 
 
 def load_holiday_calendars() -> None:
-    """`holidays` imports the calendars of all countries when the first one is used."""
-    import_module("holidays.countries")
+    """The first use of any country imports the lunar and religious calendars that all share."""
+    holidays.country_holidays("DE")
 
 
 @lru_cache(maxsize=1024)

@@ -3,6 +3,7 @@
 Pass channels with `select_related("brand")`; the query count is then constant.
 """
 
+from collections import Counter
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
@@ -47,21 +48,24 @@ class Slot:
         }
 
 
-def list_filled_slots(
-    channels: Collection[Channel], start_date: date, end_date: date, ignored_post_id: UUID | None
-) -> set[tuple[UUID, date]]:
-    """Returns the channel id and brand-local date of each post in or next to the range."""
+def count_slot_posts(
+    channels: Collection[Channel],
+    start_date: date,
+    end_date: date,
+    ignored_post_id: UUID | None = None,
+) -> Counter[tuple[UUID, date]]:
+    """Counts the posts in or next to the range by channel id and brand-local date."""
     zone_names = {channel.id: channel.brand.timezone for channel in channels}
     posts = Post.objects.filter(
         channel_id__in=zone_names,
         scheduled_at__gte=datetime.combine(start_date - ONE_DAY, time.min, UTC),
         scheduled_at__lte=datetime.combine(end_date + ONE_DAY, time.max, UTC),
     )
-    return {
+    return Counter(
         (channel_id, get_local_date(scheduled_at, zone_names[channel_id]))
         for post_id, channel_id, scheduled_at in posts.values_list("id", "channel", "scheduled_at")
         if post_id != ignored_post_id
-    }
+    )
 
 
 def compute_slot_time(channel: Channel, day: date, best_hour: BestHour | None) -> datetime:
@@ -85,7 +89,7 @@ def list_slots(
     """
     brands = {channel.brand for channel in channels}
     unavailable_days = list_unavailable_days(brands, start_date, end_date)
-    filled_slots = list_filled_slots(channels, start_date, end_date, ignored_post_id)
+    filled_slots = count_slot_posts(channels, start_date, end_date, ignored_post_id)
     best_hours = compute_best_hours(channels)
 
     def find_skip_reason(channel: Channel, day: date, scheduled_at: datetime) -> str | None:
@@ -150,10 +154,12 @@ def find_next_slots(
     return next_slots
 
 
-def lock_channel_slots(channel_id: UUID) -> None:
-    """Serializes the writers of a channel's slots until the current transaction ends."""
+def lock_channel_slots(*channel_ids: UUID) -> None:
+    """Serializes the writers of the channels' slots until the current transaction ends."""
     # NO KEY UPDATE does not block the foreign key checks of rows that refer to the channel.
-    Channel.objects.select_for_update(no_key=True).filter(id=channel_id).values("id").first()
+    # The fixed order prevents deadlocks.
+    channels = Channel.objects.select_for_update(no_key=True).filter(id__in=channel_ids)
+    list(channels.order_by("id").values_list("id"))
 
 
 def reserve_slot(channel: Channel, local_date: date) -> Slot | None:
