@@ -20,6 +20,11 @@ SerializerClass = type[serializers.Serializer[Any]]
 class BaseView(APIView):
     metadata_class = None
 
+    @property
+    def default_response_headers(self) -> dict[str, str]:
+        # The HTTP clients of iOS and Android would otherwise write each response to a disk cache.
+        return {**super().default_response_headers, "Cache-Control": "private, no-store"}
+
     def read_body(self, serializer_class: SerializerClass) -> dict[str, Any]:
         """Returns the validated body. Every field is optional in a PATCH request."""
         is_partial = self.request.method == "PATCH"

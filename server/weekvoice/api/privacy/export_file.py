@@ -34,6 +34,5 @@ def build_export_response(user: User) -> StreamingHttpResponse:
         "Content-Type": "application/json",
         "Content-Length": str(byte_count),
         "Content-Disposition": 'attachment; filename="weekvoice-export.json"',
-        "Cache-Control": "no-store",
     }
     return StreamingHttpResponse(read_chunks(File(file), range(byte_count)), headers=headers)

@@ -75,6 +75,5 @@ class ReportFileView(WorkspaceView):
         file = get_report_file(self.membership, report_id)
         headers = {
             "Content-Disposition": content_disposition_header(True, build_file_name(file.report)),
-            "Cache-Control": "private, no-store",
         }
         return HttpResponse(bytes(file.content), content_type="application/pdf", headers=headers)
