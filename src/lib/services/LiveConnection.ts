@@ -35,10 +35,11 @@ export class LiveConnection {
   }
 
   disconnect(): void {
+    // First, because a listener may call connect(), whose socket must be closed too.
+    this.options.onDisconnect();
     clearTimeout(this.reconnectTimer);
     this.socket?.close();
     this.socket = null;
-    this.options.onDisconnect();
   }
 
   private openSocket(workspaceId: string): void {

@@ -104,3 +104,12 @@ it('keeps one socket open after the network returns', async () => {
 
   expect(server.sockets.filter(({isClosed}) => !isClosed)).toHaveLength(1);
 });
+
+it('has one open socket after the connection returns', async () => {
+  const {server, controls} = await startTestRuntime();
+  controls.setValue('isOnline', false);
+
+  controls.setValue('isOnline', true);
+
+  expect(server.sockets.filter(socket => !socket.isClosed)).toHaveLength(1);
+});
