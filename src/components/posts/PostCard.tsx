@@ -10,8 +10,11 @@ import {joinClasses} from '../../lib/helpers/classNames';
 import {useBrands} from '../../lib/hooks/useBrands';
 import {useChannelLabels} from '../../lib/hooks/useChannelLabels';
 import {useFormatters} from '../../lib/hooks/useFormatters';
+import {useAppSelector} from '../../lib/hooks/useStore';
+import {selectPostEdit} from '../../lib/store/offlineSlice';
 import NetworkIcon from '../channels/NetworkIcon';
 import TravelFootnotes from '../location/TravelFootnotes';
+import QueueItemStatus from '../offline/QueueItemStatus';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Footnote from '../ui/Footnote';
@@ -38,13 +41,15 @@ const PostCard: React.FC<PostCardProps> = ({
   const {formatTime} = useFormatters();
   const {getNetworkLabel} = useChannelLabels();
   const brand = useBrands().findBrand(post.brandId);
+  const queuedEdit = useAppSelector(state => selectPostEdit(state, post.id));
   if (brand === undefined) {
     return null;
   }
 
   const isSelectable = isSelected !== undefined;
   const time = formatTime(post.scheduledAt, brand.timezone);
-  const excerpt = post.excerpt.replace(/\s+/g, ' ').trim();
+  const waitingText = queuedEdit?.error ? undefined : queuedEdit?.edits?.text;
+  const excerpt = (waitingText ?? post.excerpt).replace(/\s+/g, ' ').trim();
   const missingMediaText =
     post.missingMedia && t(`card.missingMedia.${post.missingMedia}`);
   const details = [
@@ -108,6 +113,7 @@ const PostCard: React.FC<PostCardProps> = ({
             />
           ) : null}
         </View>
+        {queuedEdit && <QueueItemStatus item={queuedEdit} />}
         <PostSource post={post} />
         <TravelFootnotes postId={post.id} timeZone={brand.timezone} />
         {post.isWithClient && (

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildUser, buildWorkspace} from '../../../dev/testing/builders';
 import {ErrorResponse, type FakeRequest} from '../../../dev/testing/fakeServer';
 import {buildPost} from '../../../dev/testing/postBuilders';

@@ -31,6 +31,9 @@ const STORED_ENDPOINT_NAMES = [
   'getPost',
   'getPostHistory',
   'getPublication',
+  'getCalendar',
+  'getLocationSettings',
+  'getTravelNotices',
   'listIdeaPages',
   'getIdea',
 ] as const;
