@@ -8,6 +8,7 @@ import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import IconTile from '../../components/ui/IconTile';
 import type {HiddenCount} from '../../lib/api/generatedApi';
+import {useIsOnline} from '../../lib/hooks/useConnectivity';
 import MaskingPreviewSheet from './MaskingPreviewSheet';
 
 const KINDS: readonly HiddenCount['kind'][] = [
@@ -26,6 +27,7 @@ interface MaskingOverviewProps {
 
 const MaskingOverview: React.FC<MaskingOverviewProps> = ({sourceTermCount}) => {
   const {t} = useTranslation('masking');
+  const isOnline = useIsOnline();
   const [isPreviewVisible, setIsPreviewVisible] = useState(false);
 
   return (
@@ -50,6 +52,7 @@ const MaskingOverview: React.FC<MaskingOverviewProps> = ({sourceTermCount}) => {
         label={t('preview.title')}
         variant="secondary"
         isCompact
+        isDisabled={!isOnline}
         onPress={() => setIsPreviewVisible(true)}
       />
       <MaskingPreviewSheet

@@ -67,6 +67,7 @@ const ReviewLinkCard: React.FC<ReviewLinkCardProps> = ({link, onRevoke}) => {
           icon={faArrowUpFromBracket}
           variant="subtle"
           label={t('common:actions.share')}
+          isDisabled={!isOnline}
           onPress={() => shareReviewLink(link)}
         />
       </View>
@@ -85,6 +86,7 @@ const ReviewLinkCard: React.FC<ReviewLinkCardProps> = ({link, onRevoke}) => {
           variant="pill"
           icon={faCopy}
           label={t('links.copy')}
+          isDisabled={!isOnline}
           onPress={handleCopy}
         />
         <Button
