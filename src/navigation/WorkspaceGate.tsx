@@ -3,7 +3,6 @@ import {
   useGetMeQuery,
   useListBrandsQuery,
   useListChannelsQuery,
-  useListNetworkLimitsQuery,
 } from '../lib/api/generatedApi';
 import {useAppSelector} from '../lib/hooks/useStore';
 import {selectWorkspace} from '../lib/store/selectors';
@@ -30,7 +29,6 @@ const WorkspaceGate: React.FC = () => {
   });
   const brandsQuery = useListBrandsQuery();
   const channelsQuery = useListChannelsQuery();
-  useListNetworkLimitsQuery();
 
   if (
     hasWorkspace &&

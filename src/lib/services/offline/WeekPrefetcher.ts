@@ -60,7 +60,6 @@ export class WeekPrefetcher {
     if (COMPARED_FIELDS.every(name => storedPost?.[name] === summary[name])) {
       return true;
     }
-    // Not through RTK Query, which defers every invalidation while a request is pending.
     const {data, error} = await this.apiClient.sendRequest<Post>({
       url: `/posts/${summary.id}`,
       headers: {'X-Workspace-Id': scope.workspaceId},

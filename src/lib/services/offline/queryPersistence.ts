@@ -24,7 +24,6 @@ const STORED_ENDPOINT_NAMES = [
   'getMe',
   'listBrands',
   'listChannels',
-  'listNetworkLimits',
   'getOpeningWeek',
   'getWeekOverview',
   'listPosts',
