@@ -1,12 +1,10 @@
 from typing import Any
 
-from django.utils.text import Truncator
 from rest_framework import serializers
 
 from weekvoice.api.common.serializers import Serializer
 from weekvoice.brands.models import Network
-
-MAX_FIRST_LINE_LENGTH = 140
+from weekvoice.stats.rankings import extract_opening_line
 
 
 class UpcomingPostSerializer(Serializer):
@@ -18,8 +16,7 @@ class UpcomingPostSerializer(Serializer):
     first_line = serializers.SerializerMethodField()
 
     def get_first_line(self, row: dict[str, Any]) -> str:
-        first_line = row["text"].strip().partition("\n")[0].strip()
-        return Truncator(first_line).chars(MAX_FIRST_LINE_LENGTH)
+        return extract_opening_line(row["text"])
 
 
 class UpcomingPostListSerializer(Serializer):
