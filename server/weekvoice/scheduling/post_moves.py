@@ -65,7 +65,7 @@ def lock_movable_posts(post_ids: Collection[UUID]) -> Iterator[list[Post]]:
         yield [post for post in posts if post.id in movable_ids]
 
 
-def get_post_date(post: Post) -> date:
+def get_scheduled_date(post: Post) -> date:
     return get_local_date(post.scheduled_at, post.brand.timezone)
 
 
@@ -102,7 +102,7 @@ def choose_reverted_moves(posts: list[Post]) -> dict[Post, PostMove]:
     for post in posts:
         for day, move in candidates[post.id]:
             if not post_counts[post.channel_id, day] and day not in unavailable_days[post.brand_id]:
-                post_counts[post.channel_id, get_post_date(post)] -= 1
+                post_counts[post.channel_id, get_scheduled_date(post)] -= 1
                 post_counts[post.channel_id, day] += 1
                 reverted_moves[post] = move
                 break
@@ -125,7 +125,7 @@ def restore_posts(post_ids: Collection[UUID]) -> None:
 
 def choose_next_times(posts: list[Post], end_date: date) -> dict[Post, PostTime]:
     """Gives each post in turn the next free slot after it, if there is one until `end_date`."""
-    start_date = min(map(get_post_date, posts))
+    start_date = min(map(get_scheduled_date, posts))
     slots_by_channel = defaultdict(list)
     for free_slot in find_free_slots({post.channel for post in posts}, start_date, end_date):
         slots_by_channel[free_slot.channel.id].append(free_slot)
@@ -156,7 +156,7 @@ def move_posts(post_ids: Collection[UUID]) -> list[PostMove]:
         if not (posts := [post for post in locked_posts if post.id in causes]):
             return []
         for horizon in SEARCH_HORIZONS:
-            times = choose_next_times(posts, get_post_date(posts[-1]) + horizon)
+            times = choose_next_times(posts, get_scheduled_date(posts[-1]) + horizon)
             if len(times) == len(posts):
                 break
         # Where a member has chosen another slot since, the earlier times no longer apply.
