@@ -5,7 +5,12 @@ from weekvoice.masking.detectors.addresses import find_address_spans
 from weekvoice.masking.detectors.amounts import find_amount_spans
 from weekvoice.masking.detectors.companies import find_company_tokens
 from weekvoice.masking.detectors.contacts import find_contact_spans
-from weekvoice.masking.detectors.name_groups import extend_names, find_repeated_names, join_names
+from weekvoice.masking.detectors.name_groups import (
+    extend_names,
+    find_partly_masked_names,
+    find_repeated_names,
+    join_names,
+)
 from weekvoice.masking.detectors.names import is_name
 from weekvoice.masking.detectors.places import find_compound_place_tokens
 from weekvoice.masking.detectors.terms import (
@@ -93,5 +98,7 @@ class Masker:
             token.is_protected = True
         names = extend_names(names.union(filter(is_name, tokens)))
         names |= set(find_repeated_names(tokens, names))
-        names.update(find_company_tokens(tokens), *self._hidden_terms.find_matches(tokens))
+        names.update(find_company_tokens(tokens))
+        names |= set(find_partly_masked_names(tokens, names))
+        names.update(*self._hidden_terms.find_matches(tokens))
         return join_names(tokens, names)

@@ -9,13 +9,12 @@ class MaskingSession:
     """Masks the texts of one AI request, so that one value has one placeholder in all of them.
 
     A placeholder that a text already holds refers to a value of that text alone, so it is
-    renumbered like any other value. Its entry in `values` is the original placeholder.
+    renumbered like any other value.
     """
 
     def __init__(self, masker: Masker, language: str) -> None:
         self.masker = masker
         self.language = language
-        self.values: dict[str, str] = {}
         self.counts: Counter[PlaceholderKind] = Counter()
         self._placeholders: dict[tuple[str, str], str] = {}
 
@@ -46,7 +45,6 @@ class MaskingSession:
         if key not in self._placeholders:
             self.counts[kind] += 1
             self._placeholders[key] = format_placeholder(kind, self.counts[kind])
-            self.values[self._placeholders[key]] = value
         return self._placeholders[key]
 
 

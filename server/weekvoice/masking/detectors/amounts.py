@@ -36,15 +36,17 @@ SCALE = rf"(?: ?(?:{SCALE_WORD}{ENDING}?|(?:mio|mrd|tsd|mill?)\b\.?|k|mn?|bn)|[b
 FRACTION = (
     r"(?:(?:a )?(?:half|quarter)(?: of)? an?|three quarters of a|(?:einer? )?(?:halben?|viertel))"
 )
+SPOKEN_SCALE = r" (?:k(?![a-z])|mille|milla|misi)"
 SPELLED_NUMBER = (
     rf"(?:(?:{FRACTION}|a|a few|a couple(?: of)?|einer?) ?(?=hundred|{SCALE_WORD}))?{NUMBER_WORD}"
     rf"(?:(?:[ -]| (?:and|and a half|point|komma|egesz|es|to|bis) ){NUMBER_WORD}){{0,12}}"
-    rf"(?: and a half|ezre[stk]|{ENDING})?|ezret"
+    rf"(?:{SPOKEN_SCALE})?(?: and a half|ezre[stk]|{ENDING})?|ezret"
 )
 CURRENCY = (
     rf"(?:(?:\b(?:us|[acst]|nz|hk))?[€$£¥₹₣₿]|(?<![a-z])"
     rf"(?:{'|'.join(sorted(VOCABULARY.currencies, key=len, reverse=True))})"
-    rf"(?:(?:(?<=forint)|(?<=euro)|(?<=dollar)|(?<=frank)|(?<=rugo)){ENDING})?(?![a-z]))"
+    rf"(?:(?:(?<=forint)|(?<=euro)|(?<=dollar)|(?<=frank)|(?<=rugo)|(?<=korona)){ENDING})?"
+    r"(?![a-z]))"
 )
 LEADING_CURRENCY = (
     r"(?:(?:us|[acs]|nz|hk)?[€$£¥₹₣₿]"
@@ -56,7 +58,7 @@ NUMBER_PATTERN = re.compile(
     rf"|(?P<words>{SPELLED_NUMBER}))"
     rf"(?:(?: {{0,2}}|-)(?P<currency>(?:us-|us |schweizer )?{CURRENCY})(?!\d{{3}}|\d[.,])|(?!\w))"
 )
-SPELLED_SCALE_PATTERN = re.compile(rf"{SCALE_WORD}|hundred|hundert|szaz")
+SPELLED_SCALE_PATTERN = re.compile(rf"{SCALE_WORD}|{SPOKEN_SCALE}|hundred|hundert|szaz")
 VAGUE_NUMBER_PATTERN = re.compile(
     rf"(?:a |a few |eine? ?)?(?:{SPELLED_SCALE_PATTERN.pattern})\w{{0,3}}"
 )
@@ -66,7 +68,8 @@ YEAR_PATTERN = re.compile(r"(?:1\d|20)\d\d(?: ?(?:-|to|bis) ?\d{2,4})?")
 RECENT_YEAR_PATTERN = re.compile(r"20(?!00)[0-3]\d")
 # A percentage, ordinal, time, date, ratio or suffixed number continues with one of these.
 NON_AMOUNT_SUFFIX_PATTERN = re.compile(
-    r" ?[%°]|[:./-]\d|-(?!ert|(?<=[a-z]-)|r[oae]l?\b|[eo]?t\b)[a-z]|\+? ?x\b"
+    r" ?[%°]|[:./-]\d|\+? ?x\b"
+    r"|-(?!ert|(?<=[a-z]-)|(?:[rb][oae]l?|[aeo]?t|[aeo]s|[rtzn][ae]l)\b)[a-z]"
 )
 NON_AMOUNT_PREFIX_PATTERN = re.compile(r"(?:\d[:./-]|[#§] ?|[a-z][-/=]|\b(?:team|group|age) of )$")
 PERIOD_PATTERN = re.compile(
@@ -227,6 +230,7 @@ def is_amount(match: re.Match[str], text: str) -> bool:
         magnitude is Magnitude.SCALED
         or (magnitude is Magnitude.THOUSANDS and is_bare)
         or (magnitude is Magnitude.HUNDREDS and is_qualified)
+        or (is_qualified and context.preceding_words[:1] in (["for"], ["fur"]))
     )
 
 

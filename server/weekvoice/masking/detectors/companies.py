@@ -5,6 +5,7 @@ from itertools import takewhile
 
 from weekvoice.masking.detectors.cues import (
     ENGLISH_CLIENT_PREPOSITIONS,
+    GERMAN_ADJECTIVE_ENDINGS,
     has_determiner,
     has_person_cue,
     is_cue,
@@ -185,7 +186,19 @@ def match_deal_subject(token: Token) -> list[Token]:
     return run if is_active and any(verb.key in vocabulary.deal_verbs for verb in verbs) else []
 
 
+def match_german_subject(token: Token) -> list[Token]:
+    """Matches "Leuchtturm Recht will": two ordinary nouns would be written as one word."""
+    is_noun = not token.key.endswith(GERMAN_ADJECTIVE_ENDINGS)
+    is_uncommon = token.word.frequency < UNCOMMON_FREQUENCY
+    if not (token.word.language == "de" and token.is_sentence_start and is_noun and is_uncommon):
+        return []
+    run = [] if token.key in token.vocabulary.company_prefixes else list_capitalized_run(token)
+    is_spaced = len(run) > 1 and run[1].gap == " "
+    return run if is_spaced and is_specific(run) and is_subject(run[-1]) else []
+
+
 CONTEXT_RULES = (
+    match_german_subject,
     match_deal_subject,
     match_company_noun,
     match_company_cue,

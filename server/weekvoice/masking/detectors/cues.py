@@ -40,12 +40,16 @@ def is_title(token: Token) -> bool:
 
 
 def has_title(token: Token) -> bool:
-    """Matches "Frau Koch" and "Kiss úr", but not "eine Frau Kaffee kochen"."""
+    """Matches "Frau Koch", "Dr. von Alten" and "Kiss úr", but not "eine Frau Kaffee kochen"."""
     vocabulary = token.vocabulary
     if token.previous and token.previous_key in vocabulary.titles:
         if has_determiner(token.previous):
             return token.casing is not Casing.LOWER and token.word.category is not Category.ORDINARY
         return token.is_capitalized or bool(token.word.name) or not token.word.frequency
+    if token.previous and token.previous_key in vocabulary.name_particles:
+        title = token.previous.previous
+        if title and token.previous.previous_key in vocabulary.titles and not has_determiner(title):
+            return token.is_capitalized and token.previous_key not in vocabulary.determiners
     if token.next_key in vocabulary.trailing_titles and not is_cue(token):
         return token.is_capitalized or token.word.category is not Category.ORDINARY
     return False

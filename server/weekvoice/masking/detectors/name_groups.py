@@ -1,8 +1,14 @@
 """Extends single name words to whole names and joins them into spans."""
 
 from collections.abc import Iterator, Sequence
+from itertools import takewhile
 
-from weekvoice.masking.detectors.cues import has_determiner, is_cue, is_date_word
+from weekvoice.masking.detectors.cues import (
+    ENGLISH_CLIENT_PREPOSITIONS,
+    has_determiner,
+    is_cue,
+    is_date_word,
+)
 from weekvoice.masking.detectors.name_parts import can_be_name_part, continues_name, is_name_part
 from weekvoice.masking.detectors.places import has_place_cue
 from weekvoice.masking.lexicon.entries import Prevalence
@@ -16,6 +22,7 @@ from weekvoice.masking.spans import Span
 from weekvoice.masking.tokens import Casing, Token, list_following_tokens
 
 MAX_PARTICLE_COUNT = 2
+MAX_RUN_WORD_COUNT = 5
 EMPLOYER_PREPOSITIONS = ("from", "at", "von", "bei")
 
 
@@ -115,6 +122,27 @@ def find_repeated_names(tokens: Sequence[Token], names: set[Token]) -> Iterator[
             and not (has_determiner(token) or is_date_word(token))
         ):
             yield token
+
+
+def continues_proper_name(token: Token) -> bool:
+    vocabulary = token.vocabulary
+    kept_words = (vocabulary.public_names, vocabulary.calendar_words, vocabulary.titles)
+    return (
+        token.is_capitalized
+        and not (token.is_protected or token.word.place or is_cue(token))
+        and not any(token.key in words for words in kept_words)
+    )
+
+
+def find_partly_masked_names(tokens: Sequence[Token], names: set[Token]) -> Iterator[Token]:
+    """In "a workshop for Two Rivers Credit Union", one name word hides the whole run."""
+    for preposition in tokens:
+        if preposition.text in ENGLISH_CLIENT_PREPOSITIONS:
+            following_tokens = list_following_tokens(preposition, MAX_RUN_WORD_COUNT)
+            attached_tokens = takewhile(lambda token: token.is_attached, following_tokens)
+            run = list(takewhile(continues_proper_name, attached_tokens))
+            if not names.isdisjoint(run):
+                yield from run
 
 
 def join_names(tokens: Sequence[Token], names: set[Token]) -> list[Span]:

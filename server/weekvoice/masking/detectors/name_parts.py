@@ -95,7 +95,11 @@ def is_caseless_word_a_name_part(token: Token, name: Token) -> bool:
             )
         return is_surname_position and word.frequency < COMMON_FREQUENCY
     is_inflected = word.key.endswith(INFLECTION_ENDINGS[word.language])
-    is_rare = word.frequency < RARE_FREQUENCY and not is_inflected
+    # In "sandra holz wegen", nothing but the name explains the word before the preposition.
+    ends_phrase = not token.next_key or token.next_key in token.vocabulary.function_words
+    is_enclosed = ends_phrase and word.language == "de" and name.word.category is Category.NAME
+    max_frequency = COMMON_FREQUENCY if is_enclosed and word.key[-1] != "t" else RARE_FREQUENCY
+    is_rare = word.frequency < max_frequency and not is_inflected
     return (is_surname_position and is_rare) or (word.is_inflected_name and token.previous is name)
 
 

@@ -165,7 +165,10 @@ def is_ordinary_word_a_name(token: Token) -> bool:
     if word.place or is_demonym or token.is_in_tag or token.casing is Casing.LOWER:
         return False
     is_bare = not has_determiner(token)
-    if is_bare and token.is_capitalized and word.has_surname_ending and not word.frequency:
+    has_only_surname_form = word.has_surname_ending and not word.frequency
+    if is_bare and token.is_capitalized and has_only_surname_form:
+        return True
+    if word.language == "de" and token.casing is Casing.CASELESS and has_only_surname_form:
         return True
     if word.language == "hu":
         return is_hungarian_word_a_name(token)
