@@ -14,14 +14,14 @@
 <ul>
   <li>A profilod, a bejelentkezéseid, az értesítéseid, a tartózkodási helyeid és a meghívóid.</li>
   <li>A saját munkaterületeid a márkákkal, ötletekkel, posztokkal, képekkel, videókkal, logóval, statisztikákkal, jelentésekkel és hozzáférési tokenekkel együtt. Az ott ütemezett posztok nem jelennek meg.</li>
-  <li>Más munkaterületeken: a tagságod, a jóváhagyási linkjeid, a Canva-kapcsolatod és a forrásaid a bejegyzéseikkel, a kapcsolatok nevével és a belépési adatokkal együtt.</li>
+  <li>Más munkaterületeken: a tagságod, a jóváhagyási linkjeid, a Canva-kapcsolatod és a forrásaid a bejegyzéseikkel, a kapcsolattartók nevével és a belépési adatokkal együtt.</li>
 </ul>
 
 <h2>Mi marad meg?</h2>
 <ul>
   <li>A közzétett posztok megmaradnak a közösségi oldalakon, az exportált naptárak pedig a Notionben.</li>
   <li>Más munkaterületeken az ötleteid, posztjaid, feltöltéseid, megjegyzéseid és jóváhagyásaid a neved nélkül maradnak meg. A többi tag értesítéseiben a neved még legfeljebb 60 napig szerepelhet.</li>
-  <li>A csatornák a munkaterülethez tartoznak. Ha más munkaterületén személyes profilt csatlakoztattál, előbb válaszd le.</li>
+  <li>A csatornák a munkaterülethez tartoznak. Ha más munkaterületén személyes profilt kötöttél össze, előbb válaszd le.</li>
   <li>A biztonsági mentésekben a felülírásukig marad másolat.</li>
   <li>A fizetős csomagot ott kell lemondanod, ahol megvetted.</li>
 </ul>

@@ -9,13 +9,13 @@
 <p>Az első 14 nap ingyenes, és nem alakul át magától fizetős csomaggá. Az árakat, a számlázási időszakot és a lemondás feltételeit a fizetési oldalon találod. A tulajdonos csomagja a munkaterület minden tagjára érvényes. Ha lejár, a munkaterület csak olvasható lesz, és semmit nem teszünk közzé. Az adataidat ezután is exportálhatod és törölheted.</p>
 
 <h2>A tartalmad</h2>
-<p>Megengeded, hogy kizárólag a szolgáltatás nyújtásához tároljuk és feldolgozzuk a tartalmadat, maszkolt szöveget küldjünk az MI-szolgáltatónknak, és közzétegyük a jóváhagyott posztokat. Csak olyat tölts fel, amihez jogod van, és csak olyan fiókot vagy forrást csatlakoztass, amelyhez van engedélyed.</p>
+<p>Megengeded, hogy kizárólag a szolgáltatás nyújtásához tároljuk és feldolgozzuk a tartalmadat, maszkolt szöveget küldjünk az MI-szolgáltatónknak, és közzétegyük a jóváhagyott posztokat. Csak olyat tölts fel, amihez jogod van, és csak olyan fiókot vagy forrást köss össze, amelyhez van engedélyed.</p>
 
 <h2>Piszkozatok és jóváhagyás</h2>
 <p>A piszkozatokat MI írja. Lehet bennük tévedés, és a maszkolásból kimaradhat bizalmas adat. Jóváhagyás előtt olvass el minden posztot: azért, amit közzéteszel, te felelsz. Akinél jóváhagyási link van, az jóváhagyhatja a hozzá tartozó posztokat, ezért körültekintően oszd meg.</p>
 
 <h2>Közösségi oldalak és elérhetőség</h2>
-<p>Az egyes közösségi oldalak saját feltételei is érvényesek. A YouTube csatlakoztatásával elfogadod a <a href="https://www.youtube.com/t/terms">YouTube szolgáltatási feltételeit</a>. A közösségi oldalak elutasíthatnak posztokat vagy megszüntethetik a hozzáférést, és megszakítás nélküli működést sem tudunk ígérni. Ha egy posztot az időpontja után egy órán belül nem sikerül elküldeni, nem jelenik meg késve, hanem sikertelennek jelöljük.</p>
+<p>Az egyes közösségi oldalak saját feltételei is érvényesek. A YouTube összekötésével elfogadod a <a href="https://www.youtube.com/t/terms">YouTube szolgáltatási feltételeit</a>. A közösségi oldalak elutasíthatnak posztokat vagy megszüntethetik a hozzáférést, és megszakítás nélküli működést sem tudunk ígérni. Ha egy posztot az időpontja után egy órán belül nem sikerül elküldeni, nem jelenik meg késve, hanem sikertelennek jelöljük.</p>
 
 <h2>Mi nem megengedett?</h2>
 <p>Ne használd a Weekvoice-t jogellenes vagy megtévesztő tartalomra, spamre, mások jogainak megsértésére, adataik megszerzésére vagy a szolgáltatás túlterhelésére. Az ilyen fiókot felfüggeszthetjük.</p>
