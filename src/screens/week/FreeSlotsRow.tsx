@@ -12,7 +12,7 @@ interface FreeSlotsRowProps {
 const FreeSlotsRow: React.FC<FreeSlotsRowProps> = ({slotCount, action}) => {
   const {t} = useTranslation('week');
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-2 rounded-control border border-border bg-surface px-3">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-3.5">
       <Button {...action} variant="link" isCompact />
       <AppText variant="caption" color="textMuted">
         {t('freeSlotCount', {count: slotCount})}

@@ -11,6 +11,8 @@ interface ProgressCardProps {
   /** From 0 to 1. */
   progress: number;
   action?: ButtonProps;
+  /** A row along the bottom edge. */
+  children?: React.ReactNode;
 }
 
 const ProgressCard: React.FC<ProgressCardProps> = ({
@@ -18,18 +20,22 @@ const ProgressCard: React.FC<ProgressCardProps> = ({
   caption,
   progress,
   action,
+  children,
 }) => (
-  <Card tone="primary" className="flex-row items-center gap-2.5">
-    <View className="flex-1 gap-1.5">
-      <AppText variant="bodyStrong" aria-live="polite">
-        {title}
-      </AppText>
-      <ProgressBar progress={progress} label={caption} />
-      <AppText variant="caption" color="textMuted">
-        {caption}
-      </AppText>
+  <Card tone="primary" hasPadding={false}>
+    <View className="flex-row items-center gap-2.5 p-3.5">
+      <View className="flex-1 gap-1.5">
+        <AppText variant="bodyStrong" aria-live="polite">
+          {title}
+        </AppText>
+        <ProgressBar progress={progress} label={caption} />
+        <AppText variant="caption" color="textMuted">
+          {caption}
+        </AppText>
+      </View>
+      {action && <Button isCompact {...action} />}
     </View>
-    {action && <Button isCompact {...action} />}
+    {children}
   </Card>
 );
 

@@ -1,6 +1,7 @@
 import {faCalendarPlus} from '@fortawesome/free-solid-svg-icons/faCalendarPlus';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+import Card from '../../components/ui/Card';
 import {useGetWeekOverviewQuery} from '../../lib/api/generatedApi';
 import {useBrandFilter} from '../../lib/hooks/useBrandFilter';
 import FreeSlotsRow from './FreeSlotsRow';
@@ -32,15 +33,17 @@ const RestOfWeekOffer: React.FC<RestOfWeekOfferProps> = ({
     onShowWeek(currentWeekStart);
   };
   return (
-    <FreeSlotsRow
-      slotCount={slotCount}
-      action={{
-        ...generateAction,
-        icon: faCalendarPlus,
-        label: t('fillRestOfWeek'),
-        onPress: handlePress,
-      }}
-    />
+    <Card hasPadding={false}>
+      <FreeSlotsRow
+        slotCount={slotCount}
+        action={{
+          ...generateAction,
+          icon: faCalendarPlus,
+          label: t('fillRestOfWeek'),
+          onPress: handlePress,
+        }}
+      />
+    </Card>
   );
 };
 

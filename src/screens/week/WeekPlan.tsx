@@ -73,12 +73,17 @@ const WeekPlan: React.FC<WeekPlanProps> = ({
           onShowFailedPosts={() => setFilterName('needsAttention')}
         />
       )}
+    </View>
+  );
+  const footer = (
+    <View className="gap-2.5">
       {!isFiltered && isOpeningWeek && weekStart > currentWeekStart && (
         <RestOfWeekOffer
           currentWeekStart={currentWeekStart}
           onShowWeek={onShowWeek}
         />
       )}
+      {canSendWeek && <WeekReviewLinkButton posts={posts} />}
     </View>
   );
   const emptyState = (
@@ -132,9 +137,7 @@ const WeekPlan: React.FC<WeekPlanProps> = ({
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={<View className="grow pt-2">{emptyState}</View>}
-        ListFooterComponent={
-          canSendWeek ? <WeekReviewLinkButton posts={posts} /> : null
-        }
+        ListFooterComponent={footer}
       />
       {isSelecting && (
         <SelectionBar

@@ -1,6 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import Notice from '../../components/ui/Notice';
+import {View} from 'react-native';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
 import FreeSlotsRow from './FreeSlotsRow';
 import GenerationFailure from './GenerationFailure';
@@ -14,7 +14,7 @@ interface WeekStatusProps {
   onShowFailedPosts: () => void;
 }
 
-/** The cards above the list, which say what the week needs next. */
+/** The card above the list, which says what the week needs next. */
 const WeekStatus: React.FC<WeekStatusProps> = ({
   week: {overview, posts},
   onShowFailedPosts,
@@ -49,13 +49,6 @@ const WeekStatus: React.FC<WeekStatusProps> = ({
   return (
     <>
       {failedJob && <GenerationFailure job={failedJob} />}
-      {failedPostCount > 0 && (
-        <Notice
-          tone="danger"
-          message={t('summary.failed', {count: failedPostCount})}
-          action={{label: t('summary.show'), onPress: onShowFailedPosts}}
-        />
-      )}
       {posts.length > 0 && (
         <ProgressCard
           title={
@@ -68,11 +61,22 @@ const WeekStatus: React.FC<WeekStatusProps> = ({
             postCount: posts.length,
           })}
           progress={approvedCount / posts.length}
-          action={openCount > 0 ? reviewAction : undefined}
-        />
-      )}
-      {posts.length > 0 && hasFreeSlots && !failedJob && (
-        <FreeSlotsRow slotCount={freeSlots.length} action={generateAction} />
+          action={openCount > 0 ? reviewAction : undefined}>
+          {failedPostCount > 0 && (
+            <FailedPostsRow
+              postCount={failedPostCount}
+              onShow={onShowFailedPosts}
+            />
+          )}
+          {hasFreeSlots && !failedJob && (
+            <View className="border-t border-surface">
+              <FreeSlotsRow
+                slotCount={freeSlots.length}
+                action={generateAction}
+              />
+            </View>
+          )}
+        </ProgressCard>
       )}
     </>
   );
