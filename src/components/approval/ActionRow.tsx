@@ -1,5 +1,5 @@
 import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
-import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
+import {faChevronUp} from '@fortawesome/free-solid-svg-icons/faChevronUp';
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -32,7 +32,7 @@ const ActionRow: React.FC<ActionRowProps> = ({primaryAction, otherActions}) => {
     <View className="flex-row gap-2">
       {hasMenu && (
         <IconButton
-          icon={faEllipsis}
+          icon={faChevronUp}
           variant="outlined"
           className="self-center"
           label={t('actions.more')}
