@@ -57,7 +57,7 @@ const addPhoto = async (page: Page) => {
   await expect(getButton(page, 'Cancel upload')).toBeVisible();
 };
 
-test('acceptance check 11: offline, an idea is saved and Generate is disabled; online, it syncs', async ({
+test('offline, an idea is saved and Generate is disabled; online, it syncs', async ({
   page,
   api,
   linkedInChannel: _channel,

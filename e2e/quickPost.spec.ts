@@ -20,7 +20,7 @@ const sendWithButton = async (page: Page, name: string) => {
   return results;
 };
 
-test('acceptance check 12: Discard asks, and confirming clears the screen', async ({
+test('Discard asks, and confirming clears the screen', async ({
   page,
   openApp,
   linkedInChannel: _channel,

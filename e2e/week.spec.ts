@@ -45,7 +45,7 @@ test.describe('with one channel on Monday and Wednesday', () => {
     page,
     openApp,
   }) => {
-    await openApp();
+    await openApp(getNextWeekPath());
 
     await getGenerateButton(page).click();
 
@@ -64,7 +64,7 @@ test.describe('with one channel on Monday and Wednesday', () => {
   }) => {
     const marker = 'signed the lighthouse workshop';
     await api.post('/ideas', {text: `Anna Schneider ${marker} for €4,000.`});
-    await openApp();
+    await openApp(getNextWeekPath());
 
     await getGenerateButton(page).click();
     await expect(getDraftCards(page)).toHaveCount(2);
@@ -78,7 +78,7 @@ test.describe('with one channel on Monday and Wednesday', () => {
     const text = 'We moved the retrospective to the morning.';
     await api.post('/ideas', {text});
     await refuseLlmRequest(text);
-    await openApp();
+    await openApp(getNextWeekPath());
     await getGenerateButton(page).click();
     await expect(page.getByText('1 draft couldn’t be written')).toBeVisible();
 
@@ -88,7 +88,7 @@ test.describe('with one channel on Monday and Wednesday', () => {
   });
 
   test('selected drafts are approved together', async ({page, openApp}) => {
-    await openApp();
+    await openApp(getNextWeekPath());
     await getGenerateButton(page).click();
     await expect(getDraftCards(page)).toHaveCount(2);
 
