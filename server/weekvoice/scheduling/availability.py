@@ -56,15 +56,18 @@ def list_unavailable_days(
     """
     blocked_days = list_blocked_days(brands, start_date, end_date)
     timelines = load_timelines(list_traveller_ids(brands), start_date, end_date)
+    travel_days = {
+        user_id: timeline.list_travel_days(start_date, end_date)
+        for user_id, timeline in timelines.items()
+    }
 
     def list_brand_days(brand: Brand) -> dict[date, UnavailableDay]:
         days = {
             day: UnavailableDay(UnavailableKind.HOLIDAY, name)
             for day, name in list_holidays(brand, start_date, end_date, language).items()
         }
-        if brand.followed_user_id in timelines and not brand.posts_on_travel_days:
-            timeline = timelines[brand.followed_user_id]
-            for day, location in timeline.list_travel_days(start_date, end_date).items():
+        if brand.followed_user_id in travel_days and not brand.posts_on_travel_days:
+            for day, location in travel_days[brand.followed_user_id].items():
                 label = location.place.get_name(language) if location.place else ""
                 days[day] = UnavailableDay(UnavailableKind.TRAVEL, label)
         for blocked_day in blocked_days:

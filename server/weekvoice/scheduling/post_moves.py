@@ -7,7 +7,7 @@ from collections import defaultdict
 from collections.abc import Collection, Iterator
 from contextlib import contextmanager
 from dataclasses import fields
-from datetime import date
+from datetime import date, timedelta
 from uuid import UUID
 
 from django.db.models import F, QuerySet
@@ -123,7 +123,7 @@ def restore_posts(post_ids: Collection[UUID]) -> None:
         PostMove.objects.filter(post__in=moves, moved_from__gte=F("post__scheduled_at")).delete()
 
 
-def choose_next_times(posts: list[Post], end_date: date) -> dict[Post, PostTime]:
+def assign_free_slots(posts: list[Post], end_date: date) -> dict[Post, PostTime]:
     """Gives each post in turn the next free slot after it, if there is one until `end_date`."""
     start_date = min(map(get_scheduled_date, posts))
     slots_by_channel = defaultdict(list)
@@ -135,6 +135,16 @@ def choose_next_times(posts: list[Post], end_date: date) -> dict[Post, PostTime]
         if slot := next((slot for slot in slots if slot.scheduled_at > post.scheduled_at), None):
             slots.remove(slot)
             times[post] = PostTime(**slot.get_time_fields())
+    return times
+
+
+def choose_next_times(posts: list[Post]) -> dict[Post, PostTime]:
+    """Searches further ahead only on the channels that need it."""
+    times: dict[Post, PostTime] = {}
+    for horizon in (timedelta(weeks=1), *SEARCH_HORIZONS):
+        if channel_ids := {post.channel_id for post in posts if post not in times}:
+            channel_posts = [post for post in posts if post.channel_id in channel_ids]
+            times |= assign_free_slots(channel_posts, get_scheduled_date(posts[-1]) + horizon)
     return times
 
 
@@ -155,10 +165,7 @@ def move_posts(post_ids: Collection[UUID]) -> list[PostMove]:
         causes = find_conflicts({post.brand for post in locked_posts})
         if not (posts := [post for post in locked_posts if post.id in causes]):
             return []
-        for horizon in SEARCH_HORIZONS:
-            times = choose_next_times(posts, get_scheduled_date(posts[-1]) + horizon)
-            if len(times) == len(posts):
-                break
+        times = choose_next_times(posts)
         # Where a member has chosen another slot since, the earlier times no longer apply.
         current_ids = list_current_moves().filter(post__in=times).values("post")
         PostMove.objects.filter(post__in=times).exclude(post__in=current_ids).delete()
@@ -172,7 +179,7 @@ def find_conflicts(brands: Collection[Brand]) -> dict[UUID, UnavailableKind]:
     posts = list_movable_posts().filter(brand__in=brands)
     rows = list(posts.values_list("id", "brand_id", LOCAL_DATE))
     if not rows:
-        return []
+        return {}
     dates = [day for _, _, day in rows]
     days_by_brand = list_unavailable_days(brands, min(dates), max(dates))
     return {
