@@ -5,6 +5,7 @@ from zoneinfo import ZoneInfo
 
 from django.utils import timezone
 
+from weekvoice.integrations.fetching import take_items
 from weekvoice.integrations.sources.adapter import SyncWindow
 from weekvoice.integrations.sources.calendars.entries import MAX_ENTRY_COUNT, convert_to_instant
 from weekvoice.integrations.sources.calendars.ical_document import split_document
@@ -14,7 +15,6 @@ from weekvoice.integrations.sources.calendars.snapshot import (
     find_stay,
     has_cancelled_title,
 )
-from weekvoice.integrations.sources.fetching import take_items
 
 DEFAULT_START_DATE = date(1970, 1, 1)
 DEFAULT_FUTURE_PERIOD = timedelta(days=365)

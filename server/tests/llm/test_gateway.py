@@ -23,9 +23,9 @@ ADDRESS = "anna@example.com"
 def request_draft(channel, standins, settings):
     """Sends a draft request whose data also holds the given fields."""
     settings.LLM_RETRY_DELAY_SECONDS = 0
-    post_date = channel.created_at.date()
-    context = build_draft_context(channel, post_date, "")
-    task = describe_task(channel, post_date, Material(kind=MaterialKind.TOPIC, text="Pricing"))
+    local_date = channel.created_at.date()
+    context = build_draft_context(channel, local_date, "")
+    task = describe_task(channel, local_date, Material(kind=MaterialKind.TOPIC, text="Pricing"))
     return lambda **fields: request_completion(
         prompt=DRAFT_PROMPT,
         brand=channel.brand,

@@ -1,10 +1,10 @@
 import pytest
 
 from tests.locations.support import get_city
+from weekvoice.core.geometry import Position
 from weekvoice.locations.airports import find_flight_city
 from weekvoice.locations.cities import find_nearest_city, search_cities
 from weekvoice.locations.city_index import query_cities, read_translations
-from weekvoice.locations.geometry import Position
 from weekvoice.locations.place_text import find_place_city, names_city
 
 

@@ -8,10 +8,9 @@ from hypothesis import given, strategies
 from tests.factories import MediaFactory, PostFactory
 from tests.reviews.support import create_link, edit_text, get_status
 from tests.workspaces.factories import build_logo_file
-from weekvoice.core.colors import compute_contrast_ratio
+from weekvoice.core.colors import choose_text_color, compute_contrast_ratio
 from weekvoice.reviews import client_services
 from weekvoice.reviews.models import MAX_COMMENT_LENGTH
-from weekvoice.web.review.pages import choose_text_color
 
 
 @pytest.fixture

@@ -48,5 +48,5 @@ def sync_new_source(request, standins, membership, brand):
 @pytest.fixture
 def sleep_delays(monkeypatch):
     delays = []
-    monkeypatch.setattr("weekvoice.integrations.sources.fetching.sleep", delays.append)
+    monkeypatch.setattr("weekvoice.integrations.fetching.sleep", delays.append)
     return delays

@@ -143,7 +143,7 @@ def test_long_rate_limit_postpones_next_sync(source, add_fault, sleep_delays):
 
 
 def test_endless_paging_is_cut_off(source, add_fault, monkeypatch):
-    monkeypatch.setattr("weekvoice.integrations.sources.fetching.MAX_PAGE_COUNT", 5)
+    monkeypatch.setattr("weekvoice.integrations.fetching.MAX_PAGE_COUNT", 5)
     add_fault("/events", 200, {"nextPageToken": "again"}, count=100)
 
     assert run_sync(source).failure_reason == "response_too_large"

@@ -5,6 +5,7 @@ from django.db import models
 
 from weekvoice.accounts.models import User
 from weekvoice.connections.models import Credential
+from weekvoice.core.colors import DEFAULT_ACCENT_COLOR
 from weekvoice.core.models import BaseModel, Language
 from weekvoice.workspaces.models import Workspace
 
@@ -48,7 +49,7 @@ class Brand(BaseModel):
     default_times = ArrayField(models.TimeField(), default=get_default_times)
     topics = ArrayField(models.CharField(max_length=100), default=list, blank=True)
     audience = models.CharField(max_length=500, blank=True)
-    color = models.CharField(max_length=7, default="#0A6E7C")
+    color = models.CharField(max_length=7, default=DEFAULT_ACCENT_COLOR)
     form_of_address = models.CharField(
         max_length=10, choices=FormOfAddress, default=FormOfAddress.INFORMAL
     )

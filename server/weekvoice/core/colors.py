@@ -1,5 +1,6 @@
 """WCAG 2 contrast of colors written as `#RRGGBB`."""
 
+DEFAULT_ACCENT_COLOR = "#0A6E7C"
 LUMINANCE_WEIGHTS = (0.2126, 0.7152, 0.0722)
 
 
@@ -20,3 +21,9 @@ def compute_luminance(color: str) -> float:
 def compute_contrast_ratio(first_color: str, second_color: str) -> float:
     darker, lighter = sorted([compute_luminance(first_color), compute_luminance(second_color)])
     return (lighter + 0.05) / (darker + 0.05)
+
+
+def choose_text_color(background_color: str) -> str:
+    """Returns white or black, one of which reaches a contrast of 4.5 on any color."""
+    colors = ("#FFFFFF", "#000000")
+    return max(colors, key=lambda color: compute_contrast_ratio(color, background_color))

@@ -7,12 +7,12 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from weekvoice.accounts.billing import build_active_plan_filter
 from weekvoice.brands.models import Brand
 from weekvoice.core.time_zones import convert_to_utc, get_local_date, get_week_start
 from weekvoice.drafting.generation import list_active_channels, list_week_slots, start_job
 from weekvoice.drafting.job_runner import lock_workspace_jobs
 from weekvoice.drafting.models import GenerationJob
-from weekvoice.workspaces.access import has_active_plan
 
 GENERATION_TIME = time(7)
 
@@ -51,9 +51,8 @@ def start_automatic_jobs() -> None:
     """The brands of a workspace that are due together share one job and one notification."""
     brands = Brand.objects.filter(generates_automatically=True, is_paused=False, is_archived=False)
     due_brand_ids: dict[tuple[UUID, date], set[UUID]] = defaultdict(set)
-    for brand in brands.select_related("workspace__owner"):
-        week_start = find_due_week_start(brand)
-        if week_start and has_active_plan(brand.workspace):
+    for brand in brands.filter(build_active_plan_filter("workspace__owner")):
+        if week_start := find_due_week_start(brand):
             due_brand_ids[brand.workspace_id, week_start].add(brand.id)
     for (workspace_id, week_start), brand_ids in due_brand_ids.items():
         start_automatic_job(workspace_id, week_start, brand_ids)

@@ -23,15 +23,15 @@ class DraftContext:
     rules: DraftRules
 
 
-def build_stay_data(brand: Brand, post_date: date) -> dict[str, object]:
-    if not (stay := find_caption_stay(brand, post_date)):
+def build_stay_data(brand: Brand, local_date: date) -> dict[str, object]:
+    if not (stay := find_caption_stay(brand, local_date)):
         return {}
     city = CityName(stay.city.get_name(brand.language))
     return {"stay": {"city": city, "start_date": stay.start_date, "end_date": stay.end_date}}
 
 
 def build_draft_context(
-    channel: Channel, post_date: date, subject_text: str, voice: VoiceContext | None = None
+    channel: Channel, local_date: date, subject_text: str, voice: VoiceContext | None = None
 ) -> DraftContext:
     """`subject_text` selects the most relevant past posts. `voice` is loaded unless it is given."""
     brand = channel.brand
@@ -59,8 +59,8 @@ def build_draft_context(
                 "related_posts": voice.select_related_posts(subject_text, channel.network),
             },
             "network": Network(channel.network),
-            "post_date": post_date,
-            **build_stay_data(brand, post_date),
+            "publication_date": local_date,
+            **build_stay_data(brand, local_date),
         },
         rules=DraftRules(max_length=limits.max_text_length, banned_words=voice.banned_words),
     )

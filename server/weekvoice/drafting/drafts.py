@@ -39,54 +39,54 @@ class Angle(StrEnum):
     CHECKLIST = "checklist"
 
 
-def choose_angle(channel: Channel, post_date: date) -> Angle:
+def choose_angle(channel: Channel, local_date: date) -> Angle:
     """Differs on each day of a channel's week, on each channel of a day, and from week to week.
 
     The drafts of a week are written concurrently, so they cannot take their cue from each other.
     """
     channel_index = channel.brand.channels.filter(created_at__lt=channel.created_at).count()
-    index = post_date.weekday() + post_date.isocalendar().week + channel_index
+    index = local_date.weekday() + local_date.isocalendar().week + channel_index
     return list(Angle)[index % len(Angle)]
 
 
-def list_week_texts(channel: Channel, post_date: date) -> list[str]:
-    """Returns the texts that the channel's brand has on any channel in the week of `post_date`."""
-    brand, week_start = channel.brand, get_week_start(post_date)
+def list_week_texts(channel: Channel, local_date: date) -> list[str]:
+    """Returns the texts that the channel's brand has on any channel in the week of `local_date`."""
+    brand, week_start = channel.brand, get_week_start(local_date)
     posts = list_posts_between(brand.workspace_id, week_start, week_start + timedelta(days=6))
     return list(posts.filter(brand=brand).values_list("text", flat=True))
 
 
-def describe_task(channel: Channel, post_date: date, material: Material) -> dict[str, object]:
+def describe_task(channel: Channel, local_date: date, material: Material) -> dict[str, object]:
     return {
-        "angle": choose_angle(channel, post_date),
+        "angle": choose_angle(channel, local_date),
         "material": {"kind": material.kind, "date": material.event_date, "text": material.excerpt},
     }
 
 
 def write_draft(
     channel: Channel,
-    post_date: date,
+    local_date: date,
     material: Material,
     voice: VoiceContext | None = None,
     *,
     first_attempt: Draft | None = None,
     unsaved_texts: Sequence[str] = (),
 ) -> Draft:
-    """Calls the model, so it must not run inside a transaction. `post_date` is brand-local.
+    """Calls the model, so it must not run inside a transaction. `local_date` is brand-local.
 
     The draft must repeat neither the brand's posts of that week nor `unsaved_texts`.
     """
-    context = build_draft_context(channel, post_date, material.excerpt, voice)
+    context = build_draft_context(channel, local_date, material.excerpt, voice)
     return write_checked_draft(
         DRAFT_PROMPT,
         context,
-        data=describe_task(channel, post_date, material),
+        data=describe_task(channel, local_date, material),
         rules=replace(
             context.rules,
             max_length=context.rules.max_length - count_utf16_units(material.citation),
             material_text=join_known_facts(channel, material),
         ),
-        list_other_texts=lambda: [*list_week_texts(channel, post_date), *unsaved_texts],
+        list_other_texts=lambda: [*list_week_texts(channel, local_date), *unsaved_texts],
         first_attempt=first_attempt,
     )
 

@@ -30,8 +30,8 @@ class RewriteKind(models.TextChoices):
 
 
 def write_rewrite(post: Post, kind: RewriteKind, instruction: str) -> Draft:
-    post_date = get_local_date(post.scheduled_at, post.brand.timezone)
-    context = build_draft_context(post.channel, post_date, post.text)
+    local_date = get_local_date(post.scheduled_at, post.brand.timezone)
+    context = build_draft_context(post.channel, local_date, post.text)
     rules = replace(context.rules, original_text=post.text, material_text=instruction)
     request: dict[str, object] = {"kind": kind}
     if kind == RewriteKind.CUSTOM:

@@ -12,10 +12,10 @@ from weekvoice.brands.models import Channel, ChannelStatus
 from weekvoice.core.rate_limits import enforce_rate_limit
 from weekvoice.inbox.models import MAX_AUTHOR_LENGTH, CommentCheck, CommentStatus, InboxComment
 from weekvoice.integrations.errors import PermanentError
+from weekvoice.integrations.fetching import take_items
 from weekvoice.integrations.networks.comments import RemoteComment
 from weekvoice.integrations.networks.errors import AccessDeniedError
 from weekvoice.integrations.networks.result_adapters import COMMENT_ADAPTERS
-from weekvoice.integrations.sources.fetching import take_items
 from weekvoice.notifications.live import broadcast_change, broadcast_changes
 from weekvoice.posts.models import Post
 from weekvoice.publishing.channel_checks import call_network

@@ -1,12 +1,13 @@
 """The Canva Connect API: lists a user's designs and exports a page as JPEG."""
 
-from typing import Any, Literal, TypeVar
+from typing import Any, Literal
 
 import httpx
-from pydantic import BaseModel, ValidationError
+from pydantic import BaseModel
 
 from weekvoice.integrations.errors import CredentialExpiredError, PermanentError, RetryableError
 from weekvoice.integrations.http import (
+    ModelT,
     build_bearer_header,
     build_url,
     check_status,
@@ -15,12 +16,11 @@ from weekvoice.integrations.http import (
 )
 from weekvoice.integrations.oauth.provider import OAuthProvider
 from weekvoice.integrations.public_http import send_public_request
+from weekvoice.integrations.responses import parse_error_body
 
 PAGE_SIZE = 24
 JPEG_QUALITY = 95
 RECONNECT_ERROR_CODES = {"invalid_access_token", "revoked_access_token", "missing_scope"}
-
-ModelT = TypeVar("ModelT", bound=BaseModel)
 
 
 class CanvaProvider(OAuthProvider):
@@ -78,10 +78,9 @@ def check_refusal(response: httpx.Response) -> None:
     """Raises for a 4xx response with Canva's error `code` as the reason."""
     if not response.is_client_error or response.status_code == httpx.codes.TOO_MANY_REQUESTS:
         return
-    try:
-        code = ErrorBody.model_validate_json(response.content).code
-    except ValidationError:
+    if not (body := parse_error_body(response, ErrorBody)):
         return
+    code = body.code
     message = f"Canva answered status={response.status_code} code={code}"
     if code in RECONNECT_ERROR_CODES or response.status_code == httpx.codes.UNAUTHORIZED:
         raise CredentialExpiredError(message)

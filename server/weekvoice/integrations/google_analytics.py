@@ -4,10 +4,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
+from weekvoice.integrations.fetching import add_cursor, fetch_json, iterate_items
 from weekvoice.integrations.http import build_url
-from weekvoice.integrations.networks.responses import CamelCaseModel
 from weekvoice.integrations.oauth.google import GoogleProvider, check_google_status
-from weekvoice.integrations.sources.fetching import add_cursor, fetch_json, iterate_items
+from weekvoice.integrations.responses import CamelCaseModel
 
 UTM_CONTENT_DIMENSION = "sessionManualAdContent"
 

@@ -3,8 +3,8 @@ from typing import NamedTuple
 
 import airportsdata
 
+from weekvoice.core.geometry import Position, compute_distance_km
 from weekvoice.locations.cities import MAX_CITY_DISTANCE_KM, find_nearest_city, list_cities_named
-from weekvoice.locations.geometry import Position, compute_distance_km
 from weekvoice.locations.models import City
 
 

@@ -3,8 +3,8 @@
 from math import cos, pi, radians, sqrt
 
 from weekvoice.core.errors import NotFoundError
+from weekvoice.core.geometry import Position, compute_distance_km
 from weekvoice.locations.city_index import build_name_key, query_cities
-from weekvoice.locations.geometry import Position, compute_distance_km
 from weekvoice.locations.models import City
 
 MAX_SEARCH_RESULT_COUNT = 20

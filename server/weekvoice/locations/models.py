@@ -1,8 +1,8 @@
 from django.db import models
 
 from weekvoice.accounts.models import User
+from weekvoice.core.geometry import Position, compute_distance_km
 from weekvoice.core.models import BaseModel
-from weekvoice.locations.geometry import Position, compute_distance_km
 
 TRAVEL_DISTANCE_KM = 50
 

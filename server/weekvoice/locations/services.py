@@ -7,10 +7,10 @@ from django.db import transaction
 from django.shortcuts import get_object_or_404
 
 from weekvoice.accounts.models import User
+from weekvoice.core.geometry import Position
 from weekvoice.locations.calendar_locations import rebuild_calendar_locations
 from weekvoice.locations.cities import find_nearest_city, get_city, save_cities
 from weekvoice.locations.errors import HomeCityRequiredError
-from weekvoice.locations.geometry import Position
 from weekvoice.locations.models import City, Home, Location, LocationOrigin
 from weekvoice.locations.selectors import find_home_city, list_recent_readings, lock_user_locations
 

@@ -95,13 +95,13 @@ def load_timelines(
     return timelines
 
 
-def find_caption_stay(brand: Brand, post_date: date) -> Stay | None:
-    """Returns the followed member's stay on `post_date`, or else their current one."""
+def find_caption_stay(brand: Brand, local_date: date) -> Stay | None:
+    """Returns the followed member's stay on `local_date`, or else their current one."""
     if not (user_id := brand.followed_user_id):
         return None
     today = get_local_date(timezone.now(), brand.timezone)
-    start_date = min(today, post_date) - MAX_STAY_DURATION
-    end_date = max(today, post_date) + MAX_STAY_DURATION
+    start_date = min(today, local_date) - MAX_STAY_DURATION
+    end_date = max(today, local_date) + MAX_STAY_DURATION
     if not (timeline := load_timelines([user_id], start_date, end_date).get(user_id)):
         return None
-    return timeline.find_stay(post_date) or timeline.find_stay(today)
+    return timeline.find_stay(local_date) or timeline.find_stay(today)

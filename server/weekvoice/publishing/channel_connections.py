@@ -18,6 +18,7 @@ from weekvoice.connections.credentials import call_with_token, create_credential
 from weekvoice.connections.errors import convert_provider_errors
 from weekvoice.connections.models import Credential
 from weekvoice.core.errors import NotFoundError
+from weekvoice.core.models import save_fields
 from weekvoice.integrations.networks.registry import NETWORK_ADAPTERS
 from weekvoice.integrations.networks.types import NetworkAccount
 from weekvoice.integrations.oauth.tokens import TokenSet
@@ -89,17 +90,15 @@ def attach_account(channel: Channel, account: NetworkAccount, credential: Creden
         provider = NETWORK_ADAPTERS[account.network].provider
         credential = create_credential(credential.workspace_id, provider, tokens)
     previous_credential_id = channel.token_ref_id
-    fields = {
-        "status": ChannelStatus.CONNECTED,
-        "external_id": account.external_id,
-        "external_details": account.details,
-        "account_name": account.name,
-        "token_ref": credential,
-        "last_sync_at": timezone.now(),
-    }
-    for name, value in fields.items():
-        setattr(channel, name, value)
-    channel.save(update_fields=fields)
+    save_fields(
+        channel,
+        status=ChannelStatus.CONNECTED,
+        external_id=account.external_id,
+        external_details=account.details,
+        account_name=account.name,
+        token_ref=credential,
+        last_sync_at=timezone.now(),
+    )
     record_access_check(channel)
     release_credential(previous_credential_id)
 

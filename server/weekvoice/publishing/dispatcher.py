@@ -25,7 +25,7 @@ IS_PAUSED = Q(brand__is_paused=True) | Q(brand__is_archived=True) | Q(channel__i
 IS_DISCONNECTED = Q(channel__status=ChannelStatus.DISCONNECTED)
 
 
-def lock_posts(posts: QuerySet[Post]) -> QuerySet[Post]:
+def lock_available_posts(posts: QuerySet[Post]) -> QuerySet[Post]:
     return posts.select_for_update(of=["self"], no_key=True, skip_locked=True)
 
 
@@ -37,7 +37,7 @@ def update_scheduled_statuses() -> None:
         (PostEvent.SCHEDULE, Q(is_schedulable, status=PostStatus.APPROVED)),
         (PostEvent.UNSCHEDULE, Q(IS_DISCONNECTED, status=PostStatus.SCHEDULED)),
     ):
-        posts = lock_posts(Post.objects.filter(condition, publishing_started_at=None))
+        posts = lock_available_posts(Post.objects.filter(condition, publishing_started_at=None))
         if id_pairs := list(posts.values_list("workspace_id", "id")[:BATCH_SIZE]):
             transition_posts([post_id for _, post_id in id_pairs], event)
             broadcast_posts(id_pairs)
@@ -132,7 +132,7 @@ def apply_decision(posts: Sequence[Post], decision: str) -> None:
 @transaction.atomic
 def claim_due_posts() -> None:
     now = timezone.now()
-    due_posts = lock_posts(list_due_posts(now)).order_by("scheduled_at")
+    due_posts = lock_available_posts(list_due_posts(now)).order_by("scheduled_at")
     post_ids = list(due_posts.values_list("id", flat=True)[:BATCH_SIZE])
     if not post_ids:
         return

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import date
 
+from weekvoice.core.colors import DEFAULT_ACCENT_COLOR
 from weekvoice.reports.models import Report
 from weekvoice.reports.months import get_compared_periods
 from weekvoice.stats.periods import Period
@@ -12,7 +13,6 @@ from weekvoice.stats.selectors import get_recent_period, list_measured_channels
 from weekvoice.stats.totals import Totals, compute_totals
 from weekvoice.workspaces.models import Workspace
 
-DEFAULT_COLOR = "#0A6E7C"
 TOP_POST_COUNT = 5
 
 
@@ -50,7 +50,7 @@ def load_content(report: Report) -> ReportContent:
         month=report.month,
         subject_name=(brand or workspace).name,
         sender_name=workspace.name,
-        color=workspace.white_label_color or (brand.color if brand else DEFAULT_COLOR),
+        color=workspace.white_label_color or (brand.color if brand else DEFAULT_ACCENT_COLOR),
         logo=read_logo(workspace),
         period=period,
         previous_period=previous_period,

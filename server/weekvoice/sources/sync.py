@@ -8,6 +8,7 @@ from django.db import transaction
 from django.db.models import Q, QuerySet
 from django.utils import timezone
 
+from weekvoice.accounts.billing import build_active_plan_filter
 from weekvoice.brands.models import Brand
 from weekvoice.connections.credentials import call_with_token
 from weekvoice.core.database import release_connection
@@ -18,7 +19,6 @@ from weekvoice.sources.failures import record_failure
 from weekvoice.sources.models import SYNC_LEASE, Source, SourceStatus
 from weekvoice.sources.providers import PROVIDERS, SYNC_POLICIES, create_adapter
 from weekvoice.sources.storage import store_snapshot
-from weekvoice.workspaces.access import has_active_plan
 
 logger = logging.getLogger(__name__)
 
@@ -28,15 +28,13 @@ def list_idle_sources() -> QuerySet[Source]:
     return Source.objects.filter(Q(sync_started_at=None) | Q(sync_started_at__lte=lease_cutoff))
 
 
-def list_due_sources() -> list[Source]:
-    sources = (
+def list_due_sources() -> QuerySet[Source]:
+    return (
         list_idle_sources()
-        .filter(next_sync_at__lte=timezone.now())
+        .filter(build_active_plan_filter("workspace__owner"), next_sync_at__lte=timezone.now())
         .exclude(status=SourceStatus.EXPIRED)
-        .select_related("workspace__owner")
         .order_by("next_sync_at")
     )
-    return [source for source in sources if has_active_plan(source.workspace)]
 
 
 def claim_sync(source_id: UUID) -> bool:

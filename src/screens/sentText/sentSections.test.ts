@@ -8,7 +8,7 @@ it('lists the material first and omits codes and dates', () => {
       audience: '',
       topics: ['Pricing'],
     },
-    post_date: '2027-01-11',
+    publication_date: '2027-01-11',
     material: {kind: 'idea', text: '[CLIENT] signed.'},
   });
 

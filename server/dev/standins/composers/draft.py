@@ -67,7 +67,7 @@ def remove_banned_phrases(phrases: list[str], data: Data) -> list[str]:
 def describe_stay(data: Data) -> str:
     if not (stay := data.get("stay")):
         return ""
-    is_current = stay["start_date"] <= data["post_date"] <= stay["end_date"]
+    is_current = stay["start_date"] <= data["publication_date"] <= stay["end_date"]
     phrase = load_phrases(data["brand"]["language"])["present_stay" if is_current else "past_stay"]
     return str(phrase.format(city=stay["city"]))
 
@@ -84,7 +84,7 @@ def compose_reply(data: Data) -> Data:
     angle = phrases["angles"][data["angle"]]
     variant = list(PARAGRAPH_INDEXES).index(data["network"]) + ("rejected_draft" in data)
     # The factor keeps the posts of neighbouring days on different networks apart.
-    slot_index = int(data["post_date"][-2:]) + 5 * variant
+    slot_index = int(data["publication_date"][-2:]) + 5 * variant
     topic = choose_topic(data, slot_index)
     paragraphs = [angle["paragraphs"][index] for index in PARAGRAPH_INDEXES[data["network"]]]
 

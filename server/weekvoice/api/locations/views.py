@@ -19,11 +19,11 @@ from weekvoice.api.locations.serializers import (
     NewStaySerializer,
     RejectionSerializer,
 )
+from weekvoice.core.geometry import Position
 from weekvoice.core.rate_limits import enforce_rate_limit
 from weekvoice.core.time_zones import get_local_date
 from weekvoice.locations import services
 from weekvoice.locations.cities import search_cities
-from weekvoice.locations.geometry import Position
 from weekvoice.locations.selectors import find_device_city, find_home_city, list_manual_stays
 from weekvoice.scheduling.travel import apply_travel
 from weekvoice.scheduling.travel_notices import flag_posts

@@ -8,6 +8,7 @@ from pydantic import BaseModel, Field, ValidationError
 
 from weekvoice.integrations.errors import PermanentError, RetryableError
 from weekvoice.integrations.http import parse_response
+from weekvoice.integrations.responses import parse_error_body
 
 OutputT = TypeVar("OutputT", bound=BaseModel)
 
@@ -65,10 +66,9 @@ def check_error_reply(response: httpx.Response) -> None:
     """Raises for the failures whose status alone would classify them wrongly."""
     if response.status_code in RETRYABLE_CLIENT_STATUSES:
         raise RetryableError(f"the model server answered status={response.status_code}")
-    try:
-        error = ErrorReply.model_validate_json(response.content).error
-    except ValidationError:
+    if not (body := parse_error_body(response, ErrorReply)):
         return
+    error = body.error
     if QUOTA_ERROR_CODES & {error.type, error.code}:
         raise PermanentError("the quota of LLM_API_KEY is exhausted", reason="quota_exhausted")
     if error.code == "content_filter":

@@ -9,13 +9,13 @@ import httpx
 from pydantic import BaseModel
 
 from weekvoice.integrations.errors import PermanentError, RetryableError
+from weekvoice.integrations.fetching import add_cursor, iterate_items, send_with_retries
 from weekvoice.integrations.http import ModelT, check_status, parse_response, parse_retry_after
 from weekvoice.integrations.notion.client import (
     EXPORT_ID_PROPERTY,
     NotionProvider,
     send_notion_request,
 )
-from weekvoice.integrations.sources.fetching import add_cursor, iterate_items, send_with_retries
 
 # An element holds 2,000 UTF-16 code units, and a code point takes at most two.
 RICH_TEXT_CHUNK_LENGTH = 1000

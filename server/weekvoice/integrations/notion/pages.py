@@ -4,9 +4,9 @@ from datetime import datetime
 
 from pydantic import AwareDatetime, BaseModel
 
+from weekvoice.integrations.fetching import add_cursor, iterate_items, send_with_retries
 from weekvoice.integrations.http import parse_response
 from weekvoice.integrations.notion.client import EXPORT_ID_PROPERTY, send_notion_request
-from weekvoice.integrations.sources.fetching import add_cursor, iterate_items, send_with_retries
 
 SEARCH_BODY = {
     "filter": {"property": "object", "value": "page"},

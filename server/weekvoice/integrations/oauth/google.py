@@ -1,11 +1,12 @@
 """Authorization and the error format that all Google APIs share."""
 
 import httpx
-from pydantic import BaseModel, ValidationError
+from pydantic import BaseModel
 
 from weekvoice.integrations.errors import CredentialExpiredError, RetryableError
 from weekvoice.integrations.http import check_status
 from weekvoice.integrations.oauth.provider import OAuthProvider
+from weekvoice.integrations.responses import parse_error_body
 
 RATE_LIMIT_REASONS = {"rateLimitExceeded", "userRateLimitExceeded"}
 
@@ -37,11 +38,8 @@ class ErrorResponse(BaseModel):
 
 
 def read_google_error_reasons(response: httpx.Response) -> set[str]:
-    try:
-        body = ErrorResponse.model_validate_json(response.content)
-    except ValidationError:
-        return set()
-    return {item.reason for item in body.error.errors}
+    body = parse_error_body(response, ErrorResponse)
+    return {item.reason for item in body.error.errors} if body else set()
 
 
 def check_google_status(response: httpx.Response, *, is_repeatable: bool = True) -> None:

@@ -6,10 +6,10 @@ from typing import Any, Generic
 
 from pydantic import Field, model_validator
 
+from weekvoice.integrations.fetching import fetch_json, iterate_items
 from weekvoice.integrations.http import ModelT, build_url
+from weekvoice.integrations.responses import CamelCaseModel
 from weekvoice.integrations.sources.adapter import SourceAccount
-from weekvoice.integrations.sources.camel_case import CamelCaseModel
-from weekvoice.integrations.sources.fetching import fetch_json, iterate_items
 from weekvoice.integrations.sources.people import Person
 
 # The default ids change when an item moves to another calendar or mail folder.

@@ -1,5 +1,6 @@
 from itertools import takewhile
 
+from weekvoice.integrations.fetching import take_items
 from weekvoice.integrations.notion.pages import iterate_pages
 from weekvoice.integrations.sources.adapter import (
     Snapshot,
@@ -8,7 +9,6 @@ from weekvoice.integrations.sources.adapter import (
     SourceItem,
     SyncWindow,
 )
-from weekvoice.integrations.sources.fetching import take_items
 
 MAX_NOTE_COUNT = 500
 

@@ -6,7 +6,7 @@ from io import BytesIO
 from fpdf import Align
 from PIL import Image, ImageStat
 
-from weekvoice.core.colors import compute_contrast_ratio
+from weekvoice.core.colors import choose_text_color
 from weekvoice.reports.months import format_month
 from weekvoice.reports.pdf.canvas import (
     BODY,
@@ -18,7 +18,6 @@ from weekvoice.reports.pdf.canvas import (
     MUTED_COLOR,
     PAGE_WIDTH,
     STRONG,
-    WHITE,
     Canvas,
     TextStyle,
 )
@@ -27,7 +26,6 @@ from weekvoice.reports.pdf.wording import Wording
 from weekvoice.stats.gaps import Metric
 from weekvoice.stats.totals import MetricSummary
 
-BLACK = "#000000"
 SENDER_HEIGHT = 26
 TITLE_HEIGHT = 42
 MAX_LOGO_WIDTH = 50
@@ -47,10 +45,6 @@ class Tile:
     value: int | None
     note: str
     note_color: str = MUTED_COLOR
-
-
-def choose_text_color(background_color: str) -> str:
-    return max((WHITE, BLACK), key=lambda color: compute_contrast_ratio(color, background_color))
 
 
 def is_light_logo(image: Image.Image) -> bool:

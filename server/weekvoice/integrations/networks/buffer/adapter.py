@@ -2,6 +2,7 @@ from collections.abc import Iterator
 from typing import Any
 
 from weekvoice.integrations.errors import OutcomeUnknownError, PermanentError
+from weekvoice.integrations.fetching import iterate_items
 from weekvoice.integrations.networks.adapter import NetworkAdapter
 from weekvoice.integrations.networks.buffer import operations
 from weekvoice.integrations.networks.buffer.client import BufferClient, Result
@@ -92,20 +93,20 @@ def iterate_channel_posts(access: ChannelAccess, **filters: Any) -> Iterator[Pas
         "sort": [{"field": "createdAt", "direction": "desc"}],
     }
     client = BufferClient(access.access_token)
-    cursor = None
-    while True:
+
+    def fetch_page(cursor: str) -> tuple[list[operations.Post], str | None]:
         page = client.execute_operation(
             operations.POSTS_QUERY,
             Result[operations.PostsData],
             input=posts_input,
             first=PAGE_SIZE,
-            after=cursor,
+            after=cursor or None,
         ).posts
-        for post in (edge.node for edge in page.edges or []):
-            yield PastPost(post.id, post.external_link or "", post.text, post.created_at)
-        if not page.page_info.has_next_page:
-            return
-        cursor = page.page_info.end_cursor
+        next_cursor = page.page_info.end_cursor if page.page_info.has_next_page else None
+        return [edge.node for edge in page.edges or []], next_cursor
+
+    for post in iterate_items(fetch_page):
+        yield PastPost(post.id, post.external_link or "", post.text, post.created_at)
 
 
 class BufferAdapter(NetworkAdapter):

@@ -20,7 +20,7 @@ from weekvoice.integrations.http import (
     send_request,
 )
 from weekvoice.integrations.networks.errors import AccessDeniedError, FailureReason
-from weekvoice.integrations.networks.responses import parse_error_body
+from weekvoice.integrations.responses import parse_error_body
 
 
 class ErrorExtensions(BaseModel):

@@ -4,7 +4,7 @@ from datetime import datetime
 
 from pydantic import Field
 
-from weekvoice.integrations.networks.responses import CamelCaseModel
+from weekvoice.integrations.responses import CamelCaseModel
 
 CHANNEL_FIELDS = "id name service type isDisconnected isLocked"
 POST_FIELDS = "id status text createdAt externalLink"

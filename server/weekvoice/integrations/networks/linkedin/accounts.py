@@ -2,8 +2,8 @@ from django.conf import settings
 from pydantic import AliasChoices, BaseModel, Field
 
 from weekvoice.integrations.networks.linkedin.client import Collection, LinkedInClient
-from weekvoice.integrations.networks.responses import CamelCaseModel
 from weekvoice.integrations.networks.types import NetworkAccount
+from weekvoice.integrations.responses import CamelCaseModel
 
 PUBLISHING_ROLES = ("ADMINISTRATOR", "CONTENT_ADMINISTRATOR")
 

@@ -26,7 +26,6 @@ from weekvoice.integrations.networks.linkedin.media import (
 )
 from weekvoice.integrations.networks.linkedin.oauth import LinkedInPageProvider, LinkedInProvider
 from weekvoice.integrations.networks.lookup import PostLookup
-from weekvoice.integrations.networks.responses import CamelCaseModel
 from weekvoice.integrations.networks.types import (
     ChannelAccess,
     MediaFile,
@@ -36,6 +35,7 @@ from weekvoice.integrations.networks.types import (
     Progress,
     RemotePost,
 )
+from weekvoice.integrations.responses import CamelCaseModel
 
 IMAGE_PROCESSING_SECONDS = 10
 DISTRIBUTION = {

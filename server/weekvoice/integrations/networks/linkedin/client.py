@@ -11,6 +11,7 @@ from django.conf import settings
 from pydantic import BaseModel
 
 from weekvoice.integrations.errors import PermanentError, RetryableError
+from weekvoice.integrations.fetching import iterate_items
 from weekvoice.integrations.http import (
     ModelT,
     build_bearer_header,
@@ -26,9 +27,8 @@ from weekvoice.integrations.networks.errors import (
     MediaProcessingError,
     MediaRejectedError,
 )
-from weekvoice.integrations.networks.responses import parse_error_body
 from weekvoice.integrations.networks.types import RemotePost
-from weekvoice.integrations.sources.fetching import iterate_items
+from weekvoice.integrations.responses import parse_error_body
 
 PAGE_SIZE = 50
 DUPLICATE_PATTERN = re.compile(r"duplicate of (urn:li:(?:share|ugcPost):\d+)")

@@ -4,8 +4,8 @@ from datetime import datetime, timedelta
 from weekvoice.integrations.errors import PermanentError
 from weekvoice.integrations.networks.comments import CommentAdapter, RemoteComment
 from weekvoice.integrations.networks.linkedin.client import Collection, LinkedInClient, encode_urn
-from weekvoice.integrations.networks.responses import CamelCaseModel
 from weekvoice.integrations.networks.types import ChannelAccess
+from weekvoice.integrations.responses import CamelCaseModel
 
 
 class Message(CamelCaseModel):

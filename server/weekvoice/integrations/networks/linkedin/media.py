@@ -11,8 +11,8 @@ from weekvoice.integrations.http import (
 )
 from weekvoice.integrations.networks.errors import MediaProcessingError, MediaRejectedError
 from weekvoice.integrations.networks.linkedin.client import LinkedInClient, encode_urn
-from weekvoice.integrations.networks.responses import CamelCaseModel
 from weekvoice.integrations.networks.types import MediaFile, Progress
+from weekvoice.integrations.responses import CamelCaseModel
 
 
 class ActionResult(BaseModel, Generic[ModelT]):

@@ -1,13 +1,13 @@
 from collections.abc import Sequence
 
 from weekvoice.integrations.networks.linkedin.client import Collection, LinkedInClient, encode_urn
-from weekvoice.integrations.networks.responses import CamelCaseModel
 from weekvoice.integrations.networks.statistics import (
     PostFigures,
     StatisticsAdapter,
     fetch_unless_refused,
 )
 from weekvoice.integrations.networks.types import ChannelAccess
+from weekvoice.integrations.responses import CamelCaseModel
 
 
 class MemberMetric(CamelCaseModel):

@@ -8,6 +8,7 @@ from typing import Any, Generic
 from django.conf import settings
 from pydantic import BaseModel
 
+from weekvoice.integrations.fetching import add_cursor, iterate_items
 from weekvoice.integrations.http import (
     ModelT,
     build_bearer_header,
@@ -77,10 +78,10 @@ class GraphClient:
     def iterate_edge(
         self, path: str, model: type[Edge[ModelT]], **parameters: Any
     ) -> Iterator[ModelT]:
-        """Ends only at a page without `next`, since an empty page can have a successor."""
-        while True:
-            page = self.fetch_node(path, model, limit=PAGE_SIZE, **parameters)
-            yield from page.data
-            if not (page.paging.next and page.paging.cursors.after):
-                return
-            parameters["after"] = page.paging.cursors.after
+        def fetch_page(cursor: str) -> tuple[list[ModelT], str | None]:
+            query = add_cursor(parameters, "after", cursor)
+            page = self.fetch_node(path, model, limit=PAGE_SIZE, **query)
+            # The last page has a cursor too, but no `next`.
+            return page.data, page.paging.cursors.after if page.paging.next else None
+
+        return iterate_items(fetch_page)

@@ -20,7 +20,7 @@ from weekvoice.integrations.networks.errors import (
     MediaProcessingError,
     MediaRejectedError,
 )
-from weekvoice.integrations.networks.responses import parse_error_body
+from weekvoice.integrations.responses import parse_error_body
 
 # The reason of code 100, which also covers an object that the token can no longer see.
 INVALID_PARAMETER = "invalid_parameter"

@@ -3,6 +3,7 @@ from datetime import datetime
 
 from pydantic import BaseModel
 
+from weekvoice.integrations.fetching import iterate_items
 from weekvoice.integrations.http import build_url
 from weekvoice.integrations.networks.adapter import NetworkAdapter, require_video
 from weekvoice.integrations.networks.errors import FailureReason, PostRejectedError
@@ -132,17 +133,15 @@ class TikTokAdapter(NetworkAdapter):
         return None if is_incomplete else receipt
 
     def iterate_posts(self, access: ChannelAccess) -> Iterator[PastPost]:
-        body = {"max_count": PAGE_SIZE}
-        while True:
+        def fetch_page(cursor: str) -> tuple[list[Video], str | None]:
             page = TikTokClient(access.access_token).send_request(
                 "POST",
                 "/video/list/",
                 Envelope[VideoPage],
                 fields="id,create_time,video_description,share_url",
-                json=body,
+                json={"max_count": PAGE_SIZE} | ({"cursor": int(cursor)} if cursor else {}),
             )
-            for item in page.videos:
-                yield PastPost(item.id, item.share_url, item.video_description, item.create_time)
-            if not page.has_more:
-                return
-            body["cursor"] = page.cursor
+            return page.videos, str(page.cursor) if page.has_more else None
+
+        for item in iterate_items(fetch_page):
+            yield PastPost(item.id, item.share_url, item.video_description, item.create_time)

@@ -16,7 +16,7 @@ from weekvoice.integrations.http import (
     send_request,
 )
 from weekvoice.integrations.networks.errors import AccessDeniedError, FailureReason
-from weekvoice.integrations.networks.responses import parse_error_body
+from weekvoice.integrations.responses import parse_error_body
 
 ACCESS_ERROR_CODES = (
     "scope_not_authorized",

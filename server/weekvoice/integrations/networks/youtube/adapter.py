@@ -11,7 +11,6 @@ from weekvoice.integrations.networks.errors import (
     PostRejectedError,
 )
 from weekvoice.integrations.networks.lookup import PostLookup
-from weekvoice.integrations.networks.responses import CamelCaseModel
 from weekvoice.integrations.networks.types import (
     ChannelAccess,
     NetworkAccount,
@@ -23,6 +22,7 @@ from weekvoice.integrations.networks.types import (
 from weekvoice.integrations.networks.youtube.client import ItemList, YouTubeClient
 from weekvoice.integrations.networks.youtube.oauth import YouTubeProvider
 from weekvoice.integrations.networks.youtube.upload import UploadSession, start_upload
+from weekvoice.integrations.responses import CamelCaseModel
 
 PEOPLE_AND_BLOGS_CATEGORY_ID = "22"
 REASONS_BY_REJECTION_REASON = {

@@ -7,6 +7,7 @@ from typing import Any, Generic
 import httpx
 
 from weekvoice.integrations.errors import PermanentError
+from weekvoice.integrations.fetching import add_cursor, iterate_items
 from weekvoice.integrations.http import (
     ModelT,
     build_bearer_header,
@@ -15,8 +16,8 @@ from weekvoice.integrations.http import (
     send_request,
 )
 from weekvoice.integrations.networks.errors import AccessDeniedError, FailureReason
-from weekvoice.integrations.networks.responses import CamelCaseModel
 from weekvoice.integrations.oauth.google import check_google_status, read_google_error_reasons
+from weekvoice.integrations.responses import CamelCaseModel
 
 PAGE_SIZE = 50
 ACCESS_REASONS = {"authenticatedUserAccountSuspended", "forbidden", "youtubeSignupRequired"}
@@ -68,9 +69,9 @@ class YouTubeClient:
     def iterate_items(
         self, path: str, model: type[ItemList[ModelT]], **parameters: Any
     ) -> Iterator[ModelT]:
-        while True:
-            page = self.fetch_list(path, model, maxResults=PAGE_SIZE, **parameters)
-            yield from page.items
-            if not page.next_page_token:
-                return
-            parameters["pageToken"] = page.next_page_token
+        def fetch_page(cursor: str) -> tuple[list[ModelT], str | None]:
+            query = add_cursor(parameters, "pageToken", cursor)
+            page = self.fetch_list(path, model, maxResults=PAGE_SIZE, **query)
+            return page.items, page.next_page_token
+
+        return iterate_items(fetch_page)

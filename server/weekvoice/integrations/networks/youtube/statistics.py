@@ -1,9 +1,9 @@
 from collections.abc import Sequence
 
-from weekvoice.integrations.networks.responses import CamelCaseModel
 from weekvoice.integrations.networks.statistics import PostFigures, StatisticsAdapter
 from weekvoice.integrations.networks.types import ChannelAccess
 from weekvoice.integrations.networks.youtube.client import ItemList, YouTubeClient
+from weekvoice.integrations.responses import CamelCaseModel
 
 
 class VideoCounts(CamelCaseModel):

@@ -4,7 +4,6 @@ Three-letter codes and arrows also describe trains, and many station codes equal
 A flight therefore needs a word for "flight", or a flight number together with a plausible route.
 """
 
-import math
 import re
 import unicodedata
 from datetime import timedelta
@@ -12,13 +11,13 @@ from functools import cache
 
 import airportsdata
 
+from weekvoice.core.geometry import Position, compute_distance_km
 from weekvoice.integrations.sources.adapter import FlightEndpoint, FlightRoute
 
 MAX_CITY_LENGTH = 60
 MAX_SPEED_KILOMETERS_PER_HOUR = 1100
 MIN_SPEED_KILOMETERS_PER_HOUR = 400
 MAX_GROUND_HOURS = 2
-EARTH_RADIUS_KILOMETERS = 6371
 
 FLIGHT_WORD = r"(?i:\b(?:flight|(?:hin|rück|weiter|ab)?flug|repül(?:és|ő|őút|őjárat))\b)|✈|🛫"
 FLIGHT_NUMBER = r"\b(?:[A-Z]{2}|[A-Z]\d|\d[A-Z]) ?\d{1,4}\b"
@@ -61,10 +60,9 @@ INVISIBLE_PATTERN = re.compile("[\u200b-\u200f\u2060\ufe0e\ufe0f]")
 
 
 @cache
-def load_airport_positions() -> dict[str, tuple[float, float]]:
-    """Returns latitude and longitude in radians by IATA code."""
+def load_airport_positions() -> dict[str, Position]:
     return {
-        code: (math.radians(airport["lat"]), math.radians(airport["lon"]))
+        code: Position(airport["lat"], airport["lon"])
         for code, airport in airportsdata.load("IATA").items()
     }
 
@@ -75,14 +73,7 @@ def is_airport_code(code: str) -> bool:
 
 def is_plausible_duration(departure_code: str, arrival_code: str, duration: timedelta) -> bool:
     positions = load_airport_positions()
-    (latitude_1, longitude_1), (latitude_2, longitude_2) = (
-        positions[departure_code],
-        positions[arrival_code],
-    )
-    haversine = math.sin((latitude_2 - latitude_1) / 2) ** 2 + (
-        math.cos(latitude_1) * math.cos(latitude_2) * math.sin((longitude_2 - longitude_1) / 2) ** 2
-    )
-    kilometers = 2 * EARTH_RADIUS_KILOMETERS * math.asin(math.sqrt(haversine))
+    kilometers = compute_distance_km(positions[departure_code], positions[arrival_code])
     min_hours = kilometers / MAX_SPEED_KILOMETERS_PER_HOUR
     max_hours = kilometers / MIN_SPEED_KILOMETERS_PER_HOUR + MAX_GROUND_HOURS
     return min_hours <= duration / timedelta(hours=1) <= max_hours

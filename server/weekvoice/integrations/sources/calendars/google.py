@@ -4,8 +4,10 @@ from typing import Any, Generic
 from urllib.parse import quote
 
 from weekvoice.integrations.errors import PermanentError
+from weekvoice.integrations.fetching import add_cursor, fetch_json, iterate_items
 from weekvoice.integrations.http import ModelT, build_url
 from weekvoice.integrations.oauth.google import check_google_status
+from weekvoice.integrations.responses import CamelCaseModel
 from weekvoice.integrations.sources.adapter import (
     Snapshot,
     SourceAccount,
@@ -19,8 +21,6 @@ from weekvoice.integrations.sources.calendars.entries import (
     convert_to_instant,
 )
 from weekvoice.integrations.sources.calendars.snapshot import build_calendar_snapshot
-from weekvoice.integrations.sources.camel_case import CamelCaseModel
-from weekvoice.integrations.sources.fetching import add_cursor, fetch_json, iterate_items
 from weekvoice.integrations.sources.people import Person, list_other_names
 
 # Descriptions and attachments are never requested.

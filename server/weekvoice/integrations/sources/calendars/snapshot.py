@@ -4,10 +4,10 @@ import re
 from collections.abc import Iterable
 from datetime import UTC, datetime, timedelta
 
+from weekvoice.integrations.fetching import take_items
 from weekvoice.integrations.sources.adapter import Flight, Snapshot, SourceItem, Stay
 from weekvoice.integrations.sources.calendars.entries import MAX_ENTRY_COUNT, CalendarEntry
 from weekvoice.integrations.sources.calendars.flights import parse_flight
-from weekvoice.integrations.sources.fetching import take_items
 
 MAX_STAY_DURATION = timedelta(days=60)
 # Some producers mark a cancellation only in the title.

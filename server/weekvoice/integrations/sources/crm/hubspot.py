@@ -3,6 +3,12 @@ from typing import Any
 
 from pydantic import AwareDatetime, BaseModel, Field
 
+from weekvoice.integrations.fetching import (
+    add_cursor,
+    fetch_json,
+    iterate_items,
+    take_items,
+)
 from weekvoice.integrations.http import ModelT, build_url
 from weekvoice.integrations.sources.adapter import (
     Snapshot,
@@ -15,12 +21,6 @@ from weekvoice.integrations.sources.crm.limits import (
     MAX_DEAL_COUNT,
     MAX_NAME_COUNT,
     split_into_batches,
-)
-from weekvoice.integrations.sources.fetching import (
-    add_cursor,
-    fetch_json,
-    iterate_items,
-    take_items,
 )
 from weekvoice.integrations.sources.oauth_providers import HUBSPOT_API_VERSION
 

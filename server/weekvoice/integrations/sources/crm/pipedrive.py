@@ -3,6 +3,12 @@ from datetime import UTC
 
 from pydantic import AwareDatetime, BaseModel
 
+from weekvoice.integrations.fetching import (
+    add_cursor,
+    fetch_json,
+    iterate_items,
+    take_items,
+)
 from weekvoice.integrations.sources.adapter import (
     Snapshot,
     SourceAccount,
@@ -14,12 +20,6 @@ from weekvoice.integrations.sources.crm.limits import (
     MAX_DEAL_COUNT,
     MAX_NAME_COUNT,
     split_into_batches,
-)
-from weekvoice.integrations.sources.fetching import (
-    add_cursor,
-    fetch_json,
-    iterate_items,
-    take_items,
 )
 
 LIST_PARAMETERS = {"limit": 500, "sort_by": "update_time", "sort_direction": "desc"}

@@ -6,16 +6,16 @@ from typing import Any
 import httpx
 
 from weekvoice.integrations.errors import PermanentError
+from weekvoice.integrations.fetching import add_cursor, fetch_json, iterate_items
 from weekvoice.integrations.http import ModelT, build_url
 from weekvoice.integrations.oauth.google import check_google_status
+from weekvoice.integrations.responses import CamelCaseModel
 from weekvoice.integrations.sources.adapter import (
     Snapshot,
     SourceAccount,
     SourceAdapter,
     SyncWindow,
 )
-from weekvoice.integrations.sources.camel_case import CamelCaseModel
-from weekvoice.integrations.sources.fetching import add_cursor, fetch_json, iterate_items
 from weekvoice.integrations.sources.mail.headers import (
     HEADER_NAMES,
     MAX_MESSAGE_COUNT,

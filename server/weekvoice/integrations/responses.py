@@ -10,7 +10,7 @@ class CamelCaseModel(BaseModel):
 
 
 def parse_error_body(response: httpx.Response, model: type[ModelT]) -> ModelT | None:
-    """Returns None for a body that is not the network's own, such as a proxy's error page."""
+    """Returns None for a body that is not the provider's own, such as a proxy's error page."""
     try:
         return model.model_validate_json(response.content)
     except ValidationError:

@@ -1,6 +1,0 @@
-from pydantic import BaseModel, ConfigDict
-from pydantic.alias_generators import to_camel
-
-
-class CamelCaseModel(BaseModel):
-    model_config = ConfigDict(alias_generator=to_camel)
