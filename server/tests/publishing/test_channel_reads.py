@@ -54,3 +54,19 @@ def test_tiktok_creator_has_the_accounts_current_settings(client, harness):
         "isStitchDisabled": True,
         "maxVideoSeconds": 180,
     }
+
+
+@pytest.mark.parametrize(
+    ("duration_seconds", "expected_blockers"),
+    [(180, None), (181, [{"code": "video_too_long", "details": {"limit": 3}}])],
+)
+def test_duration_limit_of_the_tiktok_account_decides_approval(
+    client, harness, duration_seconds, expected_blockers
+):
+    video = harness.create_video(duration_seconds=duration_seconds)
+    post = harness.create_draft(Network.TIKTOK, media=[video])
+    client.get(f"/api/v1/channels/{post.channel_id}/tiktok-creator")
+
+    body = client.post(f"/api/v1/posts/{post.id}/approve", {"revision": 1}).json()
+
+    assert body.get("details", {}).get("blockers") == expected_blockers

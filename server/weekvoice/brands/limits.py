@@ -7,6 +7,7 @@ from django.db import models
 from weekvoice.brands.models import Channel, Network
 
 MEGABYTE = 1_000_000
+MAX_TIKTOK_VIDEO_SECONDS = 10 * 60
 
 
 class RequiredMedia(models.TextChoices):
@@ -64,7 +65,7 @@ TIKTOK_LIMITS = NetworkLimits(
     fold_length=90,
     max_image_count=0,
     required_media=RequiredMedia.VIDEO,
-    max_video_seconds=10 * 60,
+    max_video_seconds=MAX_TIKTOK_VIDEO_SECONDS,
     max_video_bytes=4000 * MEGABYTE,
 )
 YOUTUBE_LIMITS = NetworkLimits(
@@ -101,7 +102,13 @@ SCHEDULER_SERVICE_LIMITS: dict[str, NetworkLimits] = {
 
 
 def get_channel_limits(channel: Channel) -> NetworkLimits:
-    """A connected scheduler channel has the limits of the network that it publishes to."""
+    """A connected scheduler channel has the limits of the network that it publishes to.
+
+    A TikTok channel has its account's video duration, once the app has read the account's options.
+    """
+    if account_seconds := channel.external_details.get("max_video_seconds"):
+        seconds = min(int(account_seconds), MAX_TIKTOK_VIDEO_SECONDS)
+        return replace(TIKTOK_LIMITS, max_video_seconds=seconds)
     if channel.network == Network.SCHEDULER and channel.external_details:
         return SCHEDULER_SERVICE_LIMITS[channel.external_details["service"]]
     return NETWORK_LIMITS[channel.network]

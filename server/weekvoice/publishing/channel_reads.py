@@ -7,11 +7,13 @@ from typing import TypeVar
 from weekvoice.brands.models import Channel, ChannelStatus, Network
 from weekvoice.connections.errors import convert_provider_errors
 from weekvoice.core.errors import NotFoundError
+from weekvoice.core.models import save_fields
 from weekvoice.core.rate_limits import enforce_rate_limit
 from weekvoice.core.time_zones import get_local_date
 from weekvoice.integrations.networks.registry import NETWORK_ADAPTERS
 from weekvoice.integrations.networks.tiktok.creator import CreatorInfo, fetch_creator_info
 from weekvoice.integrations.networks.types import ChannelAccess
+from weekvoice.notifications.live import broadcast_change
 from weekvoice.publishing.channel_checks import call_network
 from weekvoice.publishing.errors import ChannelNotConnectedError, HistoryUnavailableError
 from weekvoice.voice.models import SampleOrigin
@@ -47,6 +49,12 @@ def import_channel_history(channel: Channel) -> ImportResult:
 
 
 def read_tiktok_creator(channel: Channel) -> CreatorInfo:
+    """Stores the account's video duration limit, so that a longer video blocks approval."""
     if channel.network != Network.TIKTOK:
         raise NotFoundError(f"channel_id={channel.id} has network={channel.network}")
-    return read_channel(channel, fetch_creator_info)
+    creator = read_channel(channel, fetch_creator_info)
+    details = {"max_video_seconds": str(creator.max_video_post_duration_sec)}
+    if details != channel.external_details:
+        save_fields(channel, external_details=details)
+        broadcast_change(channel.brand.workspace_id, "posts")
+    return creator
