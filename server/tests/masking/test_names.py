@@ -53,6 +53,7 @@ def test_masks_person(language, expected):
         ("en", "Workshop for {Two Rivers Credit Union}"),
         ("de", "{Leuchtturm Recht} will die Pauschale senken."),
         ("de", "der {aschberg} etat ist noch offen"),
+        ("de", "{Distel & Dorn} hat den Kostenvoranschlag angenommen."),
         ("de", "Projekt für die {Sonnenhof Immobilien GmbH} abgeschlossen"),
         ("de", "Bäckerei {Sonnenschein} will ein neues Logo"),
         ("de", "Termin mit dem Team von {Kranich & Moos}"),

@@ -29,6 +29,7 @@ def test_masks_amount(amount):
         ("hu", "Találtak valakit {6000}-es órabérért."),
         ("hu", "Most {egy millát} adna előre."),
         ("hu", "Most {240 000 koronára} emelte."),
+        ("de", "Er hat uns auf {2.750} runtergehandelt."),
         ("hu", "Tavaly {120 000}-ről {150 000}-re emeltem"),
         ("hu", "Az óradíjam {15000} lett"),
     ],

@@ -48,7 +48,7 @@ CASED_PATTERNS = [
     for pattern in (
         rf"{ENGLISH_NUMBER} (?:(?=[A-Z])(?!\w{{1,20}}s ){ENGLISH_NAME_WORD} ){{1,2}}"
         r"(?:Way|Drive|Dr|Place|Court|Close|Square|Gardens|Row|Mews|Parkway|Highway|Hill|Grove"
-        rf"|Walk|Circle|Plaza|Quay|Wharf)\b{ENGLISH_UNIT}",
+        rf"|Parade|Walk|Circle|Plaza|Quay|Wharf)\b{ENGLISH_UNIT}",
         r"(?<=[a-z]),? [A-Z]{2} (?P<postal_code>\d{5}(?:-\d{4})?)\b",
         r"\b(?P<street>(?:(?!Der |Jeder |Unser |Dieser )[A-ZÄÖÜ]\w{2,30}er (?:Platz|Weg|Ring|Damm)"
         r"|Am (?:Markt|Bahnhof|Hafen|\w{0,20}(?:[Pp]ark|[Bb]erg|[Bb]ach|[Gg]raben|[Hh]ang)))"

@@ -221,14 +221,14 @@ def is_amount(match: re.Match[str], text: str) -> bool:
     if counts_something(context) and not is_qualified:
         return False
     is_bare = is_qualified or not context.noun_phrase or is_money_noun(context.following_words[0])
+    is_new_price = context.preceding_words[:1] == ["auf"]
     if has_money_cue(context):
-        is_new_price = context.preceding_words[:1] == ["auf"]
         return magnitude > Magnitude.TENS or is_bare or is_new_price
     if contains_any(context.preceding_words[:MAX_AUDIENCE_DISTANCE], VOCABULARY.audience_words):
         return False
     return (
         magnitude is Magnitude.SCALED
-        or (magnitude is Magnitude.THOUSANDS and is_bare)
+        or (magnitude is Magnitude.THOUSANDS and (is_bare or is_new_price))
         or (magnitude is Magnitude.HUNDREDS and is_qualified)
         or (is_qualified and context.preceding_words[:1] in (["for"], ["fur"]))
     )

@@ -65,8 +65,12 @@ def can_be_name_part(token: Token) -> bool:
     )
 
 
+def get_gap(token: Token, name: Token) -> str:
+    return (token if token.previous is name else name).gap
+
+
 def is_hyphenated(token: Token, name: Token) -> bool:
-    return (token if token.previous is name else name).gap == "-"
+    return get_gap(token, name) == "-"
 
 
 def is_in_surname_position(token: Token, name: Token) -> bool:
@@ -176,6 +180,8 @@ def is_name_part(token: Token, name: Token) -> bool:
         return False
     if token.next is name and is_cue(token):
         return False
+    if token.is_capitalized and name.is_capitalized and get_gap(token, name) == " & ":
+        return True
     if word.category in (Category.NAME, Category.UNKNOWN):
         return token.casing is not Casing.ACRONYM or word.category is Category.NAME
     if word.category is Category.PLACE or (word.place and not word.name):
