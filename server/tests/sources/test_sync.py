@@ -173,17 +173,17 @@ def test_crashing_source_stops_no_other(
 
 
 def test_source_is_due_after_its_interval(source, clock):
-    assert list_due_sources() == []
+    assert list(list_due_sources()) == []
 
     clock.shift(timedelta(minutes=31))
 
-    assert list_due_sources() == [source]
+    assert list(list_due_sources()) == [source]
 
 
 def test_source_of_expired_plan_is_not_due(source, clock):
     clock.move_to(source.user.trial_ends_at + timedelta(days=1))
 
-    assert list_due_sources() == []
+    assert list(list_due_sources()) == []
 
 
 def test_lease_excludes_second_sync_until_it_expires(source, clock):
