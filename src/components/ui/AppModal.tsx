@@ -1,5 +1,5 @@
 import React from 'react';
-import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, Platform, StyleSheet} from 'react-native';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import OverlayHost from '../overlays/OverlayHost';
@@ -25,6 +25,12 @@ const AppModal: React.FC<AppModalProps> = ({
 }) => {
   // The library treats a duration of 0 as unset.
   const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
+  const handleHidden = () => onHidden?.();
+  // `onModalHide` precedes the native dismissal, during which iOS presents no picker or other modal.
+  const hiddenProps =
+    Platform.OS === 'ios'
+      ? {onDismiss: handleHidden}
+      : {onModalHide: handleHidden};
   return (
     <Modal
       isVisible={isVisible}
@@ -38,7 +44,7 @@ const AppModal: React.FC<AppModalProps> = ({
       backdropOpacity={0.5}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      {...hiddenProps}
       style={styles.modal}>
       <KeyboardAvoidingView
         behavior="padding"
