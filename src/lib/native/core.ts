@@ -28,9 +28,12 @@ export const createNativeCore = (apiUrl: string): CoreDevice => ({
   lifecycle: {
     isForeground: () => AppState.currentState !== 'background',
     subscribe: listener => {
-      const subscription = AppState.addEventListener('change', state =>
-        listener(state !== 'background'),
-      );
+      const subscription = AppState.addEventListener('change', state => {
+        // iOS is inactive on its way to the background, which is no return to the foreground.
+        if (state !== 'inactive') {
+          listener(state !== 'background');
+        }
+      });
       return () => subscription.remove();
     },
   },

@@ -5,6 +5,7 @@ import {
   launchImageLibrary,
   type Asset,
 } from 'react-native-image-picker';
+import {request} from 'react-native-permissions';
 import {createNativeMedia} from './media';
 
 jest.mock('react-native-image-picker', () => ({
@@ -22,6 +23,9 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   moveFile: jest.fn(),
   unlink: jest.fn(),
 }));
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
 jest.mock('uuid', () => ({v4: () => 'file-1'}));
 
 const PHOTO = {
@@ -124,3 +128,21 @@ it('deletes the stored files when a later one cannot be stored', async () => {
   expect(await pickAssets(PHOTO, PHOTO)).toEqual({status: 'failed'});
   expect(unlink).toHaveBeenCalledWith('/documents/media/file-1.jpg');
 });
+
+it.each([
+  ['granted', 'picked'],
+  ['blocked', 'denied'],
+] as const)(
+  'with the camera permission %s on iOS, reports %s',
+  async (permission, expectedStatus) => {
+    jest.mocked(request).mockResolvedValue(permission);
+    jest.mocked(launchCamera).mockResolvedValue({assets: [PHOTO]});
+
+    const {status} = await mediaFiles.pickFiles({
+      source: 'camera',
+      maxCount: 1,
+    });
+
+    expect(status).toBe(expectedStatus);
+  },
+);

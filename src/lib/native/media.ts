@@ -7,11 +7,13 @@ import {
   copyFile,
   unlink,
 } from '@dr.pogodin/react-native-fs';
+import {Platform} from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
   type Asset,
 } from 'react-native-image-picker';
+import {PERMISSIONS, request} from 'react-native-permissions';
 import {v4 as generateUuid} from 'uuid';
 import type {
   LocalMediaFile,
@@ -71,11 +73,19 @@ const storeAsset = async (asset: PickedAsset): Promise<LocalMediaFile> => {
   return {id, kind, storageKey, byteCount: size};
 };
 
+/** The picker checks no permission on iOS, and shows a black preview after a denial. Android needs none. */
+const isCameraBlocked = async (): Promise<boolean> =>
+  Platform.OS === 'ios' &&
+  (await request(PERMISSIONS.IOS.CAMERA)) === 'blocked';
+
 const pickFiles = async ({
   source,
   kind,
   maxCount,
 }: MediaPickRequest): Promise<MediaPickResult> => {
+  if (source === 'camera' && (await isCameraBlocked())) {
+    return {status: 'denied'};
+  }
   const mediaType = kind ? PICKER_MEDIA_TYPES[kind] : 'mixed';
   const response =
     source === 'camera'
