@@ -35,7 +35,11 @@ const PostingDaysField: React.FC<BrandFieldProps> = ({
       <View
         role="group"
         aria-label={t('fields.postingDays')}
-        className={joinClasses('-mx-0.5 flex-row', isDisabled && 'opacity-60')}>
+        // Seven 44-point targets need part of the screen's padding on the narrowest phones.
+        className={joinClasses(
+          '-mx-2.5 flex-row min-[340px]:-mx-0.5',
+          isDisabled && 'opacity-60',
+        )}>
         {WEEKDAYS.map(day => {
           const isSelected = field.value.includes(day);
           return (

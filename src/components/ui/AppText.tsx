@@ -16,7 +16,8 @@ const VARIANT_CLASSES = {
   tab: 'font-sans-semibold text-tab',
 };
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
+  'aria-live'?: 'polite';
   variant?: keyof typeof VARIANT_CLASSES;
   color?: TextColor;
 }
@@ -25,9 +26,12 @@ const AppText: React.FC<AppTextProps> = ({
   variant = 'body',
   color = 'text',
   className,
+  'aria-live': liveRegion,
   ...textProps
 }) => (
   <Text
+    // On a phone, Text ignores aria-live.
+    accessibilityLiveRegion={liveRegion}
     className={joinClasses(
       VARIANT_CLASSES[variant],
       TEXT_COLOR_CLASSES[color],

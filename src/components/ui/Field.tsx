@@ -1,6 +1,7 @@
 import React from 'react';
 import {View} from 'react-native';
 import {joinClasses} from '../../lib/helpers/classNames';
+import {useVoiceOverAnnouncement} from '../../lib/hooks/useVoiceOverAnnouncement';
 import AppText from './AppText';
 
 interface FieldProps {
@@ -19,21 +20,24 @@ const Field: React.FC<FieldProps> = ({
   error,
   className,
   children,
-}) => (
-  <View className={joinClasses('gap-1.5', className)}>
-    {label ? <AppText variant="label">{label}</AppText> : null}
-    {children}
-    {error ? (
-      <AppText role="alert" aria-live="polite" variant="note" color="danger">
-        {error}
-      </AppText>
-    ) : null}
-    {hint && !error ? (
-      <AppText variant="caption" color="textMuted">
-        {hint}
-      </AppText>
-    ) : null}
-  </View>
-);
+}) => {
+  useVoiceOverAnnouncement(error);
+  return (
+    <View className={joinClasses('gap-1.5', className)}>
+      {label ? <AppText variant="label">{label}</AppText> : null}
+      {children}
+      {error ? (
+        <AppText role="alert" aria-live="polite" variant="note" color="danger">
+          {error}
+        </AppText>
+      ) : null}
+      {hint && !error ? (
+        <AppText variant="caption" color="textMuted">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+};
 
 export default Field;

@@ -25,7 +25,8 @@ const SwitchRow: React.FC<SwitchRowProps> = ({
       subtitle={subtitle}
       trailing={
         <Switch
-          aria-label={title}
+          // On a phone, Switch ignores aria-label.
+          accessibilityLabel={title}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}

@@ -9,5 +9,9 @@ const subscribeToKeyboard = (listener: () => void) => {
   return () => subscriptions.forEach(subscription => subscription.remove());
 };
 
-export const useIsKeyboardVisible = (): boolean =>
-  useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+const getKeyboardHeight = (): number =>
+  Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
+
+/** Unlike KeyboardAvoidingView, it also knows of a keyboard that opened before the caller mounted. */
+export const useKeyboardHeight = (): number =>
+  useSyncExternalStore(subscribeToKeyboard, getKeyboardHeight);

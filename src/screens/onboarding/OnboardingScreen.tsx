@@ -1,7 +1,7 @@
-import {useFocusEffect} from '@react-navigation/native';
-import React, {useCallback, useState} from 'react';
-import {BackHandler} from 'react-native';
+import {useIsFocused} from '@react-navigation/native';
+import React, {useState} from 'react';
 import {useNewBrand} from '../../components/brands/useNewBrand';
+import {useAndroidBack} from '../../lib/hooks/useAndroidBack';
 import {useBrands} from '../../lib/hooks/useBrands';
 import type {StackRouteProps} from '../../types/navigation';
 import BrandStep from './BrandStep';
@@ -20,18 +20,8 @@ const OnboardingScreen: React.FC<StackRouteProps<'Onboarding'>> = ({
   const newBrand = useNewBrand();
   const [stepIndex, setStepIndex] = useState(0);
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          setStepIndex(Math.max(stepIndex - 1, 0));
-          return stepIndex > 0;
-        },
-      );
-      return () => subscription.remove();
-    }, [stepIndex]),
-  );
+  const goBack = () => setStepIndex(stepIndex - 1);
+  useAndroidBack(useIsFocused() && stepIndex > 0, goBack);
 
   const finishOnboarding = () => navigation.replace('Tabs');
   const goForward =
@@ -41,7 +31,7 @@ const OnboardingScreen: React.FC<StackRouteProps<'Onboarding'>> = ({
   const step: StepNavigation = {
     index: stepIndex,
     count: STEP_COUNT,
-    goBack: () => setStepIndex(stepIndex - 1),
+    goBack,
     goForward,
     skipStep: goForward,
   };

@@ -1,4 +1,4 @@
-import React, {useEffect, useState} from 'react';
+import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import AppText from '../../components/ui/AppText';
@@ -13,6 +13,7 @@ import {useLanguage} from '../../lib/hooks/useLanguage';
 import {useAppDispatch} from '../../lib/hooks/useStore';
 import {useToast} from '../../lib/hooks/useToast';
 import {startSession} from '../../lib/services/session';
+import {useCountdown} from './useCountdown';
 
 const CODE_LENGTH = 6;
 const RESEND_DELAY_SECONDS = 30;
@@ -32,16 +33,8 @@ const CodeForm: React.FC<CodeFormProps> = ({email, onChangeEmail}) => {
   const [requestCode, {isLoading: isResending}] = useRequestCodeMutation();
   const [code, setCode] = useState('');
   const [error, setError] = useState<unknown>(null);
-  const [secondsUntilResend, setSecondsUntilResend] =
-    useState(RESEND_DELAY_SECONDS);
-
-  useEffect(() => {
-    const timer = setInterval(
-      () => setSecondsUntilResend(seconds => Math.max(seconds - 1, 0)),
-      1000,
-    );
-    return () => clearInterval(timer);
-  }, []);
+  const {remainingSeconds: secondsUntilResend, restartCountdown} =
+    useCountdown(RESEND_DELAY_SECONDS);
 
   const submitCode = (completeCode: string) =>
     verifyCode({verificationRequest: {email, locale, code: completeCode}})
@@ -68,7 +61,7 @@ const CodeForm: React.FC<CodeFormProps> = ({email, onChangeEmail}) => {
       .then(() => {
         setCode('');
         setError(null);
-        setSecondsUntilResend(RESEND_DELAY_SECONDS);
+        restartCountdown();
         showToast(t('signIn.codeResent'));
       })
       .catch(setError);

@@ -4,6 +4,7 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 import {ErrorResponse} from '../../../dev/testing/fakeServer';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import SignInScreen from './SignInScreen';
@@ -68,4 +69,27 @@ it('sends a new code after 30 seconds', async () => {
   await userEvent.press(screen.getByRole('button', {name: 'Send a new code'}));
 
   expect(server.listRequests('POST /auth/code')).toHaveLength(2);
+});
+
+it('counts the time that the app spent in the background', async () => {
+  await submitEmail('mara@example.com');
+  await screen.findByLabelText('Code');
+
+  jest.setSystemTime(Date.now() + 30_000);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.getByRole('button', {name: 'Send a new code'})).toBeEnabled();
+});
+
+it("returns from the code to the address with Android's back button", async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await submitEmail('mara@example.com');
+  await screen.findByLabelText('Code');
+  const [, handleBackPress] = addEventListener.mock.lastCall!;
+
+  await act(async () => handleBackPress());
+
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
+    'mara@example.com',
+  );
 });

@@ -7,13 +7,14 @@ import Button from '../../components/ui/Button';
 import Logo from '../../components/ui/Logo';
 import SegmentedControl from '../../components/ui/SegmentedControl';
 import {LANGUAGE_OPTIONS} from '../../lib/helpers/languages';
+import {useAndroidBack} from '../../lib/hooks/useAndroidBack';
+import {useKeyboardHeight} from '../../lib/hooks/useKeyboardHeight';
 import {useLanguage} from '../../lib/hooks/useLanguage';
 import {useOpenLegalPage} from '../../lib/hooks/useOpenLegalPage';
 import {useAppDispatch} from '../../lib/hooks/useStore';
 import {languageSelected} from '../../lib/store/preferencesSlice';
 import CodeForm from './CodeForm';
 import EmailForm from './EmailForm';
-import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
 const SignInScreen: React.FC = () => {
   const {t} = useTranslation('account');
@@ -21,9 +22,12 @@ const SignInScreen: React.FC = () => {
   const language = useLanguage();
   const openLegalPage = useOpenLegalPage();
   // The introduction gives way to the keyboard, so that a small phone still shows the button.
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardHeight() > 0;
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
+
+  const showEmailForm = () => setIsCodeSent(false);
+  useAndroidBack(isCodeSent, showEmailForm);
 
   const handleCodeSent = (recipient: string) => {
     setEmail(recipient);
@@ -41,10 +45,7 @@ const SignInScreen: React.FC = () => {
         {!isKeyboardVisible && <WaitingIdeasNotice />}
         <View className="grow">
           {isCodeSent ? (
-            <CodeForm
-              email={email}
-              onChangeEmail={() => setIsCodeSent(false)}
-            />
+            <CodeForm email={email} onChangeEmail={showEmailForm} />
           ) : (
             <EmailForm
               defaultEmail={email}

@@ -1,6 +1,6 @@
-import {useFocusEffect} from '@react-navigation/native';
+import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
-import {BackHandler} from 'react-native';
+import {useAndroidBack} from '../../lib/hooks/useAndroidBack';
 
 export interface PostSelection {
   /** Null outside multi-select. */
@@ -27,21 +27,7 @@ export const usePostSelection = (): PostSelection => {
     [],
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting) {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          endSelection();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [endSelection, isSelecting]),
-  );
+  useAndroidBack(useIsFocused() && isSelecting, endSelection);
 
   return {selectedIds, selectPosts: setSelectedIds, togglePost, endSelection};
 };

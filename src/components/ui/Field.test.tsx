@@ -1,0 +1,11 @@
+import {render} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
+import Field from './Field';
+
+it('announces an error to VoiceOver', () => {
+  render(<Field error="Enter a name">{null}</Field>);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Enter a name',
+  );
+});
