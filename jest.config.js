@@ -17,10 +17,8 @@ const createBabelTransform = presetOptions => [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testPathIgnorePatterns: ['<rootDir>/dev/benchmark'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
   transform: {
     // With lazy imports, a test transforms and loads only the parts of a library that it uses.
@@ -31,7 +29,7 @@ module.exports = {
   },
   transformIgnorePatterns: [
     `node_modules/(?!(${UNCOMPILED_PACKAGES}))`,
-    'Libraries/Renderer/implementations',
+    '/(lib/commonjs|Renderer/implementations)/.+\\.js$',
   ],
   // With an empty cache, a file's first test also pays for transforming React Native.
   testTimeout: 120000,

@@ -1,11 +1,19 @@
 import {configure} from '@testing-library/react-native';
+import type {PropsWithChildren} from 'react';
 
-jest.mock('react-native-worklets', () =>
-  require('react-native-worklets/src/mock'),
-);
-jest.mock('react-native-reanimated', () =>
-  require('react-native-reanimated/mock'),
-);
+// The mocks that these two libraries ship load several hundred files in each test file.
+jest.mock('react-native-reanimated', () => ({
+  View: require('react-native').View,
+  useReducedMotion: () => false,
+  useSharedValue: () => ({set: () => {}}),
+  withRepeat: () => {},
+  withTiming: () => {},
+}));
+jest.mock('react-native-gesture-handler', () => ({
+  GestureDetector: ({children}: PropsWithChildren) => children,
+  GestureHandlerRootView: require('react-native').View,
+  usePanGesture: () => {},
+}));
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./FakeModal'));
 
 // With an empty cache, a `findBy` query also waits while a lazily imported module is transformed.
