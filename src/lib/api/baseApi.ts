@@ -11,5 +11,7 @@ const executeRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = (
 /** generatedApi.ts injects the endpoints. */
 export const baseApi = createApi({
   baseQuery: executeRequest,
+  // The default defers every refetch while any request, such as a rewrite, is pending.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });

@@ -238,3 +238,15 @@ it('loads the week again on Retry', async () => {
 
   expect(await screen.findByText('Loaded')).toBeOnTheScreen();
 });
+
+it('requests this week and the next before the server has chosen one', async () => {
+  const {server} = await renderWeek({
+    routes: {'GET /weeks/opening': new Promise(() => {})},
+  });
+
+  await act(() => jest.advanceTimersByTimeAsync(RESPONSE_DELAY_MS));
+
+  expect(
+    server.listRequests('GET /posts').map(({params}) => params.startDate),
+  ).toEqual(['2027-01-04', '2027-01-11']);
+});

@@ -4,7 +4,10 @@ import {View} from 'react-native';
 import PeriodPager from '../../components/layout/PeriodPager';
 import TabScreen from '../../components/layout/TabScreen';
 import Skeleton from '../../components/ui/Skeleton';
-import {useGetOpeningWeekQuery} from '../../lib/api/generatedApi';
+import {
+  useGetOpeningWeekQuery,
+  useGetTravelNoticesQuery,
+} from '../../lib/api/generatedApi';
 import {
   addDays,
   DATE_FORMAT,
@@ -15,6 +18,7 @@ import {moment} from '../../lib/helpers/moment';
 import {useBrandFilter} from '../../lib/hooks/useBrandFilter';
 import {useFormatters} from '../../lib/hooks/useFormatters';
 import type {TabRouteProps} from '../../types/navigation';
+import {useWeekPrefetch} from './useWeekPrefetch';
 import WeekPlan from './WeekPlan';
 
 /** The route parameter can come from a deep link, so it may be any text. */
@@ -31,15 +35,20 @@ const WeekScreen: React.FC<TabRouteProps<'Week'>> = ({route, navigation}) => {
   const openingQuery = useGetOpeningWeekQuery({brandId});
 
   const today = getToday(timeZone);
-  const fallbackWeekStart = openingQuery.error
-    ? getWeekStart(today)
-    : undefined;
+  const currentWeekStart = getWeekStart(today);
+  const fallbackWeekStart = openingQuery.error ? currentWeekStart : undefined;
   const weekStart =
     parseWeekStart(route.params?.weekStart) ??
     openingQuery.data?.weekStart ??
     fallbackWeekStart;
   const showWeek = (date: string | undefined) =>
     navigation.setParams({weekStart: date});
+
+  // The server opens one of these two weeks. With them and the cards' notices requested at once,
+  // the screen waits for one round of requests instead of three.
+  useWeekPrefetch(currentWeekStart, weekStart === undefined);
+  useWeekPrefetch(addDays(currentWeekStart, 7), weekStart === undefined);
+  useGetTravelNoticesQuery();
 
   useEffect(
     () =>
