@@ -11,6 +11,7 @@ import {
   buildWorkspace,
 } from '../../../dev/testing/builders';
 import {ErrorResponse} from '../../../dev/testing/fakeServer';
+import {buildComment, buildComments} from '../../../dev/testing/inboxBuilders';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import type {TestOptions} from '../../../dev/testing/startTestRuntime';
 import Field from '../../components/ui/Field';
@@ -19,30 +20,6 @@ import InboxScreen from './InboxScreen';
 
 // Each card has one Field, so its calls count the cards that rendered.
 jest.mock('../../components/ui/Field', () => jest.fn(({children}) => children));
-
-const buildComment = (
-  index: number,
-  overrides: Partial<InboxComment> = {},
-): InboxComment => ({
-  id: `comment-${index}`,
-  channelId: 'channel-1',
-  network: 'fb_page',
-  postId: 'post-1',
-  postOpeningLine: 'One page is enough.',
-  postUrl: 'https://network.example/1',
-  externalPostId: '1',
-  author: `Reader ${index}`,
-  text: `Question ${index}`,
-  receivedAt: '2027-01-08T09:00:00Z',
-  status: 'new',
-  suggestedReply: 'Good question.',
-  draftState: 'suggested',
-  isUnconfirmed: false,
-  ...overrides,
-});
-
-const buildComments = (count: number) =>
-  Array.from({length: count}, (_, index) => buildComment(index));
 
 const renderInbox = async (
   results: InboxComment[],
