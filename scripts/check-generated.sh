@@ -3,7 +3,7 @@
 set -euo pipefail
 cd "$(dirname "$0")/.."
 
-generated_files=(server/openapi.yaml src/lib/api/generatedApi.ts)
+generated_files=(server/openapi.yaml src/lib/api/generated{Api,Limits}.ts)
 previous_checksums=$(cksum "${generated_files[@]}")
 bash scripts/generate-api.sh
 if [ "$previous_checksums" != "$(cksum "${generated_files[@]}")" ]; then

@@ -26,7 +26,7 @@ export class ErrorResponse {
   }
 }
 
-export interface FakeSocket {
+interface FakeSocket {
   handlers: SocketHandlers;
   sentMessages: unknown[];
   isClosed: boolean;

@@ -1,10 +1,10 @@
 import React from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {LIMITS} from '../../lib/api/generatedLimits';
 import BottomSheet from '../ui/BottomSheet';
 import Button from '../ui/Button';
 import FormTextField from '../ui/FormTextField';
-import {MAX_COMMENT_LENGTH} from './limits';
 
 interface ChangeRequestSheetProps {
   isVisible: boolean;
@@ -52,7 +52,7 @@ const ChangeRequestSheet: React.FC<ChangeRequestSheetProps> = ({
         }}
         label={t('changeRequest.label')}
         hint={t('changeRequest.hint')}
-        maxLength={MAX_COMMENT_LENGTH}
+        maxLength={LIMITS.ChangeRequestRequest.comment.maxLength}
         autoFocus
         multiline
       />

@@ -3,6 +3,7 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAddReviewCommentMutation} from '../../lib/api/generatedApi';
+import {LIMITS} from '../../lib/api/generatedLimits';
 import {useCanWrite} from '../../lib/hooks/useConnectivity';
 import {useToast} from '../../lib/hooks/useToast';
 import {useWorkspace} from '../../lib/hooks/useWorkspace';
@@ -10,7 +11,6 @@ import DiscardGuard from '../layout/DiscardGuard';
 import Checkbox from '../ui/Checkbox';
 import IconButton from '../ui/IconButton';
 import TextField from '../ui/TextField';
-import {MAX_COMMENT_LENGTH} from './limits';
 
 interface CommentComposerProps {
   postId: string;
@@ -52,7 +52,7 @@ const CommentComposer: React.FC<CommentComposerProps> = ({postId}) => {
           value={text}
           onChangeText={setText}
           editable={!isReadOnly}
-          maxLength={MAX_COMMENT_LENGTH}
+          maxLength={LIMITS.NewReviewCommentRequest.text.maxLength}
           multiline
           className="flex-1"
           inputClassName="py-3"

@@ -23,7 +23,7 @@ export interface BatchReport
   posts: readonly BatchPost[];
 }
 
-export interface BatchReview {
+interface BatchReview {
   pendingAction: BatchAction | null;
   /** Set when a post was refused or moved. BatchReportSheet shows it and calls `closeReport`. */
   report: BatchReport | null;

@@ -15,7 +15,7 @@ import {useFormatters} from '../../lib/hooks/useFormatters';
 import {useAppDispatch} from '../../lib/hooks/useStore';
 import {useToast} from '../../lib/hooks/useToast';
 
-export type ReviewedPost = Pick<
+type ReviewedPost = Pick<
   ReviewQueueItem,
   'id' | 'revision' | 'brandId' | 'timezone'
 >;

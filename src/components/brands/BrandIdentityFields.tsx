@@ -28,12 +28,16 @@ const BrandIdentityFields: React.FC<BrandFieldProps> = ({
 
   const validateTopics = (text: string) => {
     const topics = parseTopics(text);
-    if (topics.length > BRAND_LIMITS.topicCount) {
-      return t('validation.tooManyTopics', {limit: BRAND_LIMITS.topicCount});
+    if (topics.length > BRAND_LIMITS.topics.maxItems) {
+      return t('validation.tooManyTopics', {
+        limit: BRAND_LIMITS.topics.maxItems,
+      });
     }
     return (
-      topics.every(topic => topic.length <= BRAND_LIMITS.topicLength) ||
-      t('validation.topicTooLong', {limit: BRAND_LIMITS.topicLength})
+      topics.every(
+        topic => topic.length <= BRAND_LIMITS.topics.maxItemLength,
+      ) ||
+      t('validation.topicTooLong', {limit: BRAND_LIMITS.topics.maxItemLength})
     );
   };
 
@@ -49,7 +53,7 @@ const BrandIdentityFields: React.FC<BrandFieldProps> = ({
         placeholder={t('fields.namePlaceholder')}
         autoCapitalize="words"
         autoCorrect={false}
-        maxLength={BRAND_LIMITS.nameLength}
+        maxLength={BRAND_LIMITS.name.maxLength}
         editable={!isDisabled}
       />
       <FormTextField

@@ -1,17 +1,10 @@
 import type {Control} from 'react-hook-form';
 import type {Brand, NewBrandRequest} from '../../lib/api/generatedApi';
+import {LIMITS} from '../../lib/api/generatedLimits';
 import {SWATCHES} from '../../styles/theme';
 import type {Language} from '../../types/domain';
 
-/** The limits of `NewBrandRequest` in server/openapi.yaml. */
-export const BRAND_LIMITS = {
-  nameLength: 80,
-  topicCount: 30,
-  topicLength: 100,
-  audienceLength: 500,
-  websiteUrlLength: 200,
-  defaultTimeCount: 7,
-};
+export const BRAND_LIMITS = LIMITS.NewBrandRequest;
 
 const FRIDAY = 4;
 
@@ -36,7 +29,7 @@ export const parseTopics = (text: string): string[] => {
 };
 
 /** Adds the scheme that people leave out when they type an address. */
-export const normalizeWebsiteUrl = (text: string): string => {
+const normalizeWebsiteUrl = (text: string): string => {
   const url = text.trim();
   return url === '' || url.includes('://') ? url : `https://${url}`;
 };
@@ -45,7 +38,7 @@ export const isValidWebsiteUrl = (text: string): boolean => {
   const url = normalizeWebsiteUrl(text);
   return (
     url === '' ||
-    (url.length <= BRAND_LIMITS.websiteUrlLength &&
+    (url.length <= BRAND_LIMITS.websiteUrl.maxLength &&
       /^https?:\/\/[^\s/.]+\.\S+$/i.test(url))
   );
 };

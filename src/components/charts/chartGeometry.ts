@@ -4,7 +4,7 @@ const STEP_FACTORS = [1, 2, 5, 10];
 /** One value per day. Null is a day without data, which can only precede the known ones. */
 export type Series = readonly (number | null)[];
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

@@ -3,6 +3,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAddSensitiveTermMutation} from '../../lib/api/generatedApi';
+import {LIMITS} from '../../lib/api/generatedLimits';
 import {useErrorMessage} from '../../lib/hooks/useErrorMessage';
 import {useToast} from '../../lib/hooks/useToast';
 import {useWorkspace} from '../../lib/hooks/useWorkspace';
@@ -11,8 +12,6 @@ import Button from '../ui/Button';
 import FormTextField from '../ui/FormTextField';
 import RadioOption from '../ui/RadioOption';
 import {TERM_RULES, type TermRule} from './termRules';
-
-const MAX_TERM_LENGTH = 200;
 
 interface AddTermSheetProps {
   isVisible: boolean;
@@ -67,7 +66,7 @@ const AddTermSheet: React.FC<AddTermSheetProps> = ({
         rules={{validate: text => text.trim() !== '' || t('addTerm.required')}}
         label={t('addTerm.label')}
         hint={t('addTerm.hint')}
-        maxLength={MAX_TERM_LENGTH}
+        maxLength={LIMITS.NewSensitiveTermRequest.text.maxLength}
         autoCapitalize="words"
         autoCorrect={false}
         autoFocus

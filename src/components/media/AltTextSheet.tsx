@@ -1,14 +1,13 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDescribeImageMutation, type Media} from '../../lib/api/generatedApi';
+import {LIMITS} from '../../lib/api/generatedLimits';
 import {useErrorMessage} from '../../lib/hooks/useErrorMessage';
 import {useRetainedValue} from '../../lib/hooks/useRetainedValue';
 import BottomSheet from '../ui/BottomSheet';
 import Button from '../ui/Button';
 import TextField from '../ui/TextField';
 import MediaPreview from './MediaPreview';
-
-const MAX_ALT_TEXT_LENGTH = 1000;
 
 interface AltTextSheetProps {
   /** The sheet is closed while this is null. */
@@ -79,7 +78,7 @@ const AltTextSheet: React.FC<AltTextSheetProps> = ({
         hint={t('altText.hint')}
         error={error && getErrorMessage(error)}
         multiline
-        maxLength={MAX_ALT_TEXT_LENGTH}
+        maxLength={LIMITS.AltTextRequest.altText.maxLength}
         value={editedText ?? image.altText}
         onChangeText={setEditedText}
       />

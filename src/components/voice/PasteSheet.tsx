@@ -1,8 +1,9 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+import {LIMITS} from '../../lib/api/generatedLimits';
 import LongTextSheet from './LongTextSheet';
 
-const MAX_PASTED_TEXT_LENGTH = 200_000;
+const MAX_PASTED_TEXT_LENGTH = LIMITS.PastedPostsRequest.text.maxLength;
 
 export interface PasteSheetProps {
   isVisible: boolean;

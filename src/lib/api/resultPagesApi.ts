@@ -9,7 +9,7 @@ import {
 type InboxCursor = Pick<ListInboxCommentsApiArg, 'beforeId' | 'beforeTime'>;
 
 /** `listInboxComments` and `listPostResults` as infinite queries, which the generator cannot produce. */
-export const resultPagesApi = api.injectEndpoints({
+const resultPagesApi = api.injectEndpoints({
   endpoints: build => ({
     listInboxPages: build.infiniteQuery<
       InboxPage,

@@ -1,6 +1,6 @@
 import type {FramingRequest} from '../api/generatedApi';
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }

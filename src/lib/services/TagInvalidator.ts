@@ -1,7 +1,7 @@
 import {addTagTypes, api} from '../api/generatedApi';
 import type {AppDispatch} from '../store/store';
 
-export type CacheTag = (typeof addTagTypes)[number];
+type CacheTag = (typeof addTagTypes)[number];
 
 export const COALESCING_DELAY_MS = 100;
 

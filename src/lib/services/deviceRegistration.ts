@@ -1,8 +1,9 @@
 import type {DeviceRequest} from '../api/generatedApi';
+import {LIMITS} from '../api/generatedLimits';
 import type {PhoneContext} from './phoneContext';
 
 const TOKEN_KEY = 'installationToken.v1';
-const MAX_DEVICE_NAME_LENGTH = 100;
+const MAX_DEVICE_NAME_LENGTH = LIMITS.DeviceRequest.deviceName.maxLength;
 
 /** Resolves to whether the server's PushGateway accepted this installation. */
 export const registerDevice = async ({

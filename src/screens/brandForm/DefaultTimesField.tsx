@@ -63,7 +63,7 @@ const DefaultTimesField: React.FC<BrandFieldProps> = ({
             )}
           </View>
         ))}
-        {times.length < BRAND_LIMITS.defaultTimeCount && !isDisabled && (
+        {times.length < BRAND_LIMITS.defaultTimes.maxItems && !isDisabled && (
           <Button
             variant="link"
             isCompact

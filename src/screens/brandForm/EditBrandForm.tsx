@@ -82,7 +82,7 @@ const EditBrandForm: React.FC<EditBrandFormProps> = ({brand}) => {
         label={t('fields.audience')}
         placeholder={t('fields.audiencePlaceholder')}
         multiline
-        maxLength={BRAND_LIMITS.audienceLength}
+        maxLength={BRAND_LIMITS.audience.maxLength}
         editable={!isDisabled}
       />
       <FormTextField

@@ -2,7 +2,6 @@ import {faEyeSlash} from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import React from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {MAX_WORKSPACE_NAME_LENGTH} from '../../components/approval/limits';
 import DiscardGuard from '../../components/layout/DiscardGuard';
 import StackScreen from '../../components/layout/StackScreen';
 import Button from '../../components/ui/Button';
@@ -14,6 +13,7 @@ import {
   useUpdateWorkspaceMutation,
   type Workspace,
 } from '../../lib/api/generatedApi';
+import {LIMITS} from '../../lib/api/generatedLimits';
 import {useCanWrite} from '../../lib/hooks/useConnectivity';
 import {useToast} from '../../lib/hooks/useToast';
 import {useWorkspace} from '../../lib/hooks/useWorkspace';
@@ -92,7 +92,7 @@ const BrandingForm: React.FC<BrandingFormProps> = ({workspace}) => {
             value.trim() !== '' || t('workspaces.nameRequired'),
         }}
         label={t('workspaces.name')}
-        maxLength={MAX_WORKSPACE_NAME_LENGTH}
+        maxLength={LIMITS.PatchedWorkspaceSettingsRequest.name.maxLength}
         autoCapitalize="words"
         editable={!isDisabled}
       />

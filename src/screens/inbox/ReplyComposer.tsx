@@ -13,14 +13,13 @@ import Notice from '../../components/ui/Notice';
 import TextField from '../../components/ui/TextField';
 import {hasErrorCode} from '../../lib/api/apiError';
 import type {InboxComment} from '../../lib/api/generatedApi';
+import {LIMITS} from '../../lib/api/generatedLimits';
 import {useCanWrite} from '../../lib/hooks/useConnectivity';
 import {useErrorMessage} from '../../lib/hooks/useErrorMessage';
 import {useWorkspace} from '../../lib/hooks/useWorkspace';
 import UnconfirmedNotice from './UnconfirmedNotice';
 import {useCommentActions} from './useCommentActions';
 import {useReplyDraft, type TypedReplies} from './useReplyDraft';
-
-const MAX_DRAFT_LENGTH = 10_000;
 
 interface ReplyComposerProps {
   comment: InboxComment;
@@ -84,7 +83,7 @@ const ReplyComposer: React.FC<ReplyComposerProps> = ({
           placeholder={t('placeholder')}
           multiline
           scrollEnabled={false}
-          maxLength={MAX_DRAFT_LENGTH}
+          maxLength={LIMITS.ReplyDraftRequest.text.maxLength}
           editable={!isSending}
           value={text}
           onChangeText={setText}

@@ -9,13 +9,12 @@ import {
   type Blocker,
   type Post,
 } from '../../lib/api/generatedApi';
+import {LIMITS} from '../../lib/api/generatedLimits';
 import {useFormatters} from '../../lib/hooks/useFormatters';
 import type {MediaEditor} from '../../lib/hooks/useMediaEditor';
 import TextPromptSheet from './TextPromptSheet';
 import TravelNotices from './TravelNotices';
 import type {PostActions} from './usePostActions';
-
-const MAX_REPLACEMENT_LENGTH = 200;
 
 const listSuggestionNames = (placeholder: string) => {
   if (placeholder.startsWith('[CLIENT')) {
@@ -107,7 +106,7 @@ const PostChecks: React.FC<PostChecksProps> = ({
           label: t('placeholder.label'),
           hint: t('placeholder.hint'),
           autoCapitalize: 'none',
-          maxLength: MAX_REPLACEMENT_LENGTH,
+          maxLength: LIMITS.PlaceholderReplacementRequest.replacement.maxLength,
         }}
         suggestions={listSuggestionNames(placeholder).map(name =>
           t(`placeholder.suggestions.${name}`, {lng: post.language}),

@@ -6,10 +6,10 @@ import {
   useRewritePostMutation,
   type RewriteRequest,
 } from '../../lib/api/generatedApi';
+import {LIMITS} from '../../lib/api/generatedLimits';
 import TextPromptSheet from './TextPromptSheet';
 import type {PostActions} from './usePostActions';
 
-const MAX_INSTRUCTION_LENGTH = 1000;
 const ONE_TAP_KINDS = ['shorter', 'more_personal'] as const;
 const SUGGESTION_NAMES = ['question', 'plain', 'hashtags'] as const;
 
@@ -56,7 +56,7 @@ const RewriteBar: React.FC<RewriteBarProps> = ({actions}) => {
           label: t('instruction.label'),
           hint: t('instruction.hint'),
           multiline: true,
-          maxLength: MAX_INSTRUCTION_LENGTH,
+          maxLength: LIMITS.RewriteRequest.instruction.maxLength,
         }}
         suggestions={SUGGESTION_NAMES.map(name =>
           t(`instruction.suggestions.${name}`),

@@ -8,10 +8,9 @@ import Card from '../../components/ui/Card';
 import Field from '../../components/ui/Field';
 import TextField from '../../components/ui/TextField';
 import {usePreviewMaskingMutation} from '../../lib/api/generatedApi';
+import {LIMITS} from '../../lib/api/generatedLimits';
 import {useCurrentUser} from '../../lib/hooks/useCurrentUser';
 import {useErrorMessage} from '../../lib/hooks/useErrorMessage';
-
-const MAX_PREVIEW_LENGTH = 5000;
 
 interface MaskingPreviewSheetProps {
   isVisible: boolean;
@@ -59,7 +58,7 @@ const MaskingPreviewSheet: React.FC<MaskingPreviewSheetProps> = ({
         error={error ? getErrorMessage(error) : undefined}
         value={text}
         onChangeText={handleChange}
-        maxLength={MAX_PREVIEW_LENGTH}
+        maxLength={LIMITS.MaskingPreviewInputRequest.text.maxLength}
         inputClassName="max-h-44"
         multiline
         autoFocus

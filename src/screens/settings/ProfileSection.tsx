@@ -10,10 +10,9 @@ import Icon from '../../components/ui/Icon';
 import ListRow from '../../components/ui/ListRow';
 import ListSection from '../../components/ui/ListSection';
 import {useUpdateMeMutation} from '../../lib/api/generatedApi';
+import {LIMITS} from '../../lib/api/generatedLimits';
 import {useCurrentUser} from '../../lib/hooks/useCurrentUser';
 import {useErrorMessage} from '../../lib/hooks/useErrorMessage';
-
-const MAX_NAME_LENGTH = 100;
 
 const ProfileSection: React.FC = () => {
   const {t} = useTranslation(['account', 'common']);
@@ -62,7 +61,7 @@ const ProfileSection: React.FC = () => {
           autoComplete="name"
           autoCapitalize="words"
           enterKeyHint="done"
-          maxLength={MAX_NAME_LENGTH}
+          maxLength={LIMITS.PatchedProfileRequest.name.maxLength}
           onSubmitEditing={() => submitForm()}
         />
       </BottomSheet>

@@ -7,11 +7,10 @@ import Button from '../../components/ui/Button';
 import FormTextField from '../../components/ui/FormTextField';
 import {hasErrorCode} from '../../lib/api/apiError';
 import {useRequestCodeMutation} from '../../lib/api/generatedApi';
+import {LIMITS} from '../../lib/api/generatedLimits';
 import {isEmailAddress} from '../../lib/helpers/email';
 import {useErrorMessage} from '../../lib/hooks/useErrorMessage';
 import {useLanguage} from '../../lib/hooks/useLanguage';
-
-const MAX_EMAIL_LENGTH = 254;
 
 interface EmailFormProps {
   defaultEmail: string;
@@ -69,7 +68,7 @@ const EmailForm: React.FC<EmailFormProps> = ({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        maxLength={MAX_EMAIL_LENGTH}
+        maxLength={LIMITS.SignInCodeRequest.email.maxLength}
         onSubmitEditing={() => submitForm()}
       />
       <Button

@@ -5,9 +5,8 @@ import BottomSheet from '../../components/ui/BottomSheet';
 import Button from '../../components/ui/Button';
 import FormTextField from '../../components/ui/FormTextField';
 import {useAddCompetitorMutation} from '../../lib/api/generatedApi';
+import {LIMITS} from '../../lib/api/generatedLimits';
 import {useErrorMessage} from '../../lib/hooks/useErrorMessage';
-
-const MAX_INPUT_LENGTH = 500;
 
 interface AddCompetitorSheetProps {
   brandId: string;
@@ -62,7 +61,7 @@ const AddCompetitorSheet: React.FC<AddCompetitorSheetProps> = ({
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
-        maxLength={MAX_INPUT_LENGTH}
+        maxLength={LIMITS.NewCompetitorRequest.handle.maxLength}
         returnKeyType="done"
         onSubmitEditing={() => handleAdd()}
       />

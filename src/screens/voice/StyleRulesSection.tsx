@@ -10,11 +10,15 @@ import {
   type PatchedVoiceSettingsRequest,
   type VoiceProfile,
 } from '../../lib/api/generatedApi';
+import {LIMITS} from '../../lib/api/generatedLimits';
 import {useCanWrite} from '../../lib/hooks/useConnectivity';
 
-const MAX_STYLE_NOTES_LENGTH = 2000;
-const MAX_BANNED_WORD_LENGTH = 40;
-const MAX_BANNED_WORD_COUNT = 100;
+const MAX_STYLE_NOTES_LENGTH =
+  LIMITS.PatchedVoiceSettingsRequest.styleNotes.maxLength;
+const MAX_BANNED_WORD_LENGTH =
+  LIMITS.PatchedVoiceSettingsRequest.bannedWords.maxItemLength;
+const MAX_BANNED_WORD_COUNT =
+  LIMITS.PatchedVoiceSettingsRequest.bannedWords.maxItems;
 
 const splitWords = (text: string): string[] =>
   text

@@ -10,7 +10,7 @@ const THRESHOLDS = {
   percentWithQuestion: [20, 55],
 };
 
-export type StyleTrait = keyof typeof THRESHOLDS;
+type StyleTrait = keyof typeof THRESHOLDS;
 
 export const STYLE_TRAITS = Object.keys(THRESHOLDS) as StyleTrait[];
 

@@ -1,11 +1,11 @@
 import React from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {MAX_WORKSPACE_NAME_LENGTH} from '../../components/approval/limits';
 import BottomSheet from '../../components/ui/BottomSheet';
 import Button from '../../components/ui/Button';
 import FormTextField from '../../components/ui/FormTextField';
 import {useUpdateWorkspaceMutation} from '../../lib/api/generatedApi';
+import {LIMITS} from '../../lib/api/generatedLimits';
 import {useErrorMessage} from '../../lib/hooks/useErrorMessage';
 
 interface RenameSheetProps {
@@ -55,7 +55,7 @@ const RenameSheet: React.FC<RenameSheetProps> = ({
         }}
         label={t('workspaces.name')}
         hint={t('workspaces.nameHint')}
-        maxLength={MAX_WORKSPACE_NAME_LENGTH}
+        maxLength={LIMITS.PatchedWorkspaceSettingsRequest.name.maxLength}
         autoCapitalize="words"
         autoFocus
         enterKeyHint="done"

@@ -1,11 +1,11 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {LIMITS} from '../../../lib/api/generatedLimits';
 import SelectField from '../../ui/SelectField';
 import TextField from '../../ui/TextField';
 import type {NetworkOptionsProps} from './optionsProps';
 import {useOptionError} from './useOptionError';
 
-const MAX_TITLE_LENGTH = 100;
 const MAX_TAGS_LENGTH = 500;
 const VISIBILITIES = ['public', 'unlisted', 'private'] as const;
 // YouTube's ids of the categories that an upload can be assigned to.
@@ -44,7 +44,7 @@ const YouTubeOptions: React.FC<NetworkOptionsProps> = ({
       <TextField
         label={t('youtube.title')}
         error={getError('youtube_title_required', 'youtube_title_invalid')}
-        maxLength={MAX_TITLE_LENGTH}
+        maxLength={LIMITS.NetworkOptionsRequest.title.maxLength}
         editable={!isDisabled}
         value={value.title ?? ''}
         onChangeText={title => onChange({...value, title})}

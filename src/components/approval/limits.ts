@@ -1,2 +1,0 @@
-export const MAX_COMMENT_LENGTH = 2000;
-export const MAX_WORKSPACE_NAME_LENGTH = 100;
