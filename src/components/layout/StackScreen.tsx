@@ -10,6 +10,9 @@ import OfflineBanner from './OfflineBanner';
 import ReadOnlyBanner from './ReadOnlyBanner';
 import ScreenFrame, {type ScreenContentProps} from './ScreenFrame';
 
+// Two icon buttons. Mirroring a wider side, as at a large font scale, leaves the title no room.
+const MAX_MIRRORED_WIDTH = 88;
+
 interface StackScreenProps extends ScreenContentProps {
   title: string;
   /** Replaces the back button. */
@@ -30,7 +33,9 @@ const StackScreen: React.FC<StackScreenProps> = ({
   const [leftWidth, setLeftWidth] = useState(0);
   const [rightWidth, setRightWidth] = useState(0);
   // Sides of equal width keep the title centred.
-  const sideStyle = {minWidth: Math.max(leftWidth, rightWidth)};
+  const sideStyle = {
+    minWidth: Math.min(Math.max(leftWidth, rightWidth), MAX_MIRRORED_WIDTH),
+  };
 
   const header = (
     <>

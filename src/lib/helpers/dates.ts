@@ -8,6 +8,10 @@ export const DATE_FORMAT = 'YYYY-MM-DD';
 export const LOCAL_DATE_TIME_FORMAT = 'YYYY-MM-DDTHH:mm';
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
+/** Returns `text` if it is a date. A route parameter can come from a deep link, so it may be any text. */
+export const parseDate = (text = ''): string | undefined =>
+  moment.utc(text, DATE_FORMAT, true).isValid() ? text : undefined;
+
 export const getToday = (timeZone: string): string =>
   moment.tz(timeZone).format(DATE_FORMAT);
 

@@ -13,6 +13,7 @@ import {
   type Blocker,
   type Media,
 } from '../api/generatedApi';
+import {LIMITS} from '../api/generatedLimits';
 import {designChosen} from '../services/designImport';
 import {addAppListener} from '../store/store';
 import {useAppNavigation} from './useAppNavigation';
@@ -21,8 +22,8 @@ import {useMediaUploads, type MediaUploads} from './useMediaUploads';
 import {useAppDispatch} from './useStore';
 import {useToast} from './useToast';
 
-// The API's limit. Each network's lower limit is reported as a blocker.
-const MAX_MEDIA_COUNT = 20;
+// Each network's lower limit is reported as a blocker.
+const MAX_MEDIA_COUNT = LIMITS.PostChangesRequest.mediaIds.maxItems;
 
 interface MediaEditorOptions {
   media: Media[];

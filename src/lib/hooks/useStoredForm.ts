@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import type {FormValues} from '../store/offlineRecords';
 import {recordRemoved, recordSaved, selectRecord} from '../store/offlineSlice';
 import {useRuntime} from './useRuntime';
@@ -38,9 +38,15 @@ export const useStoredForm = <Name extends keyof FormValues>(
     );
   }, [dispatch, id, shouldStore, values, workspaceId]);
 
+  const updateValues = useCallback(
+    (changes: Partial<FormValues[Name]>) =>
+      setValues(current => ({...current, ...changes})),
+    [],
+  );
+
   return {
     values,
-    updateValues: changes => setValues(current => ({...current, ...changes})),
+    updateValues,
     removeStoredValues: () => dispatch(recordRemoved(id)),
   };
 };

@@ -6,12 +6,11 @@ import BottomSheet from '../../components/ui/BottomSheet';
 import Button from '../../components/ui/Button';
 import TextField from '../../components/ui/TextField';
 import {useBlockDayMutation} from '../../lib/api/generatedApi';
+import {LIMITS} from '../../lib/api/generatedLimits';
 import {useBrandFilter} from '../../lib/hooks/useBrandFilter';
 import {useCanWrite} from '../../lib/hooks/useConnectivity';
 import {useFormatters} from '../../lib/hooks/useFormatters';
 import {useToast} from '../../lib/hooks/useToast';
-
-const MAX_REASON_LENGTH = 80;
 
 interface BlockDaySheetProps {
   isVisible: boolean;
@@ -66,7 +65,7 @@ const BlockDaySheet: React.FC<BlockDaySheetProps> = ({
       <TextField
         label={t('blocking.reason')}
         placeholder={t('blocking.reasonExample')}
-        maxLength={MAX_REASON_LENGTH}
+        maxLength={LIMITS.NewBlockedDayRequest.reason.maxLength}
         returnKeyType="done"
         value={reason}
         onChangeText={setReason}

@@ -20,7 +20,10 @@ const CalendarGrid: React.FC<CalendarGridProps> = ({unit, ...state}) => {
   const Grid = unit === 'month' ? MonthGrid : WeekGrid;
 
   return (
-    <Card hasPadding={false} className="px-1 pb-1.5 pt-2.5">
+    // Seven 44-point targets need part of the screen's padding on the narrowest phones.
+    <Card
+      hasPadding={false}
+      className="-mx-3 pb-1.5 pt-2.5 min-[360px]:mx-0 min-[360px]:px-1">
       <View aria-hidden className="flex-row pb-1">
         {WEEKDAYS.map(weekday => (
           <AppText

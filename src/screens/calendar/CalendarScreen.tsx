@@ -9,11 +9,10 @@ import SegmentedControl from '../../components/ui/SegmentedControl';
 import {useGetCalendarQuery} from '../../lib/api/generatedApi';
 import {
   addDays,
-  DATE_FORMAT,
   getToday,
   getWeekStart,
+  parseDate,
 } from '../../lib/helpers/dates';
-import {moment} from '../../lib/helpers/moment';
 import {useBrandFilter} from '../../lib/hooks/useBrandFilter';
 import {useFormatters} from '../../lib/hooks/useFormatters';
 import type {TabRouteProps} from '../../types/navigation';
@@ -22,10 +21,6 @@ import CalendarGrid from './CalendarGrid';
 import DayList from './DayList';
 
 const UNITS: CalendarUnit[] = ['month', 'week'];
-
-/** The route parameter can come from a deep link, so it may be any text. */
-const parseDate = (date = ''): string | undefined =>
-  moment.utc(date, DATE_FORMAT, true).isValid() ? date : undefined;
 
 const CalendarScreen: React.FC<TabRouteProps<'Calendar'>> = ({
   route,

@@ -7,23 +7,26 @@ import {View} from 'react-native';
 import Button from '../../components/ui/Button';
 import ListRow from '../../components/ui/ListRow';
 import ListSection from '../../components/ui/ListSection';
-import {useGetLocationSettingsQuery} from '../../lib/api/generatedApi';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
 import {useCanWrite} from '../../lib/hooks/useConnectivity';
 import {useWorkspace} from '../../lib/hooks/useWorkspace';
 
 interface DayActionsProps {
+  needsHomeCity: boolean;
   onAddPlace: () => void;
   /** Undefined hides the action. */
   onBlockDay?: () => void;
 }
 
-const DayActions: React.FC<DayActionsProps> = ({onAddPlace, onBlockDay}) => {
+const DayActions: React.FC<DayActionsProps> = ({
+  needsHomeCity,
+  onAddPlace,
+  onBlockDay,
+}) => {
   const {t} = useTranslation('calendar');
   const navigation = useAppNavigation();
   const canWrite = useCanWrite();
   const {canApprove} = useWorkspace();
-  const {data: settings} = useGetLocationSettingsQuery();
 
   return (
     <View className="gap-3">
@@ -47,7 +50,7 @@ const DayActions: React.FC<DayActionsProps> = ({onAddPlace, onBlockDay}) => {
           />
         )}
       </View>
-      {settings?.homeCity === null && (
+      {needsHomeCity && (
         <ListSection>
           <ListRow
             icon={faPlane}

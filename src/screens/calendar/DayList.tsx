@@ -6,7 +6,10 @@ import PostCard from '../../components/posts/PostCard';
 import AppText from '../../components/ui/AppText';
 import QueryView from '../../components/ui/QueryView';
 import Skeleton from '../../components/ui/Skeleton';
-import type {CalendarPeriod} from '../../lib/api/generatedApi';
+import {
+  useGetLocationSettingsQuery,
+  type CalendarPeriod,
+} from '../../lib/api/generatedApi';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
 import {useRefreshControl} from '../../lib/hooks/useRefreshControl';
 import BlockDaySheet from './BlockDaySheet';
@@ -26,6 +29,7 @@ const DayList: React.FC<DayListProps> = ({date, isPast, query, header}) => {
   const {t} = useTranslation('calendar');
   const navigation = useAppNavigation();
   const refreshControl = useRefreshControl(query.refetch);
+  const {data: locationSettings} = useGetLocationSettingsQuery();
   const [stayDraft, setStayDraft] = useState<StayDraft | null>(null);
   const [isBlocking, setIsBlocking] = useState(false);
   const day = query.currentData && selectDay(query.currentData, date);
@@ -66,6 +70,7 @@ const DayList: React.FC<DayListProps> = ({date, isPast, query, header}) => {
         ListFooterComponent={
           day && (
             <DayActions
+              needsHomeCity={locationSettings?.homeCity === null}
               onAddPlace={() => setStayDraft({startDate: date, endDate: date})}
               onBlockDay={
                 isPast || isBlocked ? undefined : () => setIsBlocking(true)

@@ -34,4 +34,4 @@ const ChannelGrid: React.FC<ChannelGridProps> = ({
   );
 };
 
-export default ChannelGrid;
+export default React.memo(ChannelGrid);

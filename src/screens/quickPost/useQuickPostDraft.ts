@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import type {
   Channel,
   NetworkOptionsRequest,
@@ -56,18 +56,23 @@ export const useQuickPostDraft = (channels: Channel[]): QuickPostDraft => {
     [text, media, selectedChannels, optionsByChannelId],
   );
 
+  const toggleChannel = useCallback<QuickPostDraft['toggleChannel']>(
+    channelId =>
+      updateValues({
+        channelIds: channelIds.includes(channelId)
+          ? channelIds.filter(id => id !== channelId)
+          : [...channelIds, channelId],
+      }),
+    [channelIds, updateValues],
+  );
+
   return {
     ...values,
     selectedChannels,
     content,
     updateValues,
     removeStoredValues,
-    toggleChannel: channelId =>
-      updateValues({
-        channelIds: channelIds.includes(channelId)
-          ? channelIds.filter(id => id !== channelId)
-          : [...channelIds, channelId],
-      }),
+    toggleChannel,
     getOptions: channelId => optionsByChannelId[channelId] ?? {},
     setOptions: (channelId, options) =>
       updateValues({

@@ -10,22 +10,15 @@ import {
 } from '../../lib/api/generatedApi';
 import {
   addDays,
-  DATE_FORMAT,
   getToday,
   getWeekStart,
+  parseDate,
 } from '../../lib/helpers/dates';
-import {moment} from '../../lib/helpers/moment';
 import {useBrandFilter} from '../../lib/hooks/useBrandFilter';
 import {useFormatters} from '../../lib/hooks/useFormatters';
 import type {TabRouteProps} from '../../types/navigation';
 import {useWeekPrefetch} from './useWeekPrefetch';
 import WeekPlan from './WeekPlan';
-
-/** The route parameter can come from a deep link, so it may be any text. */
-const parseWeekStart = (date = ''): string | undefined =>
-  moment.utc(date, DATE_FORMAT, true).isValid()
-    ? getWeekStart(date)
-    : undefined;
 
 /** Shows the week that the server chooses, until the user pages to another one. */
 const WeekScreen: React.FC<TabRouteProps<'Week'>> = ({route, navigation}) => {
@@ -37,10 +30,10 @@ const WeekScreen: React.FC<TabRouteProps<'Week'>> = ({route, navigation}) => {
   const today = getToday(timeZone);
   const currentWeekStart = getWeekStart(today);
   const fallbackWeekStart = openingQuery.error ? currentWeekStart : undefined;
-  const weekStart =
-    parseWeekStart(route.params?.weekStart) ??
-    openingQuery.data?.weekStart ??
-    fallbackWeekStart;
+  const pagedDate = parseDate(route.params?.weekStart);
+  const weekStart = pagedDate
+    ? getWeekStart(pagedDate)
+    : (openingQuery.data?.weekStart ?? fallbackWeekStart);
   const showWeek = (date: string | undefined) =>
     navigation.setParams({weekStart: date});
 
