@@ -4,9 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import React, {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useActionAfterClose} from '../../lib/hooks/useActionAfterClose';
-import ConfirmDialog from '../ui/ConfirmDialog';
+import DiscardDialog from '../ui/DiscardDialog';
 
 interface DiscardGuardProps {
   hasChanges: boolean;
@@ -21,13 +19,10 @@ const DiscardGuard: React.FC<DiscardGuardProps> = ({
   isFinished = false,
   onDiscard,
 }) => {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
-  const closeDialog = () => setBlockedAction(null);
-  const {closeAndRun, handleHidden} = useActionAfterClose(closeDialog);
 
   usePreventRemove(hasChanges && !isFinished, ({data}) =>
     setBlockedAction(data.action),
@@ -47,16 +42,10 @@ const DiscardGuard: React.FC<DiscardGuardProps> = ({
   };
 
   return (
-    <ConfirmDialog
+    <DiscardDialog
       isVisible={blockedAction !== null}
-      title={t('discard.title')}
-      message={t('discard.message')}
-      confirmLabel={t('actions.discard')}
-      cancelLabel={t('discard.keepEditing')}
-      isDestructive
-      onConfirm={() => closeAndRun(discardChanges)}
-      onCancel={closeDialog}
-      onHidden={handleHidden}
+      onDiscard={discardChanges}
+      onClose={() => setBlockedAction(null)}
     />
   );
 };

@@ -2,6 +2,7 @@ import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
+import {buildDeepLink} from '../../lib/helpers/notificationTargets';
 import {useActionAfterClose} from '../../lib/hooks/useActionAfterClose';
 import {useAppDispatch, useAppSelector} from '../../lib/hooks/useStore';
 import type {QueueItem} from '../../lib/store/offlineRecords';
@@ -26,9 +27,7 @@ const QueueSheet: React.FC<QueueSheetProps> = ({isVisible, onClose}) => {
 
   const handleOpenPost = ({id, workspaceId}: QueueItem) =>
     closeAndRun(() =>
-      dispatch(
-        linkReceived(`weekvoice://posts/${id}?workspaceId=${workspaceId}`),
-      ),
+      dispatch(linkReceived(buildDeepLink(`posts/${id}`, workspaceId))),
     );
 
   return (

@@ -2,11 +2,10 @@ import {faShieldHalved} from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 import React, {useState} from 'react';
 import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useActionAfterClose} from '../../lib/hooks/useActionAfterClose';
 import {useCanWrite} from '../../lib/hooks/useConnectivity';
 import BottomSheet from '../ui/BottomSheet';
 import Button from '../ui/Button';
-import ConfirmDialog from '../ui/ConfirmDialog';
+import DiscardDialog from '../ui/DiscardDialog';
 import Notice from '../ui/Notice';
 import BrandChecklist from './BrandChecklist';
 import SourceFormFields from './SourceFormFields';
@@ -23,12 +22,11 @@ const ConnectSourceSheet: React.FC<ConnectSourceSheetProps> = ({
   target,
   onHidden,
 }) => {
-  const {t} = useTranslation(['connections', 'common']);
+  const {t} = useTranslation('connections');
   const canWrite = useCanWrite();
   const [isVisible, setIsVisible] = useState(true);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const closeSheet = () => setIsVisible(false);
-  const discardDialog = useActionAfterClose(() => setIsDiscarding(false));
   const {form, submitForm} = useSourceForm(target, closeSheet);
   const {errors, isDirty, isSubmitting} = form.formState;
   const {provider, kind, sourceId} = target;
@@ -71,16 +69,10 @@ const ConnectSourceSheet: React.FC<ConnectSourceSheetProps> = ({
           )}
         />
       )}
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={isDiscarding}
-        title={t('common:discard.title')}
-        message={t('common:discard.message')}
-        confirmLabel={t('common:actions.discard')}
-        cancelLabel={t('common:discard.keepEditing')}
-        isDestructive
-        onConfirm={() => discardDialog.closeAndRun(closeSheet)}
-        onCancel={() => setIsDiscarding(false)}
-        onHidden={discardDialog.handleHidden}
+        onDiscard={closeSheet}
+        onClose={() => setIsDiscarding(false)}
       />
     </BottomSheet>
   );

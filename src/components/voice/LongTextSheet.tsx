@@ -1,10 +1,9 @@
 import React, {useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {useErrorMessage} from '../../lib/hooks/useErrorMessage';
 import BottomSheet from '../ui/BottomSheet';
 import Button from '../ui/Button';
-import ConfirmDialog from '../ui/ConfirmDialog';
+import DiscardDialog from '../ui/DiscardDialog';
 import FormTextField from '../ui/FormTextField';
 
 interface LongTextSheetProps {
@@ -32,11 +31,8 @@ const LongTextSheet: React.FC<LongTextSheetProps> = ({
   onClose,
   ...fieldProps
 }) => {
-  const {t} = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const [discardState, setDiscardState] = useState<
-    'idle' | 'asking' | 'confirmed'
-  >('idle');
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const {
     control,
     handleSubmit,
@@ -57,18 +53,11 @@ const LongTextSheet: React.FC<LongTextSheetProps> = ({
     }
   });
 
-  const handleDialogHidden = () => {
-    if (discardState === 'confirmed') {
-      setDiscardState('idle');
-      onClose();
-    }
-  };
-
   return (
     <BottomSheet
       isVisible={isVisible}
       title={title}
-      onClose={isDirty ? () => setDiscardState('asking') : onClose}
+      onClose={isDirty ? () => setIsDiscarding(true) : onClose}
       onHidden={() => reset({text: savedText}, {keepDirtyValues: false})}
       footer={
         <Button
@@ -86,16 +75,10 @@ const LongTextSheet: React.FC<LongTextSheetProps> = ({
         inputClassName="h-44"
         {...fieldProps}
       />
-      <ConfirmDialog
-        isVisible={discardState === 'asking'}
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('actions.discard')}
-        cancelLabel={t('discard.keepEditing')}
-        isDestructive
-        onConfirm={() => setDiscardState('confirmed')}
-        onCancel={() => setDiscardState('idle')}
-        onHidden={handleDialogHidden}
+      <DiscardDialog
+        isVisible={isDiscarding}
+        onDiscard={onClose}
+        onClose={() => setIsDiscarding(false)}
       />
     </BottomSheet>
   );

@@ -31,7 +31,7 @@ export type ApiRequest = Pick<
   headers?: Record<string, string | undefined>;
 };
 
-export type ApiResult<Data> =
+type ApiResult<Data> =
   {data: Data; error?: undefined} | {data?: undefined; error: ApiError};
 
 interface ApiClientOptions {
@@ -147,6 +147,10 @@ export class ApiClient {
       data: body,
       headers: {
         ...headers,
+        // On a phone, axios would otherwise label the body as URL-encoded.
+        ...(body instanceof FormData && {
+          'Content-Type': 'multipart/form-data',
+        }),
         Authorization: tokens ? `Bearer ${tokens.access}` : undefined,
       },
     });

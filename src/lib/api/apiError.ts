@@ -10,6 +10,12 @@ export interface ApiError extends Pick<ErrorBody, 'details' | 'fields'> {
   code: ErrorCode;
 }
 
+/** For a failure that the app detects itself, and reports like one of the server's. */
+export const createApiError = (
+  code: ErrorCode,
+  overrides: Partial<ApiError> = {},
+): ApiError => ({status: null, code, details: {}, fields: [], ...overrides});
+
 export const isApiError = (error: unknown): error is ApiError =>
   typeof error === 'object' &&
   error !== null &&

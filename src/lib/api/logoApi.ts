@@ -10,7 +10,6 @@ export const {useUploadLogoFormMutation} = api.injectEndpoints({
         url: '/workspace/logo',
         method: 'POST',
         body,
-        headers: {'Content-Type': 'multipart/form-data'},
         timeout: UPLOAD_TIMEOUT_MS,
       }),
       invalidatesTags: ['workspace'],

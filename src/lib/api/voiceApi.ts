@@ -13,7 +13,6 @@ export const {useUploadPostExportMutation} = api.injectEndpoints({
         url: `/brands/${brandId}/voice/linkedin-export`,
         method: 'POST',
         body,
-        headers: {'Content-Type': 'multipart/form-data'},
         timeout: UPLOAD_TIMEOUT_MS,
       }),
       invalidatesTags: ['voice'],

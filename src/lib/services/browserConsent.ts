@@ -1,16 +1,11 @@
 import type {CoreDevice} from '../../types/device/core';
-import type {ApiError} from '../api/apiError';
+import {createApiError} from '../api/apiError';
 
 const RETURN_URL_PATTERN = /^weekvoice:\/\/oauth\/?(?:\?result=([\w-]+))?/;
 /** The app can reach the foreground shortly before it receives the link that opened it. */
 export const RETURN_LINK_TIMEOUT_MS = 1500;
 
-export const EXPIRED_CONSENT_ERROR: ApiError = {
-  status: null,
-  code: 'authorization_expired',
-  details: {},
-  fields: [],
-};
+export const EXPIRED_CONSENT_ERROR = createApiError('authorization_expired');
 
 const receivedUrls = new Set<string>();
 

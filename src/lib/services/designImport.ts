@@ -1,5 +1,5 @@
 import {createAction} from '@reduxjs/toolkit';
-import type {ApiError} from '../api/apiError';
+import {createApiError} from '../api/apiError';
 import {api, type DesignPageRequest, type Media} from '../api/generatedApi';
 import type {AppThunk} from '../store/store';
 
@@ -34,10 +34,5 @@ export const importDesignPage =
       }
       await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
     }
-    throw {
-      status: null,
-      code: 'timeout',
-      details: {},
-      fields: [],
-    } satisfies ApiError;
+    throw createApiError('timeout');
   };

@@ -1,6 +1,6 @@
 import type {LocalMediaFile} from '../../types/device/media';
 import type {ApiRequest} from '../api/ApiClient';
-import type {ApiError} from '../api/apiError';
+import {createApiError} from '../api/apiError';
 import {api, type Media} from '../api/generatedApi';
 import type {AppThunk} from '../store/store';
 
@@ -20,12 +20,10 @@ const checkVideoSize =
     });
     const {maxVideoMegabytes: maxMegabytes} = await dispatch(query).unwrap();
     if (file.byteCount > maxMegabytes * MEGABYTE) {
-      throw {
+      throw createApiError('media_too_large', {
         status: 413,
-        code: 'media_too_large',
         details: {maxMegabytes},
-        fields: [],
-      } satisfies ApiError;
+      });
     }
   };
 
@@ -46,8 +44,7 @@ export const uploadMediaFile =
       url: '/media',
       method: 'POST',
       body,
-      // On a phone, axios would otherwise label the body as URL-encoded.
-      headers: {...headers, 'Content-Type': 'multipart/form-data'},
+      headers,
       signal,
       timeout: UPLOAD_TIMEOUT_MS[file.kind],
       onUploadProgress: event => onProgress?.(event.progress ?? 0),

@@ -3,7 +3,7 @@ import type {Language} from '../../types/domain';
 import {signedOut, userLoaded} from './sessionSlice';
 
 /** Choices that are stored on the device. */
-export interface Preferences {
+interface Preferences {
   /** Null follows the device's language. */
   language: Language | null;
   /** Names the stored data to use before the user has loaded. */

@@ -10,6 +10,7 @@ import ListSection from '../../components/ui/ListSection';
 import Notice from '../../components/ui/Notice';
 import {isApiError} from '../../lib/api/apiError';
 import {useDeleteAccountMutation} from '../../lib/api/generatedApi';
+import {buildDeepLink} from '../../lib/helpers/notificationTargets';
 import {useActionAfterClose} from '../../lib/hooks/useActionAfterClose';
 import {useIsOnline} from '../../lib/hooks/useConnectivity';
 import {useCurrentUser} from '../../lib/hooks/useCurrentUser';
@@ -57,7 +58,7 @@ const DeleteAccountSection: React.FC = () => {
 
   const openTeam = (workspaceId: string) =>
     closeAndRun(() =>
-      dispatch(linkReceived(`weekvoice://team?workspaceId=${workspaceId}`)),
+      dispatch(linkReceived(buildDeepLink('team', workspaceId))),
     );
 
   return (

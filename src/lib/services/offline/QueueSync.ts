@@ -1,6 +1,6 @@
 import type {Unsubscribe} from '../../../types/device/core';
 import type {QueueItem} from '../../store/offlineRecords';
-import {isApiError, type ApiError} from '../../api/apiError';
+import {createApiError, isApiError, type ApiError} from '../../api/apiError';
 import {api} from '../../api/generatedApi';
 import {coalesceCalls} from '../../helpers/coalesceCalls';
 import {selectIsOnline} from '../../store/connectivitySlice';
@@ -17,13 +17,6 @@ import {isTransientError} from './transientErrors';
 
 export const RETRY_DELAY_MS = 15_000;
 export const MAX_ATTEMPT_COUNT = 5;
-
-const UNEXPECTED_ERROR: ApiError = {
-  status: null,
-  code: 'unexpected',
-  details: {},
-  fields: [],
-};
 
 const selectSendableItems = (state: RootState): QueueItem[] => {
   const {session, preferences, offline, connectivity} = state;
@@ -137,7 +130,7 @@ export class QueueSync {
       if (controller.signal.aborted) {
         return null;
       }
-      return isApiError(error) ? error : UNEXPECTED_ERROR;
+      return isApiError(error) ? error : createApiError('unexpected');
     } finally {
       this.activeSend = null;
     }

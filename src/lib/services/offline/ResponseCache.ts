@@ -4,7 +4,7 @@ import {readJson, writeJson} from '../../helpers/jsonStorage';
 const INDEX_KEY = 'responses.v1';
 
 /** Lengths are those of the JSON text. */
-export const CACHE_LIMITS = {
+const CACHE_LIMITS = {
   maxEntryCount: 600,
   maxEntryLength: 500_000,
   maxTotalLength: 3_000_000,

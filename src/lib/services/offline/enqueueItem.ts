@@ -1,4 +1,4 @@
-import type {ApiError} from '../../api/apiError';
+import {createApiError} from '../../api/apiError';
 import type {IdeaItem, NewDraftsItem} from '../../store/offlineRecords';
 import {recordSaved, selectRecord} from '../../store/offlineSlice';
 import type {AppThunk} from '../../store/store';
@@ -6,13 +6,6 @@ import type {AppThunk} from '../../store/store';
 type NewItem =
   | Omit<IdeaItem, 'workspaceId' | 'error'>
   | Omit<NewDraftsItem, 'workspaceId' | 'error'>;
-
-const buildError = (code: ApiError['code']): ApiError => ({
-  status: null,
-  code,
-  details: {},
-  fields: [],
-});
 
 /**
  * Queues `item` for the open workspace, and resolves once it is stored on the device. An `id` that
@@ -29,13 +22,13 @@ export const enqueueItem =
       !workspaceId ||
       getState().offline.accountId !== accountId
     ) {
-      throw buildError('not_authenticated');
+      throw createApiError('not_authenticated');
     }
     if (!selectRecord(getState(), item.id)) {
       dispatch(recordSaved({...item, workspaceId, error: null}));
     }
     await persistRecords();
     if (getState().offline.hasStorageError) {
-      throw buildError('unexpected');
+      throw createApiError('unexpected');
     }
   };

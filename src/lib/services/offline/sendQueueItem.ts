@@ -6,7 +6,7 @@ import type {
   QueueItem,
 } from '../../store/offlineRecords';
 import type {ApiRequest} from '../../api/ApiClient';
-import {isApiError, type ApiError} from '../../api/apiError';
+import {createApiError, isApiError, type ApiError} from '../../api/apiError';
 import type {
   Media,
   NewIdeaRequest,
@@ -63,12 +63,7 @@ const sendPostEdit = async (queuedItem: PostEditItem, context: SendContext) => {
   await autosave.saveEdits();
   const {conflict, error} = autosave.getState();
   if (conflict) {
-    throw {
-      status: 409,
-      code: 'revision_conflict',
-      details: conflict,
-      fields: [],
-    } satisfies ApiError;
+    throw createApiError('revision_conflict', {status: 409, details: conflict});
   }
   if (error) {
     throw error;
