@@ -4,7 +4,7 @@ import type {PropsWithChildren} from 'react';
 // The mocks that these two libraries ship load several hundred files in each test file.
 jest.mock('react-native-reanimated', () => ({
   View: require('react-native').View,
-  useReducedMotion: () => false,
+  useReducedMotion: () => true,
   useSharedValue: () => ({set: () => {}}),
   withRepeat: () => {},
   withTiming: () => {},
@@ -15,6 +15,14 @@ jest.mock('react-native-gesture-handler', () => ({
   usePanGesture: () => {},
 }));
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./FakeModal'));
+// react-native-modal uses InteractionManager, which logs a deprecation warning.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
 
 // With an empty cache, a `findBy` query also waits while a lazily imported module is transformed.
 configure({asyncUtilTimeout: 10_000});
+
+// The store notifies its subscribers in an animation frame, which must not outlive the test file.
+afterAll(async () => {
+  jest.useRealTimers();
+  await new Promise(requestAnimationFrame);
+});

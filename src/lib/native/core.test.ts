@@ -9,6 +9,7 @@ jest.mock('@react-native-clipboard/clipboard', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(),
 }));
+jest.mock('axios', () => ({getAdapter: jest.fn()}));
 jest.mock('react-native-device-info', () => ({}));
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
