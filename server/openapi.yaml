@@ -5972,7 +5972,7 @@ components:
           - address
           - birth_date
           type: string
-          x-spec-enum-id: c0675fecb3dcbb83
+          x-spec-enum-id: afacd5c3b173110c
         count:
           type: integer
       required:
@@ -7756,7 +7756,7 @@ components:
         hiddenCounts:
           type: array
           items:
-            $ref: '#/components/schemas/PostHiddenCount'
+            $ref: '#/components/schemas/HiddenCount'
           nullable: true
           description: Null when nothing was sent to the AI.
         publishingStartedAt:
@@ -7873,25 +7873,6 @@ components:
       - gapReason
       - metric
       - value
-    PostHiddenCount:
-      type: object
-      properties:
-        kind:
-          enum:
-          - client
-          - amount
-          - email
-          - phone
-          - iban
-          - address
-          - birth_date
-          type: string
-          x-spec-enum-id: afacd5c3b173110c
-        count:
-          type: integer
-      required:
-      - count
-      - kind
     PostList:
       type: object
       properties:

@@ -51,10 +51,15 @@ def test_page_is_in_the_language_of_the_brand(browser, brand, link, language, ex
     assert expected in open_page(browser, link).text
 
 
-def test_page_is_private_and_allows_no_script(browser, link):
+def test_page_allows_no_script(browser, link):
     headers = open_page(browser, link).headers
 
     assert headers["Content-Security-Policy"].startswith("default-src 'none'; style-src 'nonce-")
+
+
+def test_page_is_private(browser, link):
+    headers = open_page(browser, link).headers
+
     assert headers["Referrer-Policy"] == "no-referrer"
     assert "noindex" in headers["X-Robots-Tag"]
     assert "no-store" in headers["Cache-Control"]

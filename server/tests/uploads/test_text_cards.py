@@ -6,7 +6,6 @@ from PIL import ImageChops
 from tests.factories import ChannelFactory, PostFactory
 from tests.uploads.support import open_stored_image
 from weekvoice.core.colors import compute_contrast_ratio
-from weekvoice.posts.blockers import list_post_blockers
 from weekvoice.uploads.text_cards.headline import extract_headline
 from weekvoice.uploads.text_cards.rendering import build_palette, draw_gradient, render_text_card
 
@@ -88,7 +87,7 @@ def test_attached_card_makes_instagram_draft_approvable(client, instagram_post):
     attach_card(client, instagram_post)
 
     instagram_post.refresh_from_db()
-    assert list_post_blockers(instagram_post) == []
+    assert client.get(f"/api/v1/posts/{instagram_post.id}").json()["blockers"] == []
 
 
 def test_attaching_twice_adds_one_revision(client, instagram_post):

@@ -10,7 +10,6 @@ from weekvoice.brands.limits import NetworkLimits, get_channel_limits
 from weekvoice.brands.models import Channel
 from weekvoice.core.text import count_utf16_units
 from weekvoice.masking.placeholders import find_placeholders
-from weekvoice.posts.models import Post
 from weekvoice.uploads.blockers import (
     Blocker,
     MediaBlockerCode,
@@ -18,7 +17,6 @@ from weekvoice.uploads.blockers import (
     list_option_blockers,
 )
 from weekvoice.uploads.models import Media
-from weekvoice.uploads.selectors import list_media
 
 HASHTAG_PATTERN = re.compile(r"(?<![\w/])#\w")
 MENTION_PATTERN = re.compile(r"(?<![\w/])@\w")
@@ -72,8 +70,3 @@ def list_content_blockers(
         *list_media_blockers(limits, media),
         *list_option_blockers(channel.network, network_options),
     ]
-
-
-def list_post_blockers(post: Post) -> list[Blocker]:
-    media = list_media(post.workspace_id, post.media_ids)
-    return list_content_blockers(post.channel, post.text, media, post.network_options)

@@ -3309,7 +3309,7 @@ export type NetworkOptions = {
   promotesOwnBrand?: boolean;
   isBrandedContent?: boolean;
 };
-export type PostHiddenCount = {
+export type HiddenCount = {
   kind:
     'client' | 'amount' | 'email' | 'phone' | 'iban' | 'address' | 'birth_date';
   count: number;
@@ -3376,7 +3376,7 @@ export type Post = {
   blockers: Blocker[];
   unsupportedFigures: string[];
   /** Null when nothing was sent to the AI. */
-  hiddenCounts: PostHiddenCount[] | null;
+  hiddenCounts: HiddenCount[] | null;
   publishingStartedAt: string | null;
   publishedAt: string | null;
   externalPostId: string;
@@ -3448,11 +3448,6 @@ export type OpeningLineChoiceRequest = {
   /** The revision that was edited. */
   baseRevision: number;
   index: number;
-};
-export type HiddenCount = {
-  kind:
-    'client' | 'amount' | 'email' | 'phone' | 'iban' | 'address' | 'birth_date';
-  count: number;
 };
 export type PromptRecord = {
   id: string;

@@ -6,11 +6,12 @@ from django.utils import timezone
 
 from dev.seed.account import DemoAccount
 from weekvoice.accounts.models import User
-from weekvoice.posts.blockers import list_post_blockers
+from weekvoice.posts.blockers import list_content_blockers
 from weekvoice.posts.models import Post, PostStatus
 from weekvoice.posts.transitions import IN_REVIEW_STATUSES, PUBLISHABLE_STATUSES
 from weekvoice.reviews.models import Decision, ReviewLink
 from weekvoice.reviews.reviewers import Reviewer, build_client_reviewer, build_member_reviewer
+from weekvoice.uploads.selectors import list_media
 from weekvoice.workspaces.invitations import INVITATION_LIFETIME
 from weekvoice.workspaces.models import Role, Workspace
 
@@ -21,6 +22,11 @@ NAMES_BY_ROLE = {
     Role.EDITOR: "Theo Adeyemi",
 }
 ONE_HOUR = timedelta(hours=1)
+
+
+def has_blockers(post: Post) -> bool:
+    media = list_media(post.workspace_id, post.media_ids)
+    return bool(list_content_blockers(post.channel, post.text, media, post.network_options))
 
 
 def create_member(workspace: Workspace, role: Role) -> User:
@@ -63,7 +69,7 @@ def create_client_review(account: DemoAccount) -> None:
     owner = account.membership.user
     upcoming_posts = account.studio.posts.filter(scheduled_at__gt=timezone.now())
     ready_posts = [
-        post for post in upcoming_posts.order_by("scheduled_at") if not list_post_blockers(post)
+        post for post in upcoming_posts.order_by("scheduled_at") if not has_blockers(post)
     ]
     if draft := next((post for post in ready_posts if post.status == PostStatus.DRAFT), None):
         draft.status = PostStatus.IN_REVIEW

@@ -40,7 +40,7 @@ class PostListSerializer(Serializer):
     results = PostSummarySerializer(many=True)
 
 
-class PostHiddenCountSerializer(Serializer):
+class HiddenCountSerializer(Serializer):
     kind = serializers.ChoiceField(PlaceholderKind.choices)
     count = serializers.IntegerField()
 
@@ -68,7 +68,7 @@ class PostSerializer(PostFieldsSerializer):
     allowed_actions = serializers.ListField(child=serializers.ChoiceField(ReviewAction.choices))
     blockers = BlockerSerializer(many=True)
     unsupported_figures = serializers.ListField(child=serializers.CharField())
-    hidden_counts = PostHiddenCountSerializer(
+    hidden_counts = HiddenCountSerializer(
         many=True, allow_null=True, help_text="Null when nothing was sent to the AI."
     )
 

@@ -1,8 +1,8 @@
 from rest_framework import serializers
 
 from weekvoice.api.common.serializers import BoundedDateField, Serializer
+from weekvoice.api.posts.serializers import HiddenCountSerializer
 from weekvoice.drafting.job_reports import JobStatus
-from weekvoice.masking.placeholders import PlaceholderKind
 from weekvoice.posts.models import TimeReason
 from weekvoice.scheduling.availability import UnavailableKind
 from weekvoice.scheduling.slots import SKIP_REASONS
@@ -78,11 +78,6 @@ class WeekOverviewSerializer(Serializer):
 
 class OpeningWeekSerializer(Serializer):
     week_start = serializers.DateField()
-
-
-class HiddenCountSerializer(Serializer):
-    kind = serializers.ChoiceField(PlaceholderKind.values)
-    count = serializers.IntegerField()
 
 
 class PromptRecordSerializer(Serializer):

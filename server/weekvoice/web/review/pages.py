@@ -5,7 +5,7 @@ from typing import Any
 from django.http import HttpRequest, HttpResponse, QueryDict
 from django.utils.translation import get_language_from_request
 
-from weekvoice.core.colors import compute_contrast_ratio
+from weekvoice.core.colors import DEFAULT_ACCENT_COLOR, choose_text_color
 from weekvoice.core.errors import ApplicationError
 from weekvoice.reviews.branding import build_logo_url
 from weekvoice.reviews.client_posts import ClientPost, ClientState, list_client_posts
@@ -13,9 +13,6 @@ from weekvoice.reviews.models import MAX_CLIENT_NAME_LENGTH, MAX_COMMENT_LENGTH,
 from weekvoice.web.rendering import render_page
 from weekvoice.web.review.forms import get_typed_value
 
-DEFAULT_ACCENT_COLOR = "#0A6E7C"
-# One of these reaches a contrast of 4.5 on any color.
-ACCENT_TEXT_COLORS = ("#FFFFFF", "#000000")
 ERROR_CODES_WITH_OWN_TEXT = {
     "comment_required",
     "invalid_input",
@@ -42,12 +39,6 @@ def render_notice_page(request: HttpRequest, error: ApplicationError) -> HttpRes
     if retry_after_seconds := error.details.get("retry_after_seconds"):
         response["Retry-After"] = retry_after_seconds
     return response
-
-
-def choose_text_color(background_color: str) -> str:
-    return max(
-        ACCENT_TEXT_COLORS, key=lambda color: compute_contrast_ratio(color, background_color)
-    )
 
 
 def get_error_text_name(error: ApplicationError) -> str:
