@@ -1,6 +1,7 @@
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import React from 'react';
 import {View} from 'react-native';
+import {useBrands} from '../../lib/hooks/useBrands';
 import type {TextColor} from '../../styles/theme';
 import NetworkIcon from '../channels/NetworkIcon';
 import AppText from '../ui/AppText';
@@ -20,17 +21,25 @@ const BatchReportRow: React.FC<BatchReportRowProps> = ({
   detail,
   detailColor,
   onPress,
-}) => (
-  <Card onPress={onPress} className="flex-row items-center gap-3">
-    <NetworkIcon network={post.network} />
-    <View className="flex-1 gap-0.5">
-      <AppText numberOfLines={1}>{post.excerpt}</AppText>
-      <AppText variant="note" color={detailColor}>
-        {detail}
-      </AppText>
-    </View>
-    <Icon icon={faChevronRight} size={12} color="textMuted" />
-  </Card>
-);
+}) => {
+  const {brands, findBrand} = useBrands();
+  return (
+    <Card onPress={onPress} className="flex-row items-center gap-3">
+      <NetworkIcon network={post.network} />
+      <View className="flex-1 gap-0.5">
+        {brands.length > 1 && (
+          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            {findBrand(post.brandId)?.name}
+          </AppText>
+        )}
+        <AppText numberOfLines={1}>{post.excerpt}</AppText>
+        <AppText variant="note" color={detailColor}>
+          {detail}
+        </AppText>
+      </View>
+      <Icon icon={faChevronRight} size={12} color="textMuted" />
+    </Card>
+  );
+};
 
 export default BatchReportRow;

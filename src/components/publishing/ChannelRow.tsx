@@ -2,7 +2,6 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import type {ChannelConnection} from '../../lib/api/generatedApi';
-import {useBrands} from '../../lib/hooks/useBrands';
 import {useChannelLabels} from '../../lib/hooks/useChannelLabels';
 import {useCanWrite} from '../../lib/hooks/useConnectivity';
 import NetworkIcon from '../channels/NetworkIcon';
@@ -14,6 +13,7 @@ import {useChannelSummary} from './useChannelSummary';
 
 interface ChannelRowProps {
   channel: ChannelConnection;
+  hasBrandName: boolean;
   canConnect: boolean;
   isConnecting: boolean;
   onConnect: () => void;
@@ -22,13 +22,13 @@ interface ChannelRowProps {
 
 const ChannelRow: React.FC<ChannelRowProps> = ({
   channel,
+  hasBrandName,
   canConnect,
   isConnecting,
   onConnect,
   onPress,
 }) => {
   const {t} = useTranslation(['publishing', 'common']);
-  const {brands} = useBrands();
   const {getChannelName, getChannelLabel} = useChannelLabels();
   const canWrite = useCanWrite();
   const summary = useChannelSummary(channel);
@@ -40,7 +40,7 @@ const ChannelRow: React.FC<ChannelRowProps> = ({
   const context = [
     network === 'linkedin_profile' && t('channels.profile'),
     network === 'linkedin_page' && t('channels.page'),
-    brands.length > 1 && brandName !== name && brandName,
+    hasBrandName && brandName !== name && brandName,
   ].filter(Boolean);
   const subtitle =
     context.length > 0

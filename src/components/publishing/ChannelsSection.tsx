@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   useListChannelConnectionsQuery,
+  type Brand,
   type ChannelConnection,
 } from '../../lib/api/generatedApi';
 import {useBrands} from '../../lib/hooks/useBrands';
@@ -16,9 +17,12 @@ import SectionHeader from '../ui/SectionHeader';
 import Skeleton from '../ui/Skeleton';
 import AccountChoiceSheet from './AccountChoiceSheet';
 import AddChannelSheet from './AddChannelSheet';
+import BrandChannelGroup from './BrandChannelGroup';
 import ChannelDetailsSheet from './ChannelDetailsSheet';
 import ChannelRow from './ChannelRow';
 import {useChannelConnection} from './useChannelConnection';
+
+const MAX_UNGROUPED_CHANNEL_COUNT = 8;
 
 interface ChannelsSectionProps {
   /** Limits the list, and new channels, to one brand. */
@@ -46,6 +50,10 @@ const ChannelsSection: React.FC<ChannelsSectionProps> = ({
   );
   const selectedChannel = channels.find(channel => channel.id === selectedId);
   const canAdd = canManage && brands.length > 0;
+  const isGrouped =
+    !brandId &&
+    brands.length > 1 &&
+    channels.length > MAX_UNGROUPED_CHANNEL_COUNT;
 
   useEffect(() => {
     if (focusedChannelId) {
@@ -73,6 +81,25 @@ const ChannelsSection: React.FC<ChannelsSectionProps> = ({
       }),
   });
 
+  const renderChannel = (channel: ChannelConnection) => (
+    <ChannelRow
+      key={channel.id}
+      hasBrandName={brands.length > 1 && !isGrouped}
+      isConnecting={pendingRequest?.channelId === channel.id}
+      onPress={() => openDetails(channel.id)}
+      {...getConnectionProps(channel)}
+    />
+  );
+
+  const renderBrandGroup = (brand: Brand) => (
+    <BrandChannelGroup
+      key={brand.id}
+      brand={brand}
+      channels={channels.filter(channel => channel.brandId === brand.id)}
+      renderChannel={renderChannel}
+    />
+  );
+
   const addAction = {
     label: t('common:actions.add'),
     accessibilityLabel: t('add.title'),
@@ -91,29 +118,26 @@ const ChannelsSection: React.FC<ChannelsSectionProps> = ({
         <QueryView
           query={query}
           skeleton={<Skeleton variant="row" count={2} />}>
-          {() => (
-            <ListSection>
-              {channels.map(channel => (
-                <ChannelRow
-                  key={channel.id}
-                  isConnecting={pendingRequest?.channelId === channel.id}
-                  onPress={() => openDetails(channel.id)}
-                  {...getConnectionProps(channel)}
-                />
-              ))}
-              {channels.length === 0 && (
-                <ListRow
-                  icon={faPlus}
-                  title={t(canAdd ? 'channels.addFirst' : 'channels.empty')}
-                  subtitle={t(
-                    canManage ? 'channels.networks' : 'channels.managersOnly',
-                  )}
-                  isDisabled={!canWrite}
-                  onPress={canAdd ? openAddSheet : undefined}
-                />
-              )}
-            </ListSection>
-          )}
+          {() =>
+            isGrouped ? (
+              brands.map(renderBrandGroup)
+            ) : (
+              <ListSection>
+                {channels.map(renderChannel)}
+                {channels.length === 0 && (
+                  <ListRow
+                    icon={faPlus}
+                    title={t(canAdd ? 'channels.addFirst' : 'channels.empty')}
+                    subtitle={t(
+                      canManage ? 'channels.networks' : 'channels.managersOnly',
+                    )}
+                    isDisabled={!canWrite}
+                    onPress={canAdd ? openAddSheet : undefined}
+                  />
+                )}
+              </ListSection>
+            )
+          }
         </QueryView>
       </View>
       {canAdd && (
