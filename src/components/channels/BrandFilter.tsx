@@ -26,4 +26,4 @@ const BrandFilter: React.FC = () => {
   );
 };
 
-export default BrandFilter;
+export default React.memo(BrandFilter);

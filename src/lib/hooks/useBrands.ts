@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {useListBrandsQuery, type Brand} from '../api/generatedApi';
+import {selectData} from '../api/querySelectors';
 
 interface Brands {
   /** The brands that are not archived. */
@@ -12,7 +13,7 @@ interface Brands {
 /** Every route renders after the brands have loaded. */
 export const useBrands = (): Brands => {
   const {data} = useListBrandsQuery(undefined, {
-    selectFromResult: result => ({data: result.data}),
+    selectFromResult: selectData,
   });
   return useMemo(() => {
     const allBrands = data?.results ?? [];

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {useListChannelsQuery, type Channel} from '../api/generatedApi';
+import {selectData} from '../api/querySelectors';
 
 interface Channels {
   channels: Channel[];
@@ -10,7 +11,7 @@ interface Channels {
 /** Returns the channels of `brandId`, or of all brands. They load before any route renders. */
 export const useChannels = (brandId?: string | null): Channels => {
   const {data} = useListChannelsQuery(undefined, {
-    selectFromResult: result => ({data: result.data}),
+    selectFromResult: selectData,
   });
   return useMemo(() => {
     const allChannels = data?.results ?? [];

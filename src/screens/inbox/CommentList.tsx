@@ -3,6 +3,7 @@ import {FlatList} from 'react-native';
 import QueryView from '../../components/ui/QueryView';
 import Skeleton from '../../components/ui/Skeleton';
 import type {InboxComment} from '../../lib/api/generatedApi';
+import {selectQueryState} from '../../lib/api/querySelectors';
 import {useListInboxPagesInfiniteQuery} from '../../lib/api/resultPagesApi';
 import {useFallbackPollingInterval} from '../../lib/hooks/useConnectivity';
 import {useRefreshControl} from '../../lib/hooks/useRefreshControl';
@@ -26,7 +27,13 @@ const CommentList: React.FC<CommentListProps> = ({
   const pollingInterval = useFallbackPollingInterval(INBOX_POLLING_INTERVAL_MS);
   const query = useListInboxPagesInfiniteQuery(
     {status, channelId},
-    {pollingInterval},
+    {
+      pollingInterval,
+      selectFromResult: result => ({
+        ...selectQueryState(result),
+        hasNextPage: result.hasNextPage,
+      }),
+    },
   );
   const refreshControl = useRefreshControl(query.refetch);
   const [typedReplies] = useState<TypedReplies>(() => new Map());

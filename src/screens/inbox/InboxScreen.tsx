@@ -14,6 +14,7 @@ import {
   useGetInboxSummaryQuery,
   type InboxComment,
 } from '../../lib/api/generatedApi';
+import {selectData} from '../../lib/api/querySelectors';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
 import {useChannelLabels} from '../../lib/hooks/useChannelLabels';
 import {useChannels} from '../../lib/hooks/useChannels';
@@ -33,7 +34,9 @@ const InboxScreen: React.FC<TabRouteProps<'Inbox'>> = () => {
   const navigation = useAppNavigation();
   const {channels, findChannel} = useChannels();
   const {getChannelLabel} = useChannelLabels();
-  const {data: summary} = useGetInboxSummaryQuery();
+  const {data: summary} = useGetInboxSummaryQuery(undefined, {
+    selectFromResult: selectData,
+  });
   const newCount = summary?.newCount ?? 0;
   const [status, setStatus] = useState<InboxComment['status']>('new');
   const [selectedId, setSelectedId] = useState<string | null>(null);

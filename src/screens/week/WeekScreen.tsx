@@ -8,6 +8,7 @@ import {
   useGetOpeningWeekQuery,
   useGetTravelNoticesQuery,
 } from '../../lib/api/generatedApi';
+import {selectData} from '../../lib/api/querySelectors';
 import {
   addDays,
   getToday,
@@ -25,7 +26,10 @@ const WeekScreen: React.FC<TabRouteProps<'Week'>> = ({route, navigation}) => {
   const {t} = useTranslation('week');
   const {formatDateRange} = useFormatters();
   const {brandId, timeZone} = useBrandFilter();
-  const openingQuery = useGetOpeningWeekQuery({brandId});
+  const openingQuery = useGetOpeningWeekQuery(
+    {brandId},
+    {selectFromResult: ({data, error}) => ({data, error})},
+  );
 
   const today = getToday(timeZone);
   const currentWeekStart = getWeekStart(today);
@@ -41,7 +45,7 @@ const WeekScreen: React.FC<TabRouteProps<'Week'>> = ({route, navigation}) => {
   // the screen waits for one round of requests instead of three.
   useWeekPrefetch(currentWeekStart, weekStart === undefined);
   useWeekPrefetch(addDays(currentWeekStart, 7), weekStart === undefined);
-  useGetTravelNoticesQuery();
+  useGetTravelNoticesQuery(undefined, {selectFromResult: selectData});
 
   useEffect(
     () =>

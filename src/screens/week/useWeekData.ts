@@ -2,9 +2,11 @@ import {useEffect} from 'react';
 import {
   useGetWeekOverviewQuery,
   useListPostsQuery,
+  type PostList,
   type PostSummary,
   type WeekOverview,
 } from '../../lib/api/generatedApi';
+import {selectQueryState} from '../../lib/api/querySelectors';
 import {addDays} from '../../lib/helpers/dates';
 import {useBrandFilter} from '../../lib/hooks/useBrandFilter';
 import {useFallbackPollingInterval} from '../../lib/hooks/useConnectivity';
@@ -32,11 +34,11 @@ export const useWeekData = (weekStart: string): WeekQuery => {
   const pollingInterval = useFallbackPollingInterval(IDLE_POLLING_INTERVAL_MS);
   const overviewQuery = useGetWeekOverviewQuery(
     {weekStart, brandId},
-    {pollingInterval},
+    {pollingInterval, selectFromResult: selectQueryState<WeekOverview>},
   );
   const postsQuery = useListPostsQuery(
     {startDate: weekStart, endDate: addDays(weekStart, 6)},
-    {pollingInterval},
+    {pollingInterval, selectFromResult: selectQueryState<PostList>},
   );
 
   const overview = overviewQuery.currentData;
@@ -45,6 +47,7 @@ export const useWeekData = (weekStart: string): WeekQuery => {
   useGetWeekOverviewQuery(
     {weekStart, brandId},
     {
+      selectFromResult: selectQueryState<WeekOverview>,
       skip: overview?.job?.status !== 'running',
       pollingInterval: isPolling
         ? JOB_POLLING_INTERVAL_MS
