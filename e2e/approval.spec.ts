@@ -1,5 +1,4 @@
-import type {Page} from '@playwright/test';
-import {getVisibleText, launchApp, openLink} from './support/app';
+import {getButton, getVisibleText, launchApp, openLink} from './support/app';
 import {expect, test} from './support/fixtures';
 import {
   createDraft,
@@ -7,9 +6,6 @@ import {
   getPostStatus,
   REVIEW_WEEK_START,
 } from './support/reviews';
-
-const getButton = (page: Page, name: string) =>
-  page.getByRole('button', {name, exact: true});
 
 test('two-step approval needs two different approvers', async ({
   page,

@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import type {CalendarPeriod, Post, PostList} from '../src/lib/api/generatedApi';
 import {addDays} from '../src/lib/helpers/dates';
 import type {Api} from './support/api';
-import {getVisibleText, openLink, setControl} from './support/app';
+import {getButton, getVisibleText, openLink, setControl} from './support/app';
 import {expect, test} from './support/fixtures';
 import {getTripStartDate, setHomeInMunich} from './support/locations';
 import {connectCalendarByLink} from './support/sources';
@@ -11,8 +11,6 @@ import {getNextWeekStart} from './support/weeks';
 // A periodic task derives travel days from a synced calendar.
 const TRAVEL_TASK_TIMEOUT_MS = 40_000;
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
 const getDraftCards = (page: Page) => getButton(page, /, Draft, /);
 const getTravelBadges = (page: Page) =>
   page.getByRole('radio', {name: /Travel day$/});

@@ -3,6 +3,7 @@ import type {Channel, IdeaDraftList, Post} from '../src/lib/api/generatedApi';
 import type {Api} from './support/api';
 import {
   confirmPicker,
+  getButton,
   getVisibleText,
   openLink,
   restartApp,
@@ -14,9 +15,6 @@ const TEXT =
 
 const getTextField = (page: Page) =>
   page.getByRole('textbox', {name: 'Post text'});
-
-const getButton = (page: Page, name: string) =>
-  page.getByRole('button', {name, exact: true});
 
 const createPost = (api: Api, channel: Channel, text = TEXT) =>
   api.post<Post>('/posts', {channelId: channel.id, text});

@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import type {PostList} from '../src/lib/api/generatedApi';
 import {addDays, getToday} from '../src/lib/helpers/dates';
 import type {Api} from './support/api';
-import {getVisibleText, setControl} from './support/app';
+import {getButton, getVisibleText, setControl} from './support/app';
 import {STANDIN_URL} from './support/environment';
 import {expect, test} from './support/fixtures';
 
@@ -15,9 +15,6 @@ const TEN_WORD_SENTENCES = [
 const ARTICLE = TEN_WORD_SENTENCES.map(sentence =>
   `${sentence} `.repeat(50),
 ).join('\n\n');
-
-const getButton = (page: Page, name: string) =>
-  page.getByRole('button', {name, exact: true});
 
 const saveIdea = async (page: Page, text: string) => {
   await page.getByRole('textbox', {name: 'New idea'}).fill(text);

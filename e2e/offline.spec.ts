@@ -3,6 +3,7 @@ import type {IdeaPage, Post, PostList} from '../src/lib/api/generatedApi';
 import {addDays} from '../src/lib/helpers/dates';
 import type {Api} from './support/api';
 import {
+  getButton,
   getVisibleText,
   listDeviceEvents,
   openLink,
@@ -29,8 +30,6 @@ const test = baseTest.extend<{post: Post}>({
   },
 });
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
 const getPostCard = (page: Page) => getButton(page, /We cut the strategy/);
 const getPostField = (page: Page) =>
   page.getByRole('textbox', {name: 'Post text'});

@@ -2,19 +2,16 @@ import type {Page} from '@playwright/test';
 import type {BrandList, ChannelList} from '../src/lib/api/generatedApi';
 import {NETWORKS} from '../src/types/domain';
 import {createAccount, generateEmail} from './support/api';
-import {launchApp} from './support/app';
+import {getButton, launchApp} from './support/app';
 import {expect, test} from './support/fixtures';
 import {readSignInCode} from './support/standIns';
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', {name, exact: true}).click();
 
 const expectStep = (page: Page, title: string) =>
   expect(page.getByRole('heading', {name: title})).toBeVisible();
 
 const completeBrandStep = async (page: Page, name = 'Nordlicht') => {
   await page.getByRole('textbox', {name: 'Brand name'}).fill(name);
-  await pressButton(page, 'Continue');
+  await getButton(page, 'Continue').click();
   await expectStep(page, 'Where do you post?');
 };
 
@@ -25,17 +22,17 @@ test('takes a new user from sign-in to a generated week with nothing connected',
   await launchApp(page, null);
 
   await page.getByRole('textbox', {name: 'E-mail'}).fill(email);
-  await pressButton(page, 'Send me a code');
+  await getButton(page, 'Send me a code').click();
   await page
     .getByRole('textbox', {name: 'Code'})
     .fill(await readSignInCode(email));
   await page.getByRole('textbox', {name: 'Topics'}).fill('Pricing, hiring');
   await completeBrandStep(page);
-  await pressButton(page, 'Continue');
+  await getButton(page, 'Continue').click();
   await expectStep(page, 'Sound like yourself');
-  await pressButton(page, 'Skip');
-  await pressButton(page, 'Go to my week');
-  await pressButton(page, 'Generate week');
+  await getButton(page, 'Skip').click();
+  await getButton(page, 'Go to my week').click();
+  await getButton(page, 'Generate week').click();
 
   await expect(page.getByText('Draft', {exact: true}).first()).toBeVisible();
 });
@@ -51,7 +48,7 @@ test('creates unconnected channels of all seven kinds', async ({
   for (const checkbox of await page.getByRole('checkbox').all()) {
     await checkbox.check();
   }
-  await pressButton(page, 'Continue');
+  await getButton(page, 'Continue').click();
   await expectStep(page, 'Sound like yourself');
 
   const {results} = await api.get<ChannelList>('/channels');
@@ -68,8 +65,8 @@ test('going back edits the brand instead of creating a second one', async ({
   await openApp();
   await completeBrandStep(page, 'Nordlich');
 
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Time zone: Berlin');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Time zone: Berlin').click();
   await page.getByLabel('Search').fill('budap');
   await page.getByRole('radio', {name: 'Budapest'}).click();
   await expect(
@@ -91,7 +88,7 @@ test('lets the user skip the brand once another device has added one', async ({
   await openApp();
 
   await api.createBrand();
-  await pressButton(page, 'Skip');
+  await getButton(page, 'Skip').click();
 
   await expect(page.getByRole('tab', {name: 'Week'})).toBeVisible();
 });

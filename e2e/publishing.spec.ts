@@ -1,7 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import type {Page} from '@playwright/test';
 import type {Post} from '../src/lib/api/generatedApi';
-import {getVisibleText, listDeviceEvents, openLink} from './support/app';
+import {
+  getButton,
+  getVisibleText,
+  listDeviceEvents,
+  openLink,
+} from './support/app';
 import {giveConsent} from './support/consent';
 import {expect, test} from './support/fixtures';
 import {runManagementCommand} from './support/management';
@@ -15,9 +19,6 @@ import {listMail} from './support/standIns';
 
 const generateText = () =>
   `One page beats forty slides (${randomUUID().slice(0, 8)}).`;
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
 
 /** The API takes only whole minutes in the future. */
 const moveToPresent = (postId: string) =>

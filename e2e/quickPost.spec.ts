@@ -2,12 +2,15 @@ import {randomUUID} from 'node:crypto';
 import type {Page} from '@playwright/test';
 import type {SentPostList} from '../src/lib/api/generatedApi';
 import {moment} from '../src/lib/helpers/moment';
-import {confirmPicker, getVisibleText, setControl} from './support/app';
+import {
+  confirmPicker,
+  getButton,
+  getVisibleText,
+  setControl,
+} from './support/app';
 import {expect, test} from './support/fixtures';
 import {connectChannel, listNetworkPosts} from './support/networks';
 
-const getButton = (page: Page, name: string) =>
-  page.getByRole('button', {name, exact: true});
 const getTextField = (page: Page) =>
   page.getByRole('textbox', {name: 'Post text'});
 

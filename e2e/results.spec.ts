@@ -1,16 +1,17 @@
 import {randomUUID} from 'node:crypto';
-import type {Page} from '@playwright/test';
 import type {Post} from '../src/lib/api/generatedApi';
 import type {Api} from './support/api';
-import {getVisibleText, listDeviceEvents, openLink} from './support/app';
+import {
+  getButton,
+  getVisibleText,
+  listDeviceEvents,
+  openLink,
+} from './support/app';
 import {giveConsent} from './support/consent';
 import {STANDIN_URL} from './support/environment';
 import {expect, test} from './support/fixtures';
 import {runManagementCommand} from './support/management';
 import {connectChannel, createDuePost} from './support/networks';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
 
 const fetchJson = async <Body>(url: string): Promise<Body> =>
   (await fetch(url)).json();

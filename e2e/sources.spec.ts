@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Page} from '@playwright/test';
-import {getVisibleText, openLink} from './support/app';
+import {getButton, getVisibleText, openLink} from './support/app';
 import {giveConsent} from './support/consent';
 import {STANDIN_URL} from './support/environment';
 import {expect, test} from './support/fixtures';
@@ -16,9 +16,6 @@ import {getNextWeekPath} from './support/weeks';
 const SOURCE_TITLES =
   /Leadership programme|Strategy workshop with|Pricing review/;
 const SENSITIVE_VALUES = /Brightwater|Falkenrath|Keller|Reinholt|48,000|12,500/;
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
 
 const chooseProvider = async (page: Page, name: RegExp) => {
   await getButton(page, 'Add a source').click();

@@ -1,5 +1,4 @@
 import type {Post} from '../../src/lib/api/generatedApi';
-import {addDays, getToday, getWeekStart} from '../../src/lib/helpers/dates';
 import {openLink, restartApp} from '../support/app';
 import {SERVER_URL} from '../support/environment';
 import {
@@ -8,8 +7,8 @@ import {
   REVIEW_WEEK_START,
 } from '../support/reviews';
 import type {Screenshot, ScreenshotContext} from '../support/screenshotTypes';
+import {getNextWeekStart} from '../support/weeks';
 
-const NEXT_WEEK_START = addDays(getWeekStart(getToday('Europe/Berlin')), 7);
 const POST_TEXTS = {
   en: [
     'Three sketches, one survivor.\n\nHere is how we chose.',
@@ -55,7 +54,7 @@ const openClientPage = async (context: ScreenshotContext) =>
   context.page.goto((await createClientReview(context)).url);
 
 export const screens: Screenshot[] = [
-  {name: 'review-flow', path: `review/${NEXT_WEEK_START}`},
+  {name: 'review-flow', path: `review/${getNextWeekStart()}`},
   {
     name: 'review-flow-refusals',
     account: 'new',

@@ -7,14 +7,12 @@ import {
   setHomeInMunich,
   VIENNA_ID,
 } from '../support/locations';
-import type {Screenshot, ScreenshotContext} from '../support/screenshotTypes';
+import {pressButton} from '../support/screenshotActions';
+import type {Screenshot} from '../support/screenshotTypes';
 import {getNextWeekStart} from '../support/weeks';
 
 const TRIP_PATH = `calendar?date=${getTripStartDate()}`;
 const MONDAY_PATH = `calendar?date=${getNextWeekStart()}`;
-
-const pressButton = ({page, translate}: ScreenshotContext, key: string) =>
-  page.getByRole('button', {name: translate(key), exact: true}).click();
 
 const createMovedAndFlaggedPost = async (api: Api): Promise<string> => {
   const channel = await api.createChannel((await api.createBrand()).id);

@@ -2,7 +2,8 @@ import type {Post, PostList} from '../../src/lib/api/generatedApi';
 import {addDays, getToday} from '../../src/lib/helpers/dates';
 import type {Api} from '../support/api';
 import {setControl} from '../support/app';
-import type {Screenshot, ScreenshotContext} from '../support/screenshotTypes';
+import {pressButton} from '../support/screenshotActions';
+import type {Screenshot} from '../support/screenshotTypes';
 
 const findDraftPath = async (api: Api) => {
   const today = getToday('Europe/Berlin');
@@ -22,12 +23,6 @@ const createBlockedDraftPath = async (api: Api) => {
   });
   return `posts/${post.id}`;
 };
-
-const pressButton = ({page, translate}: ScreenshotContext, key: string) =>
-  page
-    .getByRole('button', {name: translate(key), exact: true})
-    .first()
-    .click();
 
 export const screens: Screenshot[] = [
   {name: 'editor', path: findDraftPath},

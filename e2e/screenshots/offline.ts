@@ -3,6 +3,7 @@ import {addDays, getToday} from '../../src/lib/helpers/dates';
 import type {Api} from '../support/api';
 import {openLink, setControl} from '../support/app';
 import {waitForStoredResponse} from '../support/offline';
+import {pressButton} from '../support/screenshotActions';
 import type {Screenshot, ScreenshotContext} from '../support/screenshotTypes';
 
 const OFFLINE_TEXT = 'Three sketches, one survivor. Here is how we chose.';
@@ -27,13 +28,6 @@ const editDraftElsewhere = async (api: Api) => {
     text: 'Three sketches. One made it.',
   });
 };
-
-const pressButton = (
-  {page, translate}: ScreenshotContext,
-  key: string,
-  values?: Record<string, unknown>,
-) =>
-  page.getByRole('button', {name: translate(key, values), exact: true}).click();
 
 const fillField = (
   {page, translate}: ScreenshotContext,

@@ -1,5 +1,6 @@
 import type {WeekOverview} from '../../src/lib/api/generatedApi';
 import type {Api} from '../support/api';
+import {getTranslatedButton} from '../support/screenshotActions';
 import type {Screenshot, ScreenshotContext} from '../support/screenshotTypes';
 import {getNextWeekPath, refuseLlmRequest} from '../support/weeks';
 
@@ -14,13 +15,10 @@ const createPlanningAccount = async (api: Api): Promise<string> => {
   return getNextWeekPath();
 };
 
-const getButton = ({page, translate}: ScreenshotContext, key: string) =>
-  page.getByRole('button', {name: translate(key), exact: true});
-
 const generateWithOneFailure = async (context: ScreenshotContext) => {
   await refuseLlmRequest(IDEA_TEXT);
-  await getButton(context, 'week:generate').click();
-  await getButton(context, 'week:generation.resume').waitFor();
+  await getTranslatedButton(context, 'week:generate').click();
+  await getTranslatedButton(context, 'week:generation.resume').waitFor();
 };
 
 /** The stand-in finishes too quickly for a screenshot, so the overview keeps reporting the job as it started. */
@@ -39,7 +37,7 @@ const freezeRunningJob = async (context: ScreenshotContext) => {
     });
   });
   page.once('load', () => page.unrouteAll({behavior: 'ignoreErrors'}));
-  await getButton(context, 'week:generation.resume').click();
+  await getTranslatedButton(context, 'week:generation.resume').click();
 };
 
 export const screens: Screenshot[] = [
@@ -47,14 +45,15 @@ export const screens: Screenshot[] = [
   {
     name: 'week-filter',
     path: getNextWeekPath(),
-    prepare: context => getButton(context, 'week:filters.open').click(),
+    prepare: context =>
+      getTranslatedButton(context, 'week:filters.open').click(),
   },
   {
     name: 'week-needs-attention',
     path: getNextWeekPath(),
     prepare: async context => {
       const name = context.translate('week:filters.needsAttention');
-      await getButton(context, 'week:filters.open').click();
+      await getTranslatedButton(context, 'week:filters.open').click();
       await context.page.getByRole('radio', {name}).click();
       await context.page.getByRole('button', {name}).waitFor();
     },
@@ -63,7 +62,7 @@ export const screens: Screenshot[] = [
     name: 'week-selection',
     path: getNextWeekPath(),
     prepare: async context => {
-      await getButton(context, 'week:selection.start').click();
+      await getTranslatedButton(context, 'week:selection.start').click();
       await context.page.getByRole('checkbox').first().click();
     },
   },

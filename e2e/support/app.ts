@@ -64,6 +64,9 @@ export const confirmPicker = async (
   await page.getByRole('button', {name: 'Confirm picker'}).click();
 };
 
+export const getButton = (page: Page, name: string | RegExp): Locator =>
+  page.getByRole('button', {name, exact: true});
+
 /** Unlike `getByText`, skips the hidden screens that the navigators keep mounted. */
 export const getVisibleText = (
   page: Page,
