@@ -81,3 +81,14 @@ def test_query_count_does_not_depend_on_idea_count(client, brand, workspace):
         return len(queries)
 
     assert len({count_queries() for _ in range(4)}) == 1
+
+
+def test_brand_filter_prefers_the_assigned_brand_to_the_suggested_one(client, brand, workspace):
+    other_brand = BrandFactory(workspace=workspace)
+    IdeaFactory(workspace=workspace, text="Assigned", brand=brand, suggested_brand=other_brand)
+    IdeaFactory(workspace=workspace, text="Suggested", suggested_brand=brand)
+    IdeaFactory(workspace=workspace, text="Reassigned", brand=other_brand, suggested_brand=brand)
+
+    page = client.get("/api/v1/ideas", {"brandId": brand.id}).json()
+
+    assert {row["excerpt"] for row in page["results"]} == {"Assigned", "Suggested"}

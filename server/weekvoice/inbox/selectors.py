@@ -9,12 +9,13 @@ from weekvoice.inbox.models import CommentCheck, InboxComment
 from weekvoice.workspaces.models import Membership
 
 
-def list_comments(membership: Membership) -> QuerySet[InboxComment]:
-    return InboxComment.objects.filter(
+def list_comments(membership: Membership, brand_id: UUID | None = None) -> QuerySet[InboxComment]:
+    comments = InboxComment.objects.filter(
         workspace_id=membership.workspace_id,
         channel__is_archived=False,
         channel__brand__is_archived=False,
     ).order_by("-received_at", "-id")
+    return comments.filter(channel__brand_id=brand_id) if brand_id else comments
 
 
 def filter_older(

@@ -32,3 +32,22 @@ it('selects all brands once the selected one is archived', async () => {
 
   expect(screen.getByRole('radio', {name: 'All brands'})).toBeChecked();
 });
+
+it('offers more than three brands in a sheet', async () => {
+  await renderScreen(<BrandFilter />, {
+    brands: [
+      ...OTHER_BRANDS,
+      STUDIO,
+      buildBrand({id: 'brand-4', name: 'Pékség'}),
+    ],
+  });
+
+  await userEvent.press(
+    screen.getByRole('button', {name: 'Brand: All brands'}),
+  );
+  await userEvent.press(screen.getByRole('radio', {name: 'Pékség'}));
+
+  expect(
+    await screen.findByRole('button', {name: 'Brand: Pékség'}),
+  ).toBeOnTheScreen();
+});

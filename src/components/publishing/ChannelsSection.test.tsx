@@ -1,6 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
 import React from 'react';
 import {
+  buildBrand,
   buildChannel,
   buildUser,
   buildWorkspace,
@@ -78,5 +79,36 @@ describe('ChannelsSection', () => {
     );
 
     expect(screen.getByRole('button', {name: 'Disconnect'})).toBeEnabled();
+  });
+});
+
+describe('ChannelsSection with more than eight channels', () => {
+  const renderGroups = (status: ChannelConnection['status']) =>
+    renderScreen(<ChannelsSection />, {
+      brands: [buildBrand(), buildBrand({id: 'brand-2'})],
+      routes: {
+        'GET /channel-connections': {
+          results: Array.from({length: 9}, (_, index) => ({
+            ...CHANNEL,
+            id: `channel-${index}`,
+            status,
+          })),
+          connectableNetworks: NETWORKS,
+        },
+      },
+    });
+
+  it('lists the channels of a brand after a press on it', async () => {
+    await renderGroups('connected');
+
+    await userEvent.press(await screen.findByText('9 of 9 connected'));
+
+    expect(screen.getAllByText(/^Profile/)).toHaveLength(9);
+  });
+
+  it('expands a brand whose channels must be reconnected', async () => {
+    await renderGroups('expired');
+
+    expect(await screen.findAllByText(/^Profile/)).toHaveLength(9);
   });
 });

@@ -1,14 +1,21 @@
-import {api, type IdeaPage} from './generatedApi';
+import {api, type IdeaPage, type ListIdeasApiArg} from './generatedApi';
 
 /** `listIdeas` as an infinite query, which the generator cannot produce. */
 export const ideaPagesApi = api.injectEndpoints({
   endpoints: build => ({
-    listIdeaPages: build.infiniteQuery<IdeaPage, void, number>({
+    listIdeaPages: build.infiniteQuery<
+      IdeaPage,
+      Omit<ListIdeasApiArg, 'offset'>,
+      number
+    >({
       infiniteQueryOptions: {
         initialPageParam: 0,
         getNextPageParam: lastPage => lastPage.nextOffset,
       },
-      query: ({pageParam}) => ({url: '/ideas', params: {offset: pageParam}}),
+      query: ({queryArg, pageParam}) => ({
+        url: '/ideas',
+        params: {...queryArg, offset: pageParam},
+      }),
       providesTags: ['ideas', 'posts', 'channels', 'brands'],
     }),
   }),

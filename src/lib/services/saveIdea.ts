@@ -7,5 +7,6 @@ export const saveIdea = ({
   id,
   text,
   origin,
+  brandId,
 }: NewIdea): AppThunk<Promise<void>> =>
-  enqueueItem({kind: 'idea', id, text, origin});
+  enqueueItem({kind: 'idea', id, text, origin, brandId});

@@ -10,7 +10,10 @@ import type {
   QuickPostTargetRequest,
 } from '../api/generatedApi';
 
-export type NewIdea = Pick<Idea, 'id' | 'text' | 'origin'>;
+export type NewIdea = Pick<Idea, 'id' | 'text' | 'origin'> & {
+  /** Without it, the server suggests a brand. */
+  brandId?: string;
+};
 export type PostContent = Pick<Post, 'text' | 'media' | 'networkOptions'>;
 export type TextRevision = Pick<Post, 'revision' | 'text'>;
 

@@ -8,6 +8,7 @@ import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import IconButton from '../../components/ui/IconButton';
 import TextField from '../../components/ui/TextField';
+import {useBrandFilter} from '../../lib/hooks/useBrandFilter';
 import {useDevice} from '../../lib/hooks/useDevice';
 import {useErrorMessage} from '../../lib/hooks/useErrorMessage';
 import {useLanguage} from '../../lib/hooks/useLanguage';
@@ -39,6 +40,7 @@ const IdeaComposer: React.FC<IdeaComposerProps> = ({
   const {t} = useTranslation('ideas');
   const {generateId} = useDevice();
   const {isReadOnly} = useWorkspace();
+  const {brandId} = useBrandFilter();
   const getErrorMessage = useErrorMessage();
   const dispatch = useAppDispatch();
   const {status, startDictation, stopDictation, cancelDictation} =
@@ -108,7 +110,7 @@ const IdeaComposer: React.FC<IdeaComposerProps> = ({
     }
     setIsSaving(true);
     try {
-      await dispatch(saveIdea(lastAttempt.current));
+      await dispatch(saveIdea({...lastAttempt.current, brandId}));
       lastAttempt.current = null;
       handleChangeText('');
     } catch (error) {

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {buildBrand} from '../../../dev/testing/builders';
 import {ErrorResponse} from '../../../dev/testing/fakeServer';
 import {buildIdeaSummary} from '../../../dev/testing/postBuilders';
 import {renderScreen} from '../../../dev/testing/renderScreen';
@@ -37,6 +38,22 @@ const pressButton = (name: string) =>
 beforeEach(() => jest.useFakeTimers());
 
 describe('IdeasScreen', () => {
+  it('assigns a new idea to the brand in the filter', async () => {
+    const {server} = await renderIdeas({
+      brands: [buildBrand(), buildBrand({id: 'brand-2', name: 'Studio Elf'})],
+    });
+    fireEvent.press(screen.getByRole('radio', {name: 'Studio Elf'}));
+    fireEvent.changeText(getComposer(), 'Open day');
+
+    await pressButton('Save idea');
+
+    await waitFor(() =>
+      expect(server.listRequests('POST /ideas')).toMatchObject([
+        {body: {brandId: 'brand-2'}},
+      ]),
+    );
+  });
+
   it('appends the live transcript to the typed text', async () => {
     const {speakPhrase} = await renderIdeas();
     fireEvent.changeText(getComposer(), 'Agenda:');

@@ -1,7 +1,8 @@
 import {faLightbulb} from '@fortawesome/free-solid-svg-icons/faLightbulb';
 import React, {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList} from 'react-native';
+import {FlatList, View} from 'react-native';
+import BrandFilter from '../../components/channels/BrandFilter';
 import TabScreen from '../../components/layout/TabScreen';
 import QueueItemCard from '../../components/offline/QueueItemCard';
 import EmptyState from '../../components/ui/EmptyState';
@@ -12,6 +13,7 @@ import {
   type IdeaSummary,
 } from '../../lib/api/generatedApi';
 import {useListIdeaPagesInfiniteQuery} from '../../lib/api/ideaPagesApi';
+import {useBrandFilter} from '../../lib/hooks/useBrandFilter';
 import {useFallbackPollingInterval} from '../../lib/hooks/useConnectivity';
 import {useRefreshControl} from '../../lib/hooks/useRefreshControl';
 import {useToast} from '../../lib/hooks/useToast';
@@ -28,7 +30,8 @@ const IdeasScreen: React.FC<TabRouteProps<'Ideas'>> = ({route, navigation}) => {
   const {t} = useTranslation('ideas');
   const {showError, showToast} = useToast();
   const pollingInterval = useFallbackPollingInterval(POLLING_INTERVAL_MS);
-  const query = useListIdeaPagesInfiniteQuery(undefined, {pollingInterval});
+  const {brandId} = useBrandFilter();
+  const query = useListIdeaPagesInfiniteQuery({brandId}, {pollingInterval});
   const refreshControl = useRefreshControl(query.refetch);
   const [dismissIdea] = useDismissIdeaMutation();
   const [restoreIdea] = useRestoreIdeaMutation();
@@ -77,12 +80,15 @@ const IdeasScreen: React.FC<TabRouteProps<'Ideas'>> = ({route, navigation}) => {
           )
         }
         ListHeaderComponent={
-          <IdeaComposer
-            isDictationRequested={route.params?.startDictation ?? false}
-            onDictationRequestHandled={() =>
-              navigation.setParams({startDictation: false})
-            }
-          />
+          <View className="gap-2">
+            <BrandFilter />
+            <IdeaComposer
+              isDictationRequested={route.params?.startDictation ?? false}
+              onDictationRequestHandled={() =>
+                navigation.setParams({startDictation: false})
+              }
+            />
+          </View>
         }
         ListEmptyComponent={
           <QueryView query={query}>

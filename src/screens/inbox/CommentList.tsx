@@ -13,6 +13,7 @@ import type {TypedReplies} from './useReplyDraft';
 
 interface CommentListProps {
   status: InboxComment['status'];
+  brandId: string | undefined;
   channelId: string | undefined;
   emptyState: React.ReactNode;
   footer: React.ReactElement;
@@ -20,13 +21,14 @@ interface CommentListProps {
 
 const CommentList: React.FC<CommentListProps> = ({
   status,
+  brandId,
   channelId,
   emptyState,
   footer,
 }) => {
   const pollingInterval = useFallbackPollingInterval(INBOX_POLLING_INTERVAL_MS);
   const query = useListInboxPagesInfiniteQuery(
-    {status, channelId},
+    {status, brandId, channelId},
     {
       pollingInterval,
       selectFromResult: result => ({

@@ -4,6 +4,7 @@ import {faComments} from '@fortawesome/free-solid-svg-icons/faComments';
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import BrandFilter from '../../components/channels/BrandFilter';
 import ChannelFilter from '../../components/channels/ChannelFilter';
 import SubtitlePicker from '../../components/layout/SubtitlePicker';
 import TabScreen from '../../components/layout/TabScreen';
@@ -16,8 +17,8 @@ import {
 } from '../../lib/api/generatedApi';
 import {selectData} from '../../lib/api/querySelectors';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
+import {useChannelFilter} from '../../lib/hooks/useChannelFilter';
 import {useChannelLabels} from '../../lib/hooks/useChannelLabels';
-import {useChannels} from '../../lib/hooks/useChannels';
 import type {Network} from '../../types/domain';
 import type {TabRouteProps} from '../../types/navigation';
 import CommentList from './CommentList';
@@ -32,16 +33,18 @@ const STATUSES = ['new', 'replied', 'dismissed'] as const;
 const InboxScreen: React.FC<TabRouteProps<'Inbox'>> = () => {
   const {t} = useTranslation(['inbox', 'common']);
   const navigation = useAppNavigation();
-  const {channels, findChannel} = useChannels();
+  const {brandId, channels, canSelectChannel, channelId, selectChannel} =
+    useChannelFilter();
   const {getChannelLabel} = useChannelLabels();
-  const {data: summary} = useGetInboxSummaryQuery(undefined, {
-    selectFromResult: selectData,
-  });
+  const {data: summary} = useGetInboxSummaryQuery(
+    {brandId},
+    {
+      selectFromResult: selectData,
+    },
+  );
   const newCount = summary?.newCount ?? 0;
   const [status, setStatus] = useState<InboxComment['status']>('new');
-  const [selectedId, setSelectedId] = useState<string | null>(null);
 
-  const channelId = findChannel(selectedId)?.id;
   const commentChannels = channels.filter(
     channel =>
       COMMENT_NETWORKS.includes(channel.network) &&
@@ -103,11 +106,14 @@ const InboxScreen: React.FC<TabRouteProps<'Inbox'>> = () => {
       subtitle={statusPicker}
       isScrollable={false}>
       <View className="gap-2 px-4 pb-2">
-        <ChannelFilter
-          channels={commentChannels}
-          value={channelId ?? null}
-          onChange={setSelectedId}
-        />
+        <BrandFilter />
+        {canSelectChannel && (
+          <ChannelFilter
+            channels={commentChannels}
+            value={channelId}
+            onChange={selectChannel}
+          />
+        )}
         {brokenChannel && (
           <Notice
             tone="warning"
@@ -127,6 +133,7 @@ const InboxScreen: React.FC<TabRouteProps<'Inbox'>> = () => {
       </View>
       <CommentList
         status={status}
+        brandId={brandId}
         channelId={channelId}
         emptyState={emptyState}
         footer={footer}

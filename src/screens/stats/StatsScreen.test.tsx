@@ -1,5 +1,5 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
-import {buildChannel} from '../../../dev/testing/builders';
+import {buildBrand, buildChannel} from '../../../dev/testing/builders';
 import {renderScreen} from '../../../dev/testing/renderScreen';
 import type {MetricSummary, Stats} from '../../lib/api/generatedApi';
 import StatsScreen from './StatsScreen';
@@ -23,6 +23,7 @@ const renderStats = (summary: Partial<MetricSummary> = {}, postCount = 2) => {
     rankings: {sampleCount: 0, topics: [], openingLines: []},
   };
   return renderScreen(StatsScreen, {
+    brands: [buildBrand(), buildBrand({id: 'brand-2', name: 'Studio Elf'})],
     channels: [buildChannel({status: 'disconnected'})],
     routes: {'GET /stats': stats},
   });
@@ -79,6 +80,16 @@ describe('StatsScreen', () => {
     );
 
     expect(await screen.findByText('840')).toBeOnTheScreen();
+  });
+
+  it('requests the figures of the brand in the filter', async () => {
+    const {server} = await renderStats();
+
+    await userEvent.press(screen.getByRole('radio', {name: 'Studio Elf'}));
+
+    expect(server.listRequests('GET /stats').at(-1)).toMatchObject({
+      params: {brandId: 'brand-2'},
+    });
   });
 
   it('leads to Connections while no channel is connected', async () => {

@@ -1,12 +1,12 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import BrandFilter from '../../components/channels/BrandFilter';
 import ChannelFilter from '../../components/channels/ChannelFilter';
 import SubtitlePicker from '../../components/layout/SubtitlePicker';
 import TabScreen from '../../components/layout/TabScreen';
 import SegmentedControl from '../../components/ui/SegmentedControl';
-import {useBrands} from '../../lib/hooks/useBrands';
-import {useChannels} from '../../lib/hooks/useChannels';
+import {useChannelFilter} from '../../lib/hooks/useChannelFilter';
 import type {TabRouteProps} from '../../types/navigation';
 import CompetitorBenchmark from './CompetitorBenchmark';
 import PostResultList from './PostResultList';
@@ -18,16 +18,11 @@ const SECTIONS = ['overview', 'posts', 'competitors'] as const;
 
 const StatsScreen: React.FC<TabRouteProps<'Stats'>> = () => {
   const {t} = useTranslation(['stats', 'common']);
-  const {brands} = useBrands();
-  const {channels, findChannel} = useChannels();
+  const {brandId, channels, canSelectChannel, channelId, selectChannel} =
+    useChannelFilter();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('overview');
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const filter = {
-    dayCount,
-    brandId: brands.find(brand => brand.id === selectedId)?.id,
-    channelId: findChannel(selectedId)?.id,
-  };
+  const filter = {dayCount, brandId, channelId};
   const isBenchmark = section === 'competitors';
 
   const periodPicker = (
@@ -57,12 +52,12 @@ const StatsScreen: React.FC<TabRouteProps<'Stats'>> = () => {
           value={section}
           onChange={setSection}
         />
-        {!isBenchmark && (
+        <BrandFilter />
+        {canSelectChannel && !isBenchmark && (
           <ChannelFilter
             channels={channels}
-            hasBrandOptions
-            value={filter.brandId ?? filter.channelId ?? null}
-            onChange={setSelectedId}
+            value={channelId}
+            onChange={selectChannel}
           />
         )}
       </View>

@@ -1,5 +1,7 @@
 from typing import Any
+from uuid import UUID
 
+from django.db.models import Q
 from django.db.models.functions import Substr
 
 from weekvoice.brands.selectors import list_channels
@@ -21,9 +23,13 @@ def describe_suggestion(suggestion: Suggestion | None) -> dict[str, Any]:
     }
 
 
-def build_idea_page(membership: Membership, offset: int) -> dict[str, Any]:
+def build_idea_page(
+    membership: Membership, offset: int, brand_id: UUID | None = None
+) -> dict[str, Any]:
     """The ideas before `offset` are loaded too, because they take the earlier slots."""
     new_ideas = list_new_ideas(membership.workspace_id)
+    if brand_id:
+        new_ideas = new_ideas.filter(Q(brand=brand_id) | Q(brand=None, suggested_brand=brand_id))
     end_offset = offset + PAGE_SIZE
     summaries = new_ideas.defer("text").annotate(
         excerpt=Substr("text", 1, EXCERPT_LENGTH), needs_text=NEEDS_TEXT

@@ -12,6 +12,7 @@ MAX_SLOT_DISTANCE = timedelta(weeks=54)
 
 class IdeaQuerySerializer(Serializer):
     offset = serializers.IntegerField(min_value=0, max_value=MAX_OFFSET, default=0)
+    brand_id = serializers.UUIDField(required=False, help_text="The assigned or suggested brand.")
 
 
 class IdeaTextSerializer(Serializer):

@@ -30,8 +30,8 @@ class IdeaListView(WorkspaceView):
         responses=IdeaPageSerializer,
     )
     def get(self, request: Request) -> Response:
-        offset = self.read_query(IdeaQuerySerializer)["offset"]
-        return Response(IdeaPageSerializer(build_idea_page(self.membership, offset)).data)
+        page = build_idea_page(self.membership, **self.read_query(IdeaQuerySerializer))
+        return Response(IdeaPageSerializer(page).data)
 
     @extend_schema(
         operation_id="createIdea",

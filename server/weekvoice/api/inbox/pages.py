@@ -16,7 +16,7 @@ def describe_comment(row: dict[str, Any]) -> dict[str, Any]:
 
 
 def build_inbox_page(membership: Membership, query: dict[str, Any]) -> dict[str, Any]:
-    comments = list_comments(membership).filter(status=query["status"])
+    comments = list_comments(membership, query.get("brand_id")).filter(status=query["status"])
     if "channel_id" in query:
         comments = comments.filter(channel_id=query["channel_id"])
     if "before_id" in query:

@@ -10,7 +10,11 @@ from weekvoice.inbox.models import CommentStatus, DraftState
 MAX_DRAFT_LENGTH = 10_000
 
 
-class InboxQuerySerializer(Serializer):
+class InboxSummaryQuerySerializer(Serializer):
+    brand_id = serializers.UUIDField(required=False)
+
+
+class InboxQuerySerializer(InboxSummaryQuerySerializer):
     status = serializers.ChoiceField(CommentStatus.choices, default=CommentStatus.NEW.value)
     channel_id = serializers.UUIDField(required=False)
     before_time = BoundedDateTimeField(

@@ -10,6 +10,7 @@ from weekvoice.api.inbox.pages import build_inbox_page
 from weekvoice.api.inbox.serializers import (
     InboxPageSerializer,
     InboxQuerySerializer,
+    InboxSummaryQuerySerializer,
     InboxSummarySerializer,
     ReplyDraftSerializer,
     ReplySerializer,
@@ -34,9 +35,15 @@ class InboxView(WorkspaceView):
 
 
 class InboxSummaryView(WorkspaceView):
-    @extend_schema(operation_id="getInboxSummary", tags=READ_TAGS, responses=InboxSummarySerializer)
+    @extend_schema(
+        operation_id="getInboxSummary",
+        tags=READ_TAGS,
+        parameters=[InboxSummaryQuerySerializer],
+        responses=InboxSummarySerializer,
+    )
     def get(self, request: Request) -> Response:
-        new_comments = list_comments(self.membership).filter(status=CommentStatus.NEW)
+        brand_id = self.read_query(InboxSummaryQuerySerializer).get("brand_id")
+        new_comments = list_comments(self.membership, brand_id).filter(status=CommentStatus.NEW)
         denied_ids = list_denied_channel_ids(self.membership)
         return Response({"new_count": new_comments.count(), "denied_channel_ids": denied_ids})
 

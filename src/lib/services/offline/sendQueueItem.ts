@@ -29,11 +29,14 @@ interface SendContext {
   showPost: (post: Post) => void;
 }
 
-const sendIdea = ({id, text, origin}: IdeaItem, context: SendContext) =>
+const sendIdea = (
+  {id, text, origin, brandId}: IdeaItem,
+  context: SendContext,
+) =>
   context.sendRequest<void>({
     url: '/ideas',
     method: 'POST',
-    body: {id, text, origin} satisfies NewIdeaRequest,
+    body: {id, text, origin, brandId} satisfies NewIdeaRequest,
   });
 
 const sendPostEdit = async (queuedItem: PostEditItem, context: SendContext) => {
