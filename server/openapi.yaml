@@ -1505,6 +1505,12 @@ paths:
         on an expired plan.
       parameters:
       - in: query
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+        description: The assigned or suggested brand.
+      - in: query
         name: offset
         schema:
           type: integer
@@ -1787,6 +1793,11 @@ paths:
           format: date-time
         description: '`receivedAt` of the previous page''s last comment.'
       - in: query
+        name: brandId
+        schema:
+          type: string
+          format: uuid
+      - in: query
         name: channelId
         schema:
           type: string
@@ -1961,6 +1972,12 @@ paths:
       operationId: getInboxSummary
       description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
         on an expired plan.
+      parameters:
+      - in: query
+        name: brandId
+        schema:
+          type: string
+          format: uuid
       tags:
       - inbox
       - channels
@@ -8058,6 +8075,10 @@ components:
           type: boolean
         isWithClient:
           type: boolean
+        needsReviewLink:
+          type: boolean
+          description: Only the client's approval is missing, and no valid link shows
+            the post.
       required:
       - brandId
       - channelId
@@ -8070,6 +8091,7 @@ components:
       - materialKind
       - materialLabel
       - missingMedia
+      - needsReviewLink
       - network
       - revision
       - scheduledAt

@@ -25,6 +25,7 @@ export const buildPostSummary = (
   missingMedia: null,
   isWaitingForMe: false,
   isWithClient: false,
+  needsReviewLink: false,
   ...overrides,
 });
 

@@ -99,6 +99,18 @@ def test_first_approval_leaves_the_post_in_other_queues_only(client, approver_cl
     assert (list_queue_ids(client), list_queue_ids(approver_client)) == ([], [str(post.id)])
 
 
+@pytest.mark.usefixtures("link")
+def test_queue_omits_a_post_that_waits_for_the_client(client):
+    assert list_queue_ids(client) == []
+
+
+@pytest.mark.usefixtures("_client_must_approve")
+def test_queue_omits_a_post_that_needs_only_a_review_link(client, approver_client, post):
+    send_decision(client, post, "approve")
+
+    assert list_queue_ids(approver_client) == []
+
+
 def test_queue_of_an_editor_omits_submitted_posts(editor_client, channel, post):
     send_decision(editor_client, PostFactory(channel=channel), "submit")
 

@@ -60,3 +60,17 @@ def test_client_approval_returns_the_post_to_the_team(anonymous_client, membersh
 
     summary = get_summary(membership)
     assert (summary["isWithClient"], summary["isWaitingForMe"]) == (False, True)
+
+
+@pytest.mark.usefixtures("_client_must_approve")
+def test_team_approval_without_a_link_needs_a_review_link(client, membership, post):
+    send_decision(client, post, "approve")
+
+    assert get_summary(membership)["needsReviewLink"]
+
+
+@pytest.mark.usefixtures("_client_must_approve", "link")
+def test_sent_post_needs_no_review_link(client, membership, post):
+    send_decision(client, post, "approve")
+
+    assert not get_summary(membership)["needsReviewLink"]

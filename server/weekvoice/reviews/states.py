@@ -74,3 +74,13 @@ def is_waiting_for(
     if status == PostStatus.IN_REVIEW:
         return True
     return not state.is_with_client and str(membership.user_id) not in state.approver_keys
+
+
+def needs_review_link(state: ReviewState, *, status: str, requires_client_approval: bool) -> bool:
+    """Returns whether only the client's approval is missing and no valid link shows the post."""
+    return (
+        requires_client_approval
+        and status == PostStatus.APPROVED_1
+        and not state.is_with_client
+        and CLIENT_KEY not in state.approver_keys
+    )

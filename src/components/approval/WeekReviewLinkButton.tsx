@@ -20,10 +20,15 @@ const OMITTED_STATUSES: PostSummary['status'][] = [
 
 interface WeekReviewLinkButtonProps {
   posts: readonly PostSummary[];
+  /** Shows a short link button, for use inside a card. */
+  isInline?: boolean;
 }
 
 /** Sends one brand's week to its client, and asks which brand when the week has several. */
-const WeekReviewLinkButton: React.FC<WeekReviewLinkButtonProps> = ({posts}) => {
+const WeekReviewLinkButton: React.FC<WeekReviewLinkButtonProps> = ({
+  posts,
+  isInline = false,
+}) => {
   const {t} = useTranslation('approval');
   const {brands} = useBrands();
   const {canApprove} = useWorkspace();
@@ -53,9 +58,10 @@ const WeekReviewLinkButton: React.FC<WeekReviewLinkButtonProps> = ({posts}) => {
   return (
     <>
       <Button
-        variant="secondary"
-        icon={ACTION_ICONS.send_review_link}
-        label={t('links.sendWeek')}
+        variant={isInline ? 'link' : 'secondary'}
+        isCompact={isInline}
+        icon={isInline ? undefined : ACTION_ICONS.send_review_link}
+        label={t(isInline ? 'actions.send_review_link' : 'links.sendWeek')}
         isDisabled={!canWrite}
         isLoading={pendingAction !== null}
         onPress={

@@ -23,6 +23,9 @@ import PostSource from './PostSource';
 import StatusChip from './StatusChip';
 import TextCardOffer from './TextCardOffer';
 
+// A longer name would be cut off beside the status chip, so it gets a line of its own.
+const MAX_INLINE_NAME_LENGTH = 12;
+
 interface PostCardProps {
   post: PostSummary;
   /** Makes the card a checkbox. Leave it undefined outside multi-select. */
@@ -47,6 +50,7 @@ const PostCard: React.FC<PostCardProps> = ({
   }
 
   const isSelectable = isSelected !== undefined;
+  const isNameLong = brand.name.length > MAX_INLINE_NAME_LENGTH;
   const time = formatTime(post.scheduledAt, brand.timezone);
   const waitingText = queuedEdit?.error ? undefined : queuedEdit?.edits?.text;
   const excerpt = (waitingText ?? post.excerpt).replace(/\s+/g, ' ').trim();
@@ -93,11 +97,16 @@ const PostCard: React.FC<PostCardProps> = ({
             <AppText variant="bodyStrong" numberOfLines={1}>
               {brand.name}
             </AppText>
-            <AppText variant="caption" color="textMuted">
-              {details.filter(Boolean).join(' · ')}
-            </AppText>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <AppText variant="caption" color="textMuted" className="shrink">
+                {details.filter(Boolean).join(' · ')}
+              </AppText>
+              {isNameLong && <StatusChip status={post.status} />}
+            </View>
           </View>
-          <StatusChip status={post.status} className="max-w-[48%]" />
+          {!isNameLong && (
+            <StatusChip status={post.status} className="max-w-[48%]" />
+          )}
         </View>
         <View className="flex-row gap-3">
           <AppText
@@ -118,6 +127,11 @@ const PostCard: React.FC<PostCardProps> = ({
         <TravelFootnotes postId={post.id} timeZone={brand.timezone} />
         {post.isWithClient && (
           <Footnote icon={faLink}>{t('filters.withClient')}</Footnote>
+        )}
+        {post.needsReviewLink && (
+          <Footnote icon={faLink} color="warning">
+            {t('card.needsReviewLink')}
+          </Footnote>
         )}
         {post.missingMedia === 'video' && (
           <Footnote icon={faVideo} color="warning">

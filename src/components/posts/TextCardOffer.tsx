@@ -1,7 +1,6 @@
 import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {
   useAttachTextCardMutation,
   type PostSummary,
@@ -9,7 +8,7 @@ import {
 import {useCanWrite} from '../../lib/hooks/useConnectivity';
 import {useToast} from '../../lib/hooks/useToast';
 import Button from '../ui/Button';
-import Footnote from '../ui/Footnote';
+import OfferRow from './OfferRow';
 
 interface TextCardOfferProps {
   post: PostSummary;
@@ -29,12 +28,10 @@ const TextCardOffer: React.FC<TextCardOfferProps> = ({
       .catch(showError);
 
   return (
-    <View className="flex-row items-center gap-3 border-t border-border px-3.5">
-      <View className="flex-1">
-        <Footnote icon={faImage} color="warning">
-          {t('card.missingMedia.image')}
-        </Footnote>
-      </View>
+    <OfferRow
+      icon={faImage}
+      message={t('card.missingMedia.image')}
+      borderClass="border-border">
       <Button
         variant="link"
         isCompact
@@ -43,7 +40,7 @@ const TextCardOffer: React.FC<TextCardOfferProps> = ({
         isLoading={isLoading}
         onPress={handlePress}
       />
-    </View>
+    </OfferRow>
   );
 };
 

@@ -551,6 +551,7 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/ideas`,
           params: {
+            brandId: queryArg.brandId,
             offset: queryArg.offset,
           },
         }),
@@ -627,6 +628,7 @@ const injectedRtkApi = api
           params: {
             beforeId: queryArg.beforeId,
             beforeTime: queryArg.beforeTime,
+            brandId: queryArg.brandId,
             channelId: queryArg.channelId,
             status: queryArg.status,
           },
@@ -685,7 +687,12 @@ const injectedRtkApi = api
         GetInboxSummaryApiResponse,
         GetInboxSummaryApiArg
       >({
-        query: () => ({url: `/inbox/summary`}),
+        query: queryArg => ({
+          url: `/inbox/summary`,
+          params: {
+            brandId: queryArg.brandId,
+          },
+        }),
         providesTags: ['inbox', 'channels'],
       }),
       listInvitations: build.query<
@@ -1810,6 +1817,8 @@ export type ListHolidayRegionsApiArg = {
 };
 export type ListIdeasApiResponse = /** status 200  */ IdeaPage;
 export type ListIdeasApiArg = {
+  /** The assigned or suggested brand. */
+  brandId?: string;
   offset?: number;
 };
 export type CreateIdeaApiResponse = /** status 201  */ Idea;
@@ -1854,6 +1863,7 @@ export type ListInboxCommentsApiArg = {
   beforeId?: string;
   /** `receivedAt` of the previous page's last comment. */
   beforeTime?: string;
+  brandId?: string;
   channelId?: string;
   status?: 'new' | 'replied' | 'dismissed';
 };
@@ -1880,7 +1890,9 @@ export type SuggestReplyApiArg = {
   commentId: string;
 };
 export type GetInboxSummaryApiResponse = /** status 200  */ InboxSummary;
-export type GetInboxSummaryApiArg = void;
+export type GetInboxSummaryApiArg = {
+  brandId?: string;
+};
 export type ListInvitationsApiResponse = /** status 200  */ InvitationList;
 export type ListInvitationsApiArg = void;
 export type InviteMemberApiResponse = /** status 201  */ Invitation;
@@ -2765,6 +2777,8 @@ export type PostSummary = {
   missingMedia: ('image' | 'video' | null) | null;
   isWaitingForMe: boolean;
   isWithClient: boolean;
+  /** Only the client's approval is missing, and no valid link shows the post. */
+  needsReviewLink: boolean;
 };
 export type CalendarPeriod = {
   holidays: Holiday[];

@@ -2,10 +2,13 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
+import FailedPostsRow from './FailedPostsRow';
 import FreeSlotsRow from './FreeSlotsRow';
 import GenerationFailure from './GenerationFailure';
-import {isApproved} from './postFilters';
+import MissingImagesRow from './MissingImagesRow';
+import {isApproved, needsDecision} from './postFilters';
 import ProgressCard from './ProgressCard';
+import UnsentPostsRow from './UnsentPostsRow';
 import {useGenerateAction} from './useGenerateAction';
 import type {WeekData} from './useWeekData';
 
@@ -36,8 +39,10 @@ const WeekStatus: React.FC<WeekStatusProps> = ({
     );
   }
 
-  const approvedCount = posts.filter(isApproved).length;
-  const openCount = posts.length - approvedCount;
+  const openPosts = posts.filter(post => !isApproved(post));
+  const unsentPosts = openPosts.filter(post => post.needsReviewLink);
+  const approvedCount = posts.length - openPosts.length;
+  const decisionCount = openPosts.filter(needsDecision).length;
   const failedPostCount = posts.filter(post => post.status === 'failed').length;
   const hasFreeSlots = freeSlots.length > 0;
   const failedJob = job && job.failedCount > 0 && hasFreeSlots ? job : null;
@@ -46,28 +51,37 @@ const WeekStatus: React.FC<WeekStatusProps> = ({
     onPress: () => navigation.navigate('ReviewFlow', {weekStart}),
   };
 
+  const getTitle = () => {
+    if (decisionCount > 0) {
+      return t('summary.open', {count: decisionCount});
+    }
+    return openPosts.length > 0
+      ? t('summary.waiting', {count: openPosts.length})
+      : t('summary.done');
+  };
+
   return (
     <>
       {failedJob && <GenerationFailure job={failedJob} />}
       {posts.length > 0 && (
         <ProgressCard
-          title={
-            openCount > 0
-              ? t('summary.open', {count: openCount})
-              : t('summary.done')
-          }
+          title={getTitle()}
           caption={t('summary.progress', {
             approvedCount,
             postCount: posts.length,
           })}
           progress={approvedCount / posts.length}
-          action={openCount > 0 ? reviewAction : undefined}>
+          action={decisionCount > 0 ? reviewAction : undefined}>
           {failedPostCount > 0 && (
             <FailedPostsRow
               postCount={failedPostCount}
               onShow={onShowFailedPosts}
             />
           )}
+          <MissingImagesRow
+            posts={openPosts.filter(post => post.missingMedia === 'image')}
+          />
+          {unsentPosts.length > 0 && <UnsentPostsRow posts={unsentPosts} />}
           {hasFreeSlots && !failedJob && (
             <View className="border-t border-surface">
               <FreeSlotsRow

@@ -12,6 +12,12 @@ export type PostFilterName = (typeof POST_FILTER_NAMES)[number];
 export const isApproved = ({status}: PostSummary): boolean =>
   ['approved', 'scheduled', 'published', 'failed'].includes(status);
 
+/** True for the posts that the review flow steps through. */
+export const needsDecision = (post: PostSummary): boolean =>
+  post.status === 'draft' ||
+  post.status === 'changes_requested' ||
+  (post.isWaitingForMe && !post.needsReviewLink);
+
 export const POST_FILTERS: Record<
   PostFilterName,
   (post: PostSummary) => boolean
@@ -22,5 +28,6 @@ export const POST_FILTERS: Record<
   needsAttention: post =>
     post.status === 'failed' ||
     post.status === 'changes_requested' ||
+    post.needsReviewLink ||
     (post.missingMedia !== null && !isApproved(post)),
 };

@@ -31,6 +31,7 @@ from weekvoice.reviews.states import (
     LINK_EXPIRY_TIMES,
     build_review_state,
     is_waiting_for,
+    needs_review_link,
 )
 from weekvoice.uploads.links import build_thumbnail_url
 from weekvoice.uploads.models import MediaKind
@@ -59,6 +60,7 @@ SUMMARY_ROWS = (
         service=KeyTextTransform("service", "channel__external_details"),
         excerpt=Substr("text", 1, EXCERPT_LENGTH + 1),
         media_id=F("media_ids__0"),
+        requires_client_approval=F("brand__requires_client_approval"),
         approver_keys=APPROVER_KEYS,
         link_expiry_times=LINK_EXPIRY_TIMES,
     )
@@ -87,6 +89,11 @@ def list_post_summaries(
         row["is_with_client"] = state.is_with_client
         row["is_waiting_for_me"] = is_waiting_for(
             membership, state, status=row["status"], author_id=row.pop("created_by_id")
+        )
+        row["needs_review_link"] = needs_review_link(
+            state,
+            status=row["status"],
+            requires_client_approval=row.pop("requires_client_approval"),
         )
         media_id = row.pop("media_id")
         limits = SCHEDULER_SERVICE_LIMITS.get(row.pop("service"), NETWORK_LIMITS[row["network"]])

@@ -34,6 +34,9 @@ class PostSummarySerializer(PostFieldsSerializer):
     missing_media = serializers.ChoiceField(MediaKind.choices, allow_null=True)
     is_waiting_for_me = serializers.BooleanField()
     is_with_client = serializers.BooleanField()
+    needs_review_link = serializers.BooleanField(
+        help_text="Only the client's approval is missing, and no valid link shows the post."
+    )
 
 
 class PostListSerializer(Serializer):
