@@ -12,19 +12,15 @@ import {useChannelLabels} from '../../lib/hooks/useChannelLabels';
 import {useFormatters} from '../../lib/hooks/useFormatters';
 import {useAppSelector} from '../../lib/hooks/useStore';
 import {selectPostEdit} from '../../lib/store/offlineSlice';
-import NetworkIcon from '../channels/NetworkIcon';
 import TravelFootnotes from '../location/TravelFootnotes';
 import QueueItemStatus from '../offline/QueueItemStatus';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Footnote from '../ui/Footnote';
 import Icon from '../ui/Icon';
+import PostHeader from './PostHeader';
 import PostSource from './PostSource';
-import StatusChip from './StatusChip';
 import TextCardOffer from './TextCardOffer';
-
-// A longer name would be cut off beside the status chip, so it gets a line of its own.
-const MAX_INLINE_NAME_LENGTH = 12;
 
 interface PostCardProps {
   post: PostSummary;
@@ -50,7 +46,6 @@ const PostCard: React.FC<PostCardProps> = ({
   }
 
   const isSelectable = isSelected !== undefined;
-  const isNameLong = brand.name.length > MAX_INLINE_NAME_LENGTH;
   const time = formatTime(post.scheduledAt, brand.timezone);
   const waitingText = queuedEdit?.error ? undefined : queuedEdit?.edits?.text;
   const excerpt = (waitingText ?? post.excerpt).replace(/\s+/g, ' ').trim();
@@ -80,34 +75,26 @@ const PostCard: React.FC<PostCardProps> = ({
         onPress={() => onPress(post.id)}
         onLongPress={onLongPress && (() => onLongPress(post.id))}
         className="gap-2 p-3.5 active:opacity-70">
-        <View className="flex-row items-center gap-2.5">
-          {isSelectable && (
-            <View
-              className={joinClasses(
-                'h-[22px] w-[22px] items-center justify-center rounded-full border-2',
-                isSelected ? 'border-primary bg-primary' : 'border-text-muted',
-              )}>
-              {isSelected && (
-                <Icon icon={faCheck} size={11} color="onPrimary" />
-              )}
-            </View>
-          )}
-          <NetworkIcon network={post.network} />
-          <View className="flex-1">
-            <AppText variant="bodyStrong" numberOfLines={1}>
-              {brand.name}
-            </AppText>
-            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-              <AppText variant="caption" color="textMuted" className="shrink">
-                {details.filter(Boolean).join(' · ')}
-              </AppText>
-              {isNameLong && <StatusChip status={post.status} />}
-            </View>
-          </View>
-          {!isNameLong && (
-            <StatusChip status={post.status} className="max-w-[48%]" />
-          )}
-        </View>
+        <PostHeader
+          post={post}
+          brandName={brand.name}
+          caption={details.filter(Boolean).join(' · ')}
+          leading={
+            isSelectable && (
+              <View
+                className={joinClasses(
+                  'h-[22px] w-[22px] items-center justify-center rounded-full border-2',
+                  isSelected
+                    ? 'border-primary bg-primary'
+                    : 'border-text-muted',
+                )}>
+                {isSelected && (
+                  <Icon icon={faCheck} size={11} color="onPrimary" />
+                )}
+              </View>
+            )
+          }
+        />
         <View className="flex-row gap-3">
           <AppText
             numberOfLines={post.thumbnailUrl ? 3 : 2}

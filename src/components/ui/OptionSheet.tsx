@@ -1,6 +1,6 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList} from 'react-native';
+import {FlatList, ScrollView} from 'react-native';
 import {matchesQuery} from '../../lib/helpers/search';
 import {useActionAfterClose} from '../../lib/hooks/useActionAfterClose';
 import AppText from './AppText';
@@ -76,6 +76,8 @@ const OptionSheet = <Value,>({
         data={matchingOptions}
         keyExtractor={option => String(option.value)}
         initialNumToRender={MIN_SEARCHABLE_OPTION_COUNT}
+        // In the header of another list, the default can be a View, which does not scroll.
+        renderScrollComponent={props => <ScrollView {...props} />}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-4 pb-4"
         renderItem={({item: {value: optionValue, ...option}}) => (

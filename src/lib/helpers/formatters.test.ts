@@ -5,7 +5,7 @@ const BERLIN = 'Europe/Berlin';
 it.each([
   ['en', 'Fri, 15 Jan · 08:00'],
   ['de', 'Fr, 15. Jan. · 08:00'],
-  ['hu', 'jan. 15., pén · 08:00'],
+  ['hu', 'jan. 15., péntek · 08:00'],
 ] as const)('formats a date and time in %s', (language, expected) => {
   expect(
     createFormatters(language, BERLIN).formatDateTime(

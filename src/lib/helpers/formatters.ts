@@ -9,8 +9,8 @@ const DATE_PATTERNS = {
   long: {en: 'D MMMM', de: 'D. MMMM', hu: 'MMMM D.'},
   /** 11 January 2027 */
   full: {en: 'D MMMM YYYY', de: 'D. MMMM YYYY', hu: 'YYYY. MMMM D.'},
-  /** Mon, 11 Jan */
-  weekdayShort: {en: 'ddd, D MMM', de: 'dd, D. MMM', hu: 'MMM D., ddd'},
+  /** Mon, 11 Jan. The Hungarian abbreviation of Monday, "hét", also means "week". */
+  weekdayShort: {en: 'ddd, D MMM', de: 'dd, D. MMM', hu: 'MMM D., dddd'},
   /** Monday, 11 January */
   weekdayLong: {en: 'dddd, D MMMM', de: 'dddd, D. MMMM', hu: 'MMMM D., dddd'},
   /** January 2027 */

@@ -1,7 +1,6 @@
 import React from 'react';
 import {View} from 'react-native';
-import NetworkIcon from '../../components/channels/NetworkIcon';
-import StatusChip from '../../components/posts/StatusChip';
+import PostHeader from '../../components/posts/PostHeader';
 import AppText from '../../components/ui/AppText';
 import Card from '../../components/ui/Card';
 import type {ReviewQueueItem} from '../../lib/api/generatedApi';
@@ -17,16 +16,11 @@ const ReviewCard: React.FC<ReviewCardProps> = ({post}) => {
 
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-2.5">
-        <NetworkIcon network={post.network} />
-        <View className="flex-1">
-          <AppText variant="bodyStrong">{post.brandName}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {formatDateTime(post.scheduledAt, post.timezone)}
-          </AppText>
-        </View>
-        <StatusChip status={post.status} />
-      </View>
+      <PostHeader
+        post={post}
+        brandName={post.brandName}
+        caption={formatDateTime(post.scheduledAt, post.timezone)}
+      />
       {post.title ? <AppText variant="heading">{post.title}</AppText> : null}
       {post.text ? <AppText>{post.text}</AppText> : null}
       {post.media.length > 0 && (
