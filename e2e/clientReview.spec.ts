@@ -54,7 +54,7 @@ test('a client’s change request and comment appear in the editor', async ({
 
   await expect(clientPage.getByText('Changes requested')).toBeVisible();
   await expect(
-    getVisibleText(page, 'Please name the workshop.', {exact: true}),
+    getVisibleText(page, 'Please name the workshop.', {exact: true}).first(),
   ).toBeVisible();
   expect(await getPostStatus(api, posts[0])).toBe('changes_requested');
 });

@@ -14,6 +14,7 @@ import Skeleton from '../ui/Skeleton';
 import CommentComposer from './CommentComposer';
 import HistoryComment from './HistoryComment';
 import HistoryEvent from './HistoryEvent';
+import {useAuthorName} from './useAuthorName';
 
 interface ReviewThreadProps {
   post: Pick<Post, 'id' | 'brandName'>;
@@ -25,6 +26,7 @@ const ReviewThread: React.FC<ReviewThreadProps> = ({
   hasComposer = true,
 }) => {
   const {t} = useTranslation(['approval', 'common']);
+  const getAuthorName = useAuthorName(post.brandName);
   const getErrorMessage = useErrorMessage();
   const {
     currentData: history,
@@ -34,9 +36,7 @@ const ReviewThread: React.FC<ReviewThreadProps> = ({
   } = useGetPostHistoryQuery({postId: post.id});
 
   const renderEntry = (entry: HistoryEntry) => {
-    const authorName =
-      entry.authorName ||
-      (entry.isByClient ? post.brandName : t('thread.formerMember'));
+    const authorName = getAuthorName(entry);
     return entry.kind === 'comment' ? (
       <HistoryComment key={entry.id} entry={entry} authorName={authorName} />
     ) : (

@@ -22,6 +22,13 @@ import PostHeader from './PostHeader';
 import PostSource from './PostSource';
 import TextCardOffer from './TextCardOffer';
 
+/** Adds a separator after a line that ends without punctuation. */
+const joinLines = (text: string): string =>
+  text
+    .trim()
+    .replace(/([^\s.,:;!?…])\s*\n/g, '$1 · ')
+    .replace(/\s+/g, ' ');
+
 interface PostCardProps {
   post: PostSummary;
   /** Makes the card a checkbox. Leave it undefined outside multi-select. */
@@ -48,7 +55,7 @@ const PostCard: React.FC<PostCardProps> = ({
   const isSelectable = isSelected !== undefined;
   const time = formatTime(post.scheduledAt, brand.timezone);
   const waitingText = queuedEdit?.error ? undefined : queuedEdit?.edits?.text;
-  const excerpt = (waitingText ?? post.excerpt).replace(/\s+/g, ' ').trim();
+  const excerpt = joinLines(waitingText ?? post.excerpt);
   const missingMediaText =
     post.missingMedia && t(`card.missingMedia.${post.missingMedia}`);
   const details = [

@@ -1,12 +1,13 @@
 import React from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import type {PostSummary} from '../../lib/api/generatedApi';
 import NetworkIcon from '../channels/NetworkIcon';
 import AppText from '../ui/AppText';
 import StatusChip from './StatusChip';
 
-// A longer name would be cut off beside the status chip, so it gets a line of its own.
-const MAX_INLINE_NAME_LENGTH = 12;
+// Estimates in points. The reserved width covers the margins, the network icon and the status chip.
+const CHARACTER_WIDTH = 8.5;
+const RESERVED_WIDTH = 235;
 
 interface PostHeaderProps {
   post: Pick<PostSummary, 'network' | 'status'>;
@@ -15,13 +16,16 @@ interface PostHeaderProps {
   leading?: React.ReactNode;
 }
 
+/** Moves the status chip below a `brandName` that it would cut off. */
 const PostHeader: React.FC<PostHeaderProps> = ({
   post: {network, status},
   brandName,
   caption,
   leading,
 }) => {
-  const isNameLong = brandName.length > MAX_INLINE_NAME_LENGTH;
+  const {width, fontScale} = useWindowDimensions();
+  const nameWidth = brandName.length * CHARACTER_WIDTH * fontScale;
+  const isNameLong = nameWidth > width - RESERVED_WIDTH;
   return (
     <View className="flex-row items-center gap-2.5">
       {leading}

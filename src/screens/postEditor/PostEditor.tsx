@@ -3,6 +3,7 @@ import {faRotateLeft} from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ApprovalBar from '../../components/approval/ApprovalBar';
+import ChangeRequestNotice from '../../components/approval/ChangeRequestNotice';
 import ReviewThread from '../../components/approval/ReviewThread';
 import DiscardGuard from '../../components/layout/DiscardGuard';
 import StackScreen from '../../components/layout/StackScreen';
@@ -115,6 +116,7 @@ const PostEditor: React.FC<PostEditorProps> = ({post}) => {
         onBeforeAction={prepareReviewAction}
         onReschedule={openTimeSheet}
       />
+      <ChangeRequestNotice post={post} />
       <Card className="gap-2 pb-2.5">
         <ChannelHeader post={post} actions={actions} />
         <PostTextInput autosave={autosave} isEditable={!isContentLocked} />

@@ -4,6 +4,7 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ACTION_ICONS} from '../../components/approval/actionIcons';
+import ChangeRequestNotice from '../../components/approval/ChangeRequestNotice';
 import ChangeRequestSheet from '../../components/approval/ChangeRequestSheet';
 import ReviewThread from '../../components/approval/ReviewThread';
 import {usePostReview} from '../../components/approval/usePostReview';
@@ -62,6 +63,7 @@ const ReviewStep: React.FC<ReviewStepProps> = ({
           {progressLabel}
         </AppText>
       </View>
+      <ChangeRequestNotice post={post} />
       <BlockerList blockers={post.blockers} network={post.network} />
       <ReviewCard post={post} />
       <TravelFootnotes postId={post.id} timeZone={post.timezone} />
