@@ -1,6 +1,7 @@
 import React from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
 import AppProviders from './components/layout/AppProviders';
+import ErrorBoundary from './components/layout/ErrorBoundary';
 import type {Runtime} from './lib/services/runtime';
 import SessionGate from './navigation/SessionGate';
 
@@ -13,7 +14,9 @@ const App: React.FC<AppProps> = ({runtime}) => {
   return (
     <AppProviders runtime={runtime}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <SessionGate />
+      <ErrorBoundary>
+        <SessionGate />
+      </ErrorBoundary>
     </AppProviders>
   );
 };
