@@ -1,9 +1,10 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import React from 'react';
+import React, {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {joinClasses} from '../../lib/helpers/classNames';
+import {useOverlayActions} from '../../lib/hooks/useOverlayActions';
 import AppModal, {type AppModalProps} from './AppModal';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -29,6 +30,14 @@ const BottomSheet: React.FC<BottomSheetProps> = ({
 }) => {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const {hideToast} = useOverlayActions();
+
+  // An earlier toast would cover the sheet's controls.
+  useEffect(() => {
+    if (modalProps.isVisible) {
+      hideToast();
+    }
+  }, [modalProps.isVisible, hideToast]);
 
   return (
     <AppModal position="bottom" {...modalProps}>
