@@ -58,6 +58,8 @@ def build_week_overview(
 ) -> WeekOverview:
     brands = list_selected_brands(membership.workspace_id, brand_ids)
     channels = list_active_channels(membership.workspace_id, brand_ids)
+    # Read before the slots, so that a finished job never comes with slots that it has filled.
+    job = find_week_report(week_start, [channel.id for channel in channels])
     slots = list_week_slots(channels, week_start)
     days_by_brand = list_unavailable_days(
         brands, week_start, week_start + timedelta(days=6), membership.user.locale
@@ -72,5 +74,5 @@ def build_week_overview(
         channel_count=len(channels),
         free_slots=[slot for slot in slots if slot.skip_reason is None],
         unavailable_days=sorted(unavailable_dates),
-        job=find_week_report(week_start, [channel.id for channel in channels]),
+        job=job,
     )

@@ -7,6 +7,7 @@ import WeekReviewLinkButton from '../../components/approval/WeekReviewLinkButton
 import BrandFilter from '../../components/channels/BrandFilter';
 import EmptyState from '../../components/ui/EmptyState';
 import QueryView from '../../components/ui/QueryView';
+import Skeleton from '../../components/ui/Skeleton';
 import {getWeekStart} from '../../lib/helpers/dates';
 import {useRefreshControl} from '../../lib/hooks/useRefreshControl';
 import ActiveFilter from './ActiveFilter';
@@ -86,25 +87,31 @@ const WeekPlan: React.FC<WeekPlanProps> = ({
       {canSendWeek && <WeekReviewLinkButton posts={posts} />}
     </View>
   );
-  const emptyState = (
-    <QueryView query={weekQuery}>
-      {({overview}) =>
-        isFiltered ? (
-          <EmptyState
-            icon={faCheck}
-            title={t('filters.emptyTitle')}
-            action={{label: t('filters.showAll'), onPress: removeFilter}}
-          />
-        ) : (
-          <EmptyWeek
-            overview={overview}
-            currentWeekStart={currentWeekStart}
-            onShowWeek={onShowWeek}
-          />
-        )
-      }
-    </QueryView>
-  );
+  // A short job can report its drafts before the list of posts has them.
+  const isAwaitingDrafts =
+    weekQuery.isFetching && (week?.overview.job?.createdCount ?? 0) > 0;
+  const emptyState =
+    isAwaitingDrafts && !isFiltered ? (
+      <Skeleton />
+    ) : (
+      <QueryView query={weekQuery}>
+        {({overview}) =>
+          isFiltered ? (
+            <EmptyState
+              icon={faCheck}
+              title={t('filters.emptyTitle')}
+              action={{label: t('filters.showAll'), onPress: removeFilter}}
+            />
+          ) : (
+            <EmptyWeek
+              overview={overview}
+              currentWeekStart={currentWeekStart}
+              onShowWeek={onShowWeek}
+            />
+          )
+        }
+      </QueryView>
+    );
   const listActions = (
     <ListActions
       onFilter={() => setIsChoosingFilter(true)}
