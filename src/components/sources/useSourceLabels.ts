@@ -4,7 +4,7 @@ import {useFormatters} from '../../lib/hooks/useFormatters';
 
 interface SourceLabels {
   title: string;
-  /** "14 events · 12 minutes ago" */
+  /** "14 events · 12 min ago" */
   syncSummary: string;
 }
 

@@ -42,7 +42,10 @@ const ChannelTile: React.FC<ChannelTileProps> = ({
           </View>
         )}
       </View>
-      <AppText variant="captionStrong" numberOfLines={1} className="max-w-full">
+      <AppText
+        variant="captionStrong"
+        numberOfLines={2}
+        className="max-w-full text-center">
         {getChannelName(channel)}
       </AppText>
       {isSelected && (
