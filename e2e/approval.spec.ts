@@ -193,3 +193,28 @@ test('a change request in the review flow moves on to the next post', async ({
   await expect(getVisibleText(page, 'Second lesson')).toBeVisible();
   expect(await getPostStatus(api, post)).toBe('changes_requested');
 });
+
+test('a solo owner returns an approved post to draft in one tap', async ({
+  page,
+  api,
+  linkedInChannel,
+  openApp,
+}) => {
+  const post = await createDraft(api, linkedInChannel.id, 'One hour.');
+  await api.post(`/posts/${post.id}/approve`, {revision: 1});
+  await openApp(`posts/${post.id}`);
+
+  await getButton(page, 'Back to draft').click();
+
+  await expect.poll(() => getPostStatus(api, post)).toBe('draft');
+});
+
+test('a finished review says that an unconnected channel publishes nothing', async ({
+  page,
+  linkedInChannel: _channel,
+  openApp,
+}) => {
+  await openApp(`review/${REVIEW_WEEK_START}`);
+
+  await expect(getVisibleText(page, '1 channel isn’t connected')).toBeVisible();
+});

@@ -136,6 +136,25 @@ test('unblocks approval by replacing a placeholder', async ({
   await expect(getButton(page, 'Approve')).toBeEnabled();
 });
 
+test('updates a text card after the opening line has changed', async ({
+  page,
+  api,
+  brand,
+  openApp,
+}) => {
+  const post = await createPost(
+    api,
+    await api.createChannel(brand.id, 'instagram'),
+  );
+  await api.post(`/posts/${post.id}/text-card`, {revision: 1});
+  await openApp(`posts/${post.id}`);
+
+  await getTextField(page).fill('One hour is enough.');
+  await getButton(page, 'Update').click();
+
+  await expect(getButton(page, 'Image 1: One hour is enough.')).toBeVisible();
+});
+
 test('duplicates a post to another channel and deletes only the copy', async ({
   page,
   api,

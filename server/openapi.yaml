@@ -3633,6 +3633,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /posts/{postId}/withdraw:
+    post:
+      operationId: withdrawPost
+      description: Resolves `membership` from `X-Workspace-Id`, and refuses writes
+        on an expired plan.
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewedRevisionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /quick-posts:
     post:
       operationId: sendQuickPost
@@ -7770,6 +7805,8 @@ components:
           type: array
           items:
             type: string
+        hasOutdatedTextCard:
+          type: boolean
         hiddenCounts:
           type: array
           items:
@@ -7800,6 +7837,7 @@ components:
       - externalUrl
       - failureReason
       - foldLength
+      - hasOutdatedTextCard
       - hiddenCounts
       - id
       - isEditable

@@ -32,6 +32,7 @@ export const buildPost = (overrides: Partial<Post> = {}): Post => ({
   allowedActions: [],
   blockers: [],
   unsupportedFigures: [],
+  hasOutdatedTextCard: false,
   hiddenCounts: null,
   failureReason: '',
   publishingStartedAt: null,

@@ -24,7 +24,7 @@ from weekvoice.posts.services import PostTime, change_post_time
 from weekvoice.publishing.dispatcher import claim_due_posts
 from weekvoice.publishing.services import retry_post
 from weekvoice.publishing.tasks import dispatch_posts
-from weekvoice.reviews.services import approve_post, request_changes, submit_post
+from weekvoice.reviews.services import approve_post, request_changes, submit_post, withdraw_post
 from weekvoice.workspaces.models import Workspace
 
 ROLES = st.sampled_from(["admin", "approver", "editor"])
@@ -107,6 +107,11 @@ class PublishingMachine(RuleBasedStateMachine):
     def reject_revision(self, role):
         options = {"revision": self.revision, "comment": "Not yet"}
         if is_accepted(request_changes, self.memberships[role], self.post, **options):
+            self.approver_roles.clear()
+
+    @rule(role=ROLES)
+    def withdraw_revision(self, role):
+        if is_accepted(withdraw_post, self.memberships[role], self.post, revision=self.revision):
             self.approver_roles.clear()
 
     @rule(role=ROLES)

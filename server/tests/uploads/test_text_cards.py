@@ -99,3 +99,15 @@ def test_attaching_twice_adds_one_revision(client, instagram_post):
 
 def test_attaching_to_stale_revision_conflicts(client, instagram_post):
     assert attach_card(client, instagram_post, revision=7).json()["code"] == "revision_conflict"
+
+
+@pytest.mark.parametrize(
+    ("template", "expected"), [("Another opening.\n{}", True), ("{}\nAnother ending.", False)]
+)
+def test_card_is_outdated_only_by_a_new_opening_line(client, instagram_post, template, expected):
+    attach_card(client, instagram_post)
+    body = {"baseRevision": 2, "text": template.format(instagram_post.text)}
+
+    response = client.post(f"/api/v1/posts/{instagram_post.id}/revisions", body)
+
+    assert response.json()["hasOutdatedTextCard"] is expected

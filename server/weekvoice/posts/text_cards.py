@@ -1,3 +1,5 @@
+from collections.abc import Iterable
+
 from weekvoice.accounts.models import User
 from weekvoice.brands.models import Brand
 from weekvoice.masking.placeholders import find_placeholders
@@ -7,7 +9,7 @@ from weekvoice.posts.revisions import save_revision
 from weekvoice.uploads.errors import TextCardPlaceholderError
 from weekvoice.uploads.models import Media
 from weekvoice.uploads.services import store_text_card
-from weekvoice.uploads.text_cards.headline import extract_headline
+from weekvoice.uploads.text_cards.headline import build_headline, extract_headline
 
 
 def create_text_card(brand: Brand, text: str) -> Media:
@@ -28,3 +30,7 @@ def attach_text_card(post: Post, *, author: User, base_revision: int) -> Post:
     require_revision(post, base_revision)
     card = create_text_card(post.brand, post.text)
     return save_revision(post.id, author=author, base_revision=base_revision, media_ids=[card.id])
+
+
+def has_outdated_text_card(text: str, media: Iterable[Media]) -> bool:
+    return any(item.headline and item.headline != build_headline(text) for item in media)

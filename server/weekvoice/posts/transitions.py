@@ -17,6 +17,7 @@ class PostEvent(StrEnum):
     APPROVE_PARTIALLY = auto()
     APPROVE = auto()
     REQUEST_CHANGES = auto()
+    WITHDRAW = auto()
     SCHEDULE = auto()
     UNSCHEDULE = auto()
     PUBLISH = auto()
@@ -44,6 +45,7 @@ TRANSITIONS = {
     PostEvent.REQUEST_CHANGES: Transition(
         UNPUBLISHED_STATUSES - {Status.DRAFT}, Status.CHANGES_REQUESTED
     ),
+    PostEvent.WITHDRAW: Transition(UNPUBLISHED_STATUSES - {Status.DRAFT}, Status.DRAFT),
     PostEvent.SCHEDULE: Transition({Status.APPROVED}, Status.SCHEDULED),
     PostEvent.UNSCHEDULE: Transition({Status.SCHEDULED}, Status.APPROVED),
     PostEvent.PUBLISH: Transition(PUBLISHABLE_STATUSES, Status.PUBLISHED),

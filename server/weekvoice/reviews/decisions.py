@@ -114,3 +114,8 @@ def record_change_request(post: Post, reviewer: Reviewer, *, comment: str) -> No
     void_count = list_valid_approvals(post).update(is_void=True)
     build_decision(post, reviewer, Decision.CHANGES, has_approval=void_count > 0).save()
     record_comment(post, reviewer, text=comment, is_internal=reviewer.review_link is None)
+
+
+def record_withdrawal(post: Post) -> None:
+    apply_event(post, PostEvent.WITHDRAW)
+    list_valid_approvals(post).update(is_void=True)

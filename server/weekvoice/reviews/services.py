@@ -12,6 +12,7 @@ from weekvoice.reviews.decisions import (
     record_approval,
     record_change_request,
     record_submission,
+    record_withdrawal,
 )
 from weekvoice.reviews.errors import ChangesPendingError
 from weekvoice.reviews.notifications import (
@@ -59,6 +60,15 @@ def request_changes(
     with lock_revision(post.id, revision) as locked_post:
         record_change_request(locked_post, reviewer, comment=comment)
         notify_changes_requested(locked_post, reviewer, comment=comment)
+        post.refresh_from_db()
+    return ReviewResult(locked_post)
+
+
+def withdraw_post(membership: Membership, post: Post, *, revision: int) -> ReviewResult:
+    """Returns `post` to draft without an edit."""
+    require_role(membership, APPROVER_ROLES)
+    with lock_revision(post.id, revision) as locked_post:
+        record_withdrawal(locked_post)
         post.refresh_from_db()
     return ReviewResult(locked_post)
 

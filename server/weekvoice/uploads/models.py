@@ -48,6 +48,8 @@ class Media(BaseModel):
     height = models.PositiveIntegerField()
     duration_seconds = models.FloatField(null=True)
     alt_text = models.CharField(max_length=MAX_ALT_TEXT_LENGTH, blank=True)
+    # The words on a text card; empty for other media.
+    headline = models.TextField(blank=True, db_default="", default="")
 
     @property
     def url(self) -> str:

@@ -85,7 +85,12 @@ def store_upload(
 
 
 def store_text_card(brand: Brand, headline: str) -> Media:
-    media = Media(workspace_id=brand.workspace_id, origin=MediaOrigin.TEXT_CARD, alt_text=headline)
+    media = Media(
+        workspace_id=brand.workspace_id,
+        origin=MediaOrigin.TEXT_CARD,
+        alt_text=headline,
+        headline=headline,
+    )
     return store_image(media, render_text_card(headline, brand.color))
 
 
@@ -112,6 +117,7 @@ def copy_with_framing(media: Media, framing: Framing) -> Media:
         origin=media.origin,
         original_file=original_file.name,
         alt_text=media.alt_text,
+        headline=media.headline,
     )
     with original_file.open("rb"), Image.open(original_file) as image:
         return store_image(copy, frame_image(image, framing))

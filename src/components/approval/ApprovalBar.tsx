@@ -25,9 +25,8 @@ const ApprovalBar: React.FC<ApprovalBarProps> = ({post, onBeforeAction}) => {
   const batch = useBatchReview();
   const {data: members} = useListMembersQuery();
   const [isRequestingChanges, setIsRequestingChanges] = useState(false);
-  const approverCount =
-    members?.results.filter(member => member.role !== 'editor').length ?? 1;
-  const {primaryAction, otherActions} = arrangeActions(post, approverCount);
+  const memberRoles = members?.results.map(member => member.role) ?? [];
+  const {primaryAction, otherActions} = arrangeActions(post, memberRoles);
   const pendingAction = review.pendingOperation ?? batch.pendingAction;
   const blockerCount = post.blockers.length;
 
@@ -41,6 +40,7 @@ const ApprovalBar: React.FC<ApprovalBarProps> = ({post, onBeforeAction}) => {
   const handlers: Record<BarAction, () => void> = {
     approve: () => runOnSavedPost(review.approvePost),
     submit: () => runOnSavedPost(review.submitPost),
+    withdraw: () => runOnSavedPost(review.withdrawPost),
     add_text_card: () => runOnSavedPost(review.addTextCard),
     request_changes: () => setIsRequestingChanges(true),
     send_review_link: () =>

@@ -6,27 +6,52 @@ const DRAFT: Parameters<typeof arrangeActions>[0] = {
   allowedActions: ['submit', 'approve', 'send_review_link'],
   blockers: [],
 };
+const SCHEDULED_POST: typeof DRAFT = {
+  ...DRAFT,
+  status: 'scheduled',
+  allowedActions: ['request_changes'],
+};
 
 describe('arrangeActions', () => {
   it('offers a sole approver no Submit on a draft', () => {
-    expect(arrangeActions(DRAFT, 1)).toEqual({
+    expect(arrangeActions(DRAFT, ['owner'])).toEqual({
       primaryAction: 'approve',
       otherActions: ['send_review_link'],
     });
   });
 
   it('offers Submit when another member can approve', () => {
-    expect(arrangeActions(DRAFT, 2).otherActions).toContain('submit');
+    expect(arrangeActions(DRAFT, ['owner', 'approver']).otherActions).toContain(
+      'submit',
+    );
   });
 
   it('lets a sole approver resubmit after a change request', () => {
     expect(
-      arrangeActions({...DRAFT, status: 'changes_requested'}, 1).otherActions,
+      arrangeActions({...DRAFT, status: 'changes_requested'}, ['owner'])
+        .otherActions,
     ).toContain('submit');
   });
 
+  it('lets a sole member withdraw a post instead of requesting changes', () => {
+    expect(arrangeActions(SCHEDULED_POST, ['owner']).otherActions).toEqual([
+      'withdraw',
+    ]);
+  });
+
+  it('offers Request changes in a team', () => {
+    expect(
+      arrangeActions(SCHEDULED_POST, ['owner', 'editor']).otherActions,
+    ).toEqual(['request_changes']);
+  });
+
   it('makes Submit the only action of an editor', () => {
-    expect(arrangeActions({...DRAFT, allowedActions: ['submit']}, 1)).toEqual({
+    expect(
+      arrangeActions({...DRAFT, allowedActions: ['submit']}, [
+        'owner',
+        'editor',
+      ]),
+    ).toEqual({
       primaryAction: 'submit',
       otherActions: [],
     });
@@ -36,7 +61,7 @@ describe('arrangeActions', () => {
     expect(
       arrangeActions(
         {...DRAFT, blockers: [{code: 'needs_image', details: {}}]},
-        1,
+        ['owner'],
       ).primaryAction,
     ).toBe('add_text_card');
   });
@@ -45,7 +70,7 @@ describe('arrangeActions', () => {
     expect(
       arrangeActions(
         {...DRAFT, text: '', blockers: [{code: 'needs_image', details: {}}]},
-        1,
+        ['owner'],
       ).primaryAction,
     ).toBe('approve');
   });

@@ -1,7 +1,7 @@
-import type {Post} from '../../lib/api/generatedApi';
+import type {Member, Post} from '../../lib/api/generatedApi';
 
 type AllowedAction = Post['allowedActions'][number];
-export type BarAction = AllowedAction | 'add_text_card';
+export type BarAction = AllowedAction | 'add_text_card' | 'withdraw';
 
 const PRIMARY_ORDER: AllowedAction[] = ['approve', 'submit'];
 const SECONDARY_ORDER: AllowedAction[] = [
@@ -17,18 +17,23 @@ export const canAddTextCard = ({
 }: Pick<Post, 'blockers' | 'text'>): boolean =>
   text.trim() !== '' && blockers.some(({code}) => code === 'needs_image');
 
-/** Orders the actions that the server allows. A sole approver has nobody to submit to. */
+/**
+ * Orders the actions that the server allows. A sole approver has nobody to submit to, and a sole
+ * member nobody to request changes from.
+ */
 export const arrangeActions = (
   post: Pick<Post, 'allowedActions' | 'blockers' | 'status' | 'text'>,
-  approverCount: number,
+  memberRoles: readonly Member['role'][],
 ): {primaryAction?: BarAction; otherActions: BarAction[]} => {
+  const approverCount = memberRoles.filter(role => role !== 'editor').length;
   const isSubmitRedundant =
-    approverCount === 1 &&
+    approverCount <= 1 &&
     post.status === 'draft' &&
     post.allowedActions.includes('approve');
   const isOffered = (action: AllowedAction) =>
     post.allowedActions.includes(action) &&
-    !(action === 'submit' && isSubmitRedundant);
+    !(action === 'submit' && isSubmitRedundant) &&
+    !(action === 'send_review_link' && canAddTextCard(post));
   const primaryAction = canAddTextCard(post)
     ? 'add_text_card'
     : PRIMARY_ORDER.find(isOffered);
@@ -36,6 +41,10 @@ export const arrangeActions = (
     primaryAction,
     otherActions: SECONDARY_ORDER.filter(
       action => isOffered(action) && action !== primaryAction,
+    ).map(action =>
+      action === 'request_changes' && memberRoles.length === 1
+        ? 'withdraw'
+        : action,
     ),
   };
 };

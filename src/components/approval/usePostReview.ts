@@ -7,6 +7,7 @@ import {
   useAttachTextCardMutation,
   useRequestChangesMutation,
   useSubmitPostMutation,
+  useWithdrawPostMutation,
   type ReviewQueueItem,
   type ReviewResult,
 } from '../../lib/api/generatedApi';
@@ -19,13 +20,15 @@ type ReviewedPost = Pick<
   ReviewQueueItem,
   'id' | 'revision' | 'brandId' | 'timezone'
 >;
-type PostOperation = 'approve' | 'submit' | 'request_changes' | 'add_text_card';
+type PostOperation =
+  'approve' | 'submit' | 'request_changes' | 'withdraw' | 'add_text_card';
 
 interface PostReview {
   pendingOperation: PostOperation | null;
   approvePost: (post: ReviewedPost) => Promise<boolean>;
   submitPost: (post: ReviewedPost) => Promise<boolean>;
   requestChanges: (post: ReviewedPost, comment: string) => Promise<boolean>;
+  withdrawPost: (post: ReviewedPost) => Promise<boolean>;
   addTextCard: (post: ReviewedPost) => Promise<boolean>;
 }
 
@@ -41,6 +44,7 @@ export const usePostReview = (): PostReview => {
   const [approvePost] = useApprovePostMutation();
   const [submitPost] = useSubmitPostMutation();
   const [requestChanges] = useRequestChangesMutation();
+  const [withdrawPost] = useWithdrawPostMutation();
   const [attachTextCard] = useAttachTextCardMutation();
 
   const runOperation = async (
@@ -104,6 +108,14 @@ export const usePostReview = (): PostReview => {
           changeRequestRequest: {revision, comment},
         }).unwrap();
         showToast(t('toasts.changesRequested'));
+      }),
+    withdrawPost: ({id, revision}) =>
+      runOperation('withdraw', async () => {
+        await withdrawPost({
+          postId: id,
+          reviewedRevisionRequest: {revision},
+        }).unwrap();
+        showToast(t('toasts.withdrawn'));
       }),
     addTextCard: ({id, revision}) =>
       runOperation('add_text_card', async () => {

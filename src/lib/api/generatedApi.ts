@@ -1216,6 +1216,16 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['posts'],
       }),
+      withdrawPost: build.mutation<WithdrawPostApiResponse, WithdrawPostApiArg>(
+        {
+          query: queryArg => ({
+            url: `/posts/${encodeURIComponent(String(queryArg.postId))}/withdraw`,
+            method: 'POST',
+            body: queryArg.reviewedRevisionRequest,
+          }),
+          invalidatesTags: ['posts'],
+        },
+      ),
       sendQuickPost: build.mutation<
         SendQuickPostApiResponse,
         SendQuickPostApiArg
@@ -2124,6 +2134,11 @@ export type UndoPostRevisionApiResponse = /** status 200  */ Post;
 export type UndoPostRevisionApiArg = {
   postId: string;
   baseRevisionRequest: BaseRevisionRequest;
+};
+export type WithdrawPostApiResponse = /** status 200  */ ReviewResult;
+export type WithdrawPostApiArg = {
+  postId: string;
+  reviewedRevisionRequest: ReviewedRevisionRequest;
 };
 export type SendQuickPostApiResponse = /** status 201  */ SentPostList;
 export type SendQuickPostApiArg = {
@@ -3389,6 +3404,7 @@ export type Post = {
   )[];
   blockers: Blocker[];
   unsupportedFigures: string[];
+  hasOutdatedTextCard: boolean;
   /** Null when nothing was sent to the AI. */
   hiddenCounts: HiddenCount[] | null;
   publishingStartedAt: string | null;
@@ -4246,6 +4262,7 @@ export const {
   useAttachTextCardMutation,
   useSetPostTimeMutation,
   useUndoPostRevisionMutation,
+  useWithdrawPostMutation,
   useSendQuickPostMutation,
   useCheckQuickPostMutation,
   useDownloadReportQuery,

@@ -98,6 +98,17 @@ const PostChecks: React.FC<PostChecksProps> = ({
           })}
         />
       )}
+      {post.hasOutdatedTextCard && (
+        <Notice
+          message={t('outdatedTextCard')}
+          action={{
+            label: t('updateTextCard'),
+            isDisabled: actions.isDisabled,
+            isLoading: mediaEditor.isCreatingTextCard,
+            onPress: mediaEditor.makeTextCard,
+          }}
+        />
+      )}
       <TravelNotices post={post} actions={actions} />
       <TextPromptSheet
         isVisible={isSheetVisible}

@@ -70,7 +70,7 @@ const ReviewFooter: React.FC<ReviewFooterProps> = ({
         {...getPrimaryButton()}
         isDisabled={isDisabled}
         isLoading={pendingOperation !== null}
-        className="shrink basis-3/5"
+        className="min-w-[60%] shrink"
       />
     </View>
   );

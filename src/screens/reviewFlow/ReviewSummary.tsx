@@ -3,6 +3,7 @@ import {faListCheck} from '@fortawesome/free-solid-svg-icons/faListCheck';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 import EmptyState from '../../components/ui/EmptyState';
+import UnconnectedChannelsNotice from './UnconnectedChannelsNotice';
 
 interface ReviewSummaryProps {
   skippedCount: number;
@@ -19,13 +20,16 @@ const ReviewSummary: React.FC<ReviewSummaryProps> = ({
   const closeAction = {label: t('flow.backToWeek'), onPress: onClose};
 
   return skippedCount === 0 ? (
-    <EmptyState
-      icon={faCheck}
-      tone="success"
-      title={t('flow.doneTitle')}
-      message={t('flow.doneMessage')}
-      action={closeAction}
-    />
+    <>
+      <EmptyState
+        icon={faCheck}
+        tone="success"
+        title={t('flow.doneTitle')}
+        message={t('flow.doneMessage')}
+        action={closeAction}
+      />
+      <UnconnectedChannelsNotice />
+    </>
   ) : (
     <EmptyState
       icon={faListCheck}

@@ -13,6 +13,11 @@ def build_change_request_call(scenario):
     return Call(path={"post_id": post.id}, body={"revision": 1, "comment": "Shorter, please."})
 
 
+def build_withdrawal_call(scenario):
+    post = PostFactory(channel=scenario.channel, status=PostStatus.IN_REVIEW)
+    return Call(path={"post_id": post.id}, body={"revision": 1})
+
+
 def build_batch_call(scenario):
     return Call(body={"posts": [{"id": scenario.post.id, "revision": 1}]})
 
@@ -33,6 +38,7 @@ RULES = [
     Rule("POST /posts/{post_id}/submit", MEMBERS, build_decision_call),
     Rule("POST /posts/{post_id}/approve", APPROVERS, build_decision_call),
     Rule("POST /posts/{post_id}/request-changes", APPROVERS, build_change_request_call),
+    Rule("POST /posts/{post_id}/withdraw", APPROVERS, build_withdrawal_call),
     Rule(
         "GET /posts/{post_id}/history",
         MEMBERS,

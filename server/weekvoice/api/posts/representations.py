@@ -25,6 +25,7 @@ from weekvoice.posts.selectors import (
     SCHEDULE_ORDERING,
     build_date_condition,
 )
+from weekvoice.posts.text_cards import has_outdated_text_card
 from weekvoice.reviews.actions import list_review_actions
 from weekvoice.reviews.states import (
     APPROVER_KEYS,
@@ -128,6 +129,7 @@ def serialize_post(post: Post, membership: Membership) -> dict[str, Any]:
         "allowed_actions": list_review_actions(post, membership),
         "blockers": list_content_blockers(channel, post.text, media, post.network_options),
         "unsupported_figures": list_unsupported_figures(post),
+        "has_outdated_text_card": has_outdated_text_card(post.text, media),
         "hidden_counts": list_hidden_counts(post),
     }
     return PostSerializer(vars(post) | derived_fields).data

@@ -71,6 +71,7 @@ class PostSerializer(PostFieldsSerializer):
     allowed_actions = serializers.ListField(child=serializers.ChoiceField(ReviewAction.choices))
     blockers = BlockerSerializer(many=True)
     unsupported_figures = serializers.ListField(child=serializers.CharField())
+    has_outdated_text_card = serializers.BooleanField()
     hidden_counts = HiddenCountSerializer(
         many=True, allow_null=True, help_text="Null when nothing was sent to the AI."
     )

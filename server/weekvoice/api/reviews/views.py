@@ -26,6 +26,7 @@ from weekvoice.reviews.services import (
     request_changes,
     submit_post,
     submit_posts,
+    withdraw_post,
 )
 
 
@@ -65,6 +66,19 @@ class ChangeRequestView(WorkspaceView):
     def post(self, request: Request, post_id: UUID) -> Response:
         post = get_post(self.membership, post_id)
         result = request_changes(self.membership, post, **self.read_body(ChangeRequestSerializer))
+        return Response(ReviewResultSerializer(result).data)
+
+
+class WithdrawalView(WorkspaceView):
+    @extend_schema(
+        operation_id="withdrawPost",
+        tags=["posts"],
+        request=ReviewedRevisionSerializer,
+        responses=ReviewResultSerializer,
+    )
+    def post(self, request: Request, post_id: UUID) -> Response:
+        post = get_post(self.membership, post_id)
+        result = withdraw_post(self.membership, post, **self.read_body(ReviewedRevisionSerializer))
         return Response(ReviewResultSerializer(result).data)
 
 

@@ -48,9 +48,14 @@ def has_words(text: str) -> bool:
     return any(character.isalnum() for character in text)
 
 
-def extract_headline(text: str) -> str:
+def build_headline(text: str) -> str:
     opening_line = next(filter(has_words, map(clean_line, text.splitlines())), "")
-    headline = shorten_line(opening_line)
+    return shorten_line(opening_line)
+
+
+def extract_headline(text: str) -> str:
+    """Like `build_headline`, but refuses a headline that cannot be drawn."""
+    headline = build_headline(text)
     if not has_words(headline):
         raise TextCardEmptyError("text has no words other than links and hashtags")
     if not set(headline) <= get_font_characters():
