@@ -39,7 +39,7 @@ export interface Formatters {
   formatTime: (instant: string, timeZone: string) => string;
   /** "Fri, 15 Jan · 08:00", with the zone as in `formatTime`. */
   formatDateTime: (instant: string, timeZone: string) => string;
-  /** "2 hours ago" */
+  /** "2 h ago" */
   formatRelativeTime: (instant: string) => string;
   formatWeekday: (weekday: number, style?: 'short' | 'long') => string;
   formatNumber: (value: number, options?: Intl.NumberFormatOptions) => string;

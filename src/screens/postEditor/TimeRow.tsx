@@ -24,9 +24,13 @@ const TimeRow: React.FC<TimeRowProps> = ({post, onPress}) => {
           post.publishedAt ?? post.scheduledAt,
           post.timezone,
         )}
-        subtitle={t(`time.reasons.${post.timeReason}`, {
-          sampleCount: post.timeSampleCount,
-        })}
+        subtitle={
+          post.publishedAt
+            ? undefined
+            : t(`time.reasons.${post.timeReason}`, {
+                sampleCount: post.timeSampleCount,
+              })
+        }
         onPress={onPress}
       />
     </Card>

@@ -22,9 +22,10 @@ const PostResultCard: React.FC<PostResultCardProps> = ({
   const navigation = useAppNavigation();
   const {formatDate, formatNumber} = useFormatters();
   const {getNetworkLabel} = useChannelLabels();
+  // The overview reports missing web analytics once for all posts.
   const gapReasons = [
     ...new Set(figures.flatMap(figure => figure.gapReason ?? [])),
-  ];
+  ].filter(reason => reason !== 'no_analytics');
 
   const listMetrics = (reason: PostFigure['gapReason']) =>
     figures
