@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {
   buildBrand,
+  buildChannel,
   buildUser,
   buildWorkspace,
 } from '../../../dev/testing/builders';
@@ -139,6 +140,25 @@ it('opens the review flow from the summary', async () => {
 
   expect(navigationActions).toMatchObject([
     {payload: {name: 'ReviewFlow', params: {weekStart: '2027-01-11'}}},
+  ]);
+});
+
+it('leads to a post that is due on an unconnected channel', async () => {
+  const channel = buildChannel({status: 'disconnected'});
+  const post = buildPostSummary({
+    channelId: channel.id,
+    status: 'approved',
+    scheduledAt: '2027-01-08T08:00:00Z',
+  });
+  const {navigationActions} = await renderWeek({
+    channels: [channel],
+    posts: [post],
+  });
+
+  await pressControl('button', 'Open');
+
+  expect(navigationActions).toMatchObject([
+    {payload: {name: 'PostEditor', params: {postId: post.id}}},
   ]);
 });
 

@@ -2,6 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
+import DuePostsRow from './DuePostsRow';
 import FailedPostsRow from './FailedPostsRow';
 import FreeSlotsRow from './FreeSlotsRow';
 import GenerationFailure from './GenerationFailure';
@@ -78,6 +79,7 @@ const WeekStatus: React.FC<WeekStatusProps> = ({
               onShow={onShowFailedPosts}
             />
           )}
+          <DuePostsRow posts={posts} />
           <MissingImagesRow
             posts={openPosts.filter(post => post.missingMedia === 'image')}
           />
