@@ -1,5 +1,10 @@
 import React from 'react';
-import {KeyboardAvoidingView, Platform, StyleSheet} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import OverlayHost from '../overlays/OverlayHost';
@@ -42,7 +47,16 @@ const AppModal: React.FC<AppModalProps> = ({
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
       backdropOpacity={0.5}
-      onBackdropPress={onClose}
+      // Screen readers stop at the library's own backdrop, which has no label.
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          focusable={false}
+          tabIndex={-1}
+          onPress={() => onClose()}
+          className="flex-1 bg-black"
+        />
+      }
       onBackButtonPress={onClose}
       {...hiddenProps}
       style={styles.modal}>
