@@ -62,6 +62,16 @@ def test_create_idea_suggests_fitting_brand_at_once(client, workspace, text, exp
     assert Idea.objects.get().suggested_brand.name == expected
 
 
+@pytest.mark.parametrize("text", ["Új bor érkezik a Tokaji Pincészetbe", "Szüret a pincészetnél"])
+def test_brand_name_with_a_case_suffix_is_recognized(client, workspace, text):
+    BrandFactory(workspace=workspace, name="Füredi Pékség", language="hu")
+    expected = BrandFactory(workspace=workspace, name="Tokaji Pincészet", language="hu")
+
+    save_idea(client, text)
+
+    assert Idea.objects.get().suggested_brand == expected
+
+
 @pytest.mark.parametrize(
     ("text", "expected"),
     [

@@ -16,8 +16,10 @@ from weekvoice.masking.folding import fold_word, normalize_text
 MATCHED_TEXT_LENGTH = 5000
 # A common prefix matches the inflected forms of a word in all three languages.
 STEM_LENGTH = 4
+MAX_SUFFIX_LENGTH = 4
 BRAND_NAME_SCORE = 20
 TOPIC_SCORE = 4
+NAME_WORD_SCORE = 3
 LANGUAGE_SCORE = 3
 AUDIENCE_SCORE = 1
 
@@ -48,16 +50,26 @@ def detect_language(words: Sequence[str]) -> Language | None:
     return counts.most_common(1)[0][0] if counts else None
 
 
+def contains_name(folded_text: str, name: str) -> bool:
+    """A `name` longer than STEM_LENGTH may carry a case suffix, as in "Nordlichtnél"."""
+    suffix_length = MAX_SUFFIX_LENGTH if len(name) > STEM_LENGTH else 0
+    pattern = rf" {re.escape(name)}\w{{0,{suffix_length}}} "
+    return re.search(pattern, f" {folded_text} ") is not None
+
+
 def match_brand(text: str, brands: Sequence[Brand]) -> Brand | None:
     """A tie goes to the first of `brands` that is not paused."""
     words = list_words(text)
+    folded_text = " ".join(words)
     stems = build_stems(words)
     language = detect_language(words)
 
     def compute_score(brand: Brand) -> int:
-        is_named = f" {' '.join(list_words(brand.name))} " in f" {' '.join(words)} "
+        name_words = list_words(brand.name)
+        long_name_words = [word for word in name_words if len(word) > STEM_LENGTH]
         return (
-            BRAND_NAME_SCORE * is_named
+            BRAND_NAME_SCORE * contains_name(folded_text, " ".join(name_words))
+            + NAME_WORD_SCORE * sum(contains_name(folded_text, word) for word in long_name_words)
             + TOPIC_SCORE * len(stems & build_stems(list_words(" ".join(brand.topics))))
             + AUDIENCE_SCORE * len(stems & build_stems(list_words(brand.audience)))
             + LANGUAGE_SCORE * (brand.language == language)
