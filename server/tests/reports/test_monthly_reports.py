@@ -166,3 +166,9 @@ def test_only_a_light_transparent_logo_needs_the_color(mark_color, background_co
     logo.paste(mark_color, (3, 3, 6, 6))
 
     assert is_light_logo(logo) == expected
+
+
+def test_title_shows_a_long_brand_name_in_full(client, workspace):
+    brand = BrandFactory(workspace=workspace, name="Dunakanyar Fogászati és Implantológiai Központ")
+
+    assert brand.name in build_brand_text(client, brand).splitlines()

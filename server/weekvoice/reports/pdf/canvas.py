@@ -1,7 +1,7 @@
 """The page, type and colours of a report. Lengths are in millimetres, font sizes in points."""
 
 import unicodedata
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from django.conf import settings
 from fpdf import FPDF, Align, XPos, YPos
@@ -84,6 +84,14 @@ class Canvas(FPDF):
     def apply_style(self, style: TextStyle) -> None:
         self.set_font(FONT_FAMILY, "B" if style.is_bold else "", style.size)
         self.set_text_color(style.color)
+
+    def shrink_style(self, style: TextStyle, text: str, min_size: float) -> TextStyle:
+        """Reduces the size of `style` until `text` fits CONTENT_WIDTH, but not below `min_size`."""
+        self.apply_style(style)
+        text_width = self.get_string_width(replace_missing_glyphs(text))
+        if text_width <= CONTENT_WIDTH:
+            return style
+        return replace(style, size=max(min_size, int(style.size * CONTENT_WIDTH / text_width)))
 
     def shorten_to_width(self, text: str, width: float) -> str:
         if self.get_string_width(text) <= width:

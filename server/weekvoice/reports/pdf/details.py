@@ -56,7 +56,7 @@ def draw_channels(canvas: Canvas) -> None:
     rows = [
         Row(
             totals.channel.account_name or totals.channel.brand.name,
-            translate(f"network_{totals.channel.network}"),
+            f"{translate(f'network_{totals.channel.network}')} · {totals.channel.brand.name}",
             [totals.post_count, *(totals.values[metric] for metric in CHANNEL_METRICS)],
         )
         for totals in canvas.content.totals.channels

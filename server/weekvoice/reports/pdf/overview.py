@@ -83,7 +83,9 @@ def draw_title(canvas: Canvas) -> None:
     canvas.set_fill_color(content.color)
     canvas.rect(0, top, PAGE_WIDTH, TITLE_HEIGHT, "F")
     canvas.draw_line_of_text(canvas.wording.translate("title"), TextStyle(10, color), y=top + 6.5)
-    canvas.draw_line_of_text(content.subject_name, TextStyle(27, color, is_bold=True), y=top + 13)
+    name = content.subject_name
+    name_style = canvas.shrink_style(TextStyle(27, color, is_bold=True), name, min_size=14)
+    canvas.draw_line_of_text(name, name_style, y=top + 20 - name_style.line_height / 2)
     month = format_month(content.month, content.language)
     canvas.draw_line_of_text(month, TextStyle(14, color), y=top + 27.5)
     canvas.set_y(top + TITLE_HEIGHT)
