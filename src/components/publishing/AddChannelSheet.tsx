@@ -11,10 +11,10 @@ import {useBrands} from '../../lib/hooks/useBrands';
 import {useChannelLabels} from '../../lib/hooks/useChannelLabels';
 import {useToast} from '../../lib/hooks/useToast';
 import {NETWORKS, type Network} from '../../types/domain';
+import BrandPicker from '../channels/BrandPicker';
 import NetworkIcon from '../channels/NetworkIcon';
 import BottomSheet from '../ui/BottomSheet';
 import Button from '../ui/Button';
-import FilterChips from '../ui/FilterChips';
 import RadioOption from '../ui/RadioOption';
 
 interface AddChannelSheetProps {
@@ -73,8 +73,7 @@ const AddChannelSheet: React.FC<AddChannelSheetProps> = ({
         </>
       }>
       {!fixedBrandId && brands.length > 1 && (
-        <FilterChips
-          label={t('common:brandFilter.label')}
+        <BrandPicker
           options={brands.map(brand => ({value: brand.id, label: brand.name}))}
           value={brandId}
           onChange={setSelectedBrandId}

@@ -1,6 +1,7 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import BrandPicker from '../../components/channels/BrandPicker';
 import NetworkIcon from '../../components/channels/NetworkIcon';
 import FreeSlotPicker from '../../components/posts/FreeSlotPicker';
 import BottomSheet from '../../components/ui/BottomSheet';
@@ -86,8 +87,7 @@ const SuggestionSheet: React.FC<SuggestionSheetProps> = ({idea, onHidden}) => {
       {brandOptions.length > 1 && (
         <View className="gap-1">
           <SectionHeader title={t('suggestion.brand')} />
-          <FilterChips
-            label={t('suggestion.brand')}
+          <BrandPicker
             options={brandOptions}
             value={brand.id}
             onChange={brandId => selectChannel(listBrandChannels(brandId)[0])}

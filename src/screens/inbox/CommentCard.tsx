@@ -7,7 +7,9 @@ import AppText from '../../components/ui/AppText';
 import Card from '../../components/ui/Card';
 import type {InboxComment} from '../../lib/api/generatedApi';
 import {useAppNavigation} from '../../lib/hooks/useAppNavigation';
+import {useBrandFilter} from '../../lib/hooks/useBrandFilter';
 import {useChannelLabels} from '../../lib/hooks/useChannelLabels';
+import {useChannels} from '../../lib/hooks/useChannels';
 import {useFormatters} from '../../lib/hooks/useFormatters';
 import ClosedCommentFooter from './ClosedCommentFooter';
 import ReplyComposer from './ReplyComposer';
@@ -28,6 +30,9 @@ const CommentCard: React.FC<CommentCardProps> = ({
   const navigation = useAppNavigation();
   const {formatRelativeTime} = useFormatters();
   const {getServiceName} = useChannelLabels();
+  const {filteredBrands} = useBrandFilter();
+  const channel = useChannels().findChannel(comment.channelId);
+  const brand = filteredBrands.find(({id}) => id === channel?.brandId);
   const authorName =
     comment.author ||
     t('unnamedAuthor', {service: getServiceName(comment.network)});
@@ -38,6 +43,11 @@ const CommentCard: React.FC<CommentCardProps> = ({
 
   return (
     <Card role="article" className="gap-2.5">
+      {brand && filteredBrands.length > 1 && (
+        <AppText variant="captionStrong" color="textMuted" numberOfLines={1}>
+          {brand.name}
+        </AppText>
+      )}
       <Pressable
         role="button"
         accessibilityHint={t('openPost')}

@@ -43,9 +43,9 @@ const ChannelHeader: React.FC<ChannelHeaderProps> = ({post, actions}) => {
         accessibilityHint={hasChoice ? t('changeChannel') : undefined}
         disabled={!hasChoice || actions.isDisabled}
         onPress={() => setIsSheetVisible(true)}
-        className="min-h-11 shrink grow basis-36 flex-row items-center gap-2.5 active:opacity-70">
+        className="min-h-11 shrink grow flex-row items-center gap-2.5 active:opacity-70">
         <NetworkIcon network={post.network} />
-        <View className="flex-1">
+        <View className="shrink">
           <AppText variant="bodyStrong" numberOfLines={1}>
             {post.brandName}
           </AppText>
