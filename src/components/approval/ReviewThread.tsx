@@ -6,9 +6,8 @@ import {
   type HistoryEntry,
   type Post,
 } from '../../lib/api/generatedApi';
-import {useErrorMessage} from '../../lib/hooks/useErrorMessage';
 import Card from '../ui/Card';
-import Notice from '../ui/Notice';
+import ErrorNotice from '../ui/ErrorNotice';
 import SectionHeader from '../ui/SectionHeader';
 import Skeleton from '../ui/Skeleton';
 import CommentComposer from './CommentComposer';
@@ -25,9 +24,8 @@ const ReviewThread: React.FC<ReviewThreadProps> = ({
   post,
   hasComposer = true,
 }) => {
-  const {t} = useTranslation(['approval', 'common']);
+  const {t} = useTranslation('approval');
   const getAuthorName = useAuthorName(post.brandName);
-  const getErrorMessage = useErrorMessage();
   const {
     currentData: history,
     error,
@@ -54,11 +52,7 @@ const ReviewThread: React.FC<ReviewThreadProps> = ({
       <SectionHeader title={t('thread.title')} />
       {isLoading && <Skeleton variant="row" count={1} />}
       {error && !history ? (
-        <Notice
-          tone="neutral"
-          message={getErrorMessage(error)}
-          action={{label: t('common:actions.retry'), onPress: refetch}}
-        />
+        <ErrorNotice error={error} onRetry={refetch} />
       ) : null}
       {history && history.results.length > 0 && (
         <Card className="gap-3">{history.results.map(renderEntry)}</Card>

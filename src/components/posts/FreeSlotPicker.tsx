@@ -36,6 +36,7 @@ const FreeSlotPicker: React.FC<FreeSlotPickerProps> = ({
     <View className="gap-2">
       <SectionHeader title={t('time.freeSlots')} />
       <QueryView
+        isSection
         query={query}
         skeleton={<Skeleton variant="row" count={4} />}
         isEmpty={({results}) => results.length === 0}

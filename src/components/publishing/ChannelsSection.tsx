@@ -116,6 +116,7 @@ const ChannelsSection: React.FC<ChannelsSectionProps> = ({
           action={canAdd ? addAction : undefined}
         />
         <QueryView
+          isSection
           query={query}
           skeleton={<Skeleton variant="row" count={2} />}>
           {() =>

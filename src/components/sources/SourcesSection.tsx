@@ -70,7 +70,10 @@ const SourcesSection: React.FC<SourcesSectionProps> = ({brandId}) => {
           onPress: () => chooseProvider(SOURCE_KINDS),
         }}
       />
-      <QueryView query={query} skeleton={<Skeleton variant="row" count={4} />}>
+      <QueryView
+        isSection
+        query={query}
+        skeleton={<Skeleton variant="row" count={4} />}>
         {({results}) => (
           <SourceList
             sources={results.filter(

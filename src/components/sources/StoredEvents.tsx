@@ -22,7 +22,7 @@ const StoredEvents: React.FC<StoredEventsProps> = ({source}) => {
   const query = useGetSourceDetailsQuery({sourceId: source.id});
   return (
     <Field label={t('details.stored')}>
-      <QueryView query={query} skeleton={<Skeleton count={1} />}>
+      <QueryView isSection query={query} skeleton={<Skeleton count={1} />}>
         {({events}) => (
           <Card className="gap-3">
             {events.length === 0 && (

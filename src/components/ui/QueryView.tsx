@@ -1,4 +1,5 @@
 import React from 'react';
+import ErrorNotice from './ErrorNotice';
 import ErrorState from './ErrorState';
 import Skeleton from './Skeleton';
 
@@ -11,6 +12,8 @@ interface QueryViewProps<Data> {
     refetch: () => unknown;
   };
   skeleton?: React.ReactNode;
+  /** Shows an error as a notice, because the screen has other content. */
+  isSection?: boolean;
   isEmpty?: (data: Data) => boolean;
   emptyState?: React.ReactNode;
   children: (data: Data) => React.ReactNode;
@@ -20,6 +23,7 @@ interface QueryViewProps<Data> {
 const QueryView = <Data,>({
   query: {currentData, error, isFetching, refetch},
   skeleton = <Skeleton />,
+  isSection = false,
   isEmpty,
   emptyState,
   children,
@@ -27,8 +31,9 @@ const QueryView = <Data,>({
   if (currentData !== undefined) {
     return isEmpty?.(currentData) ? emptyState : children(currentData);
   }
+  const ErrorView = isSection ? ErrorNotice : ErrorState;
   return error && !isFetching ? (
-    <ErrorState error={error} onRetry={refetch} />
+    <ErrorView error={error} onRetry={refetch} />
   ) : (
     skeleton
   );

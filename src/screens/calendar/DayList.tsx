@@ -57,7 +57,7 @@ const DayList: React.FC<DayListProps> = ({date, isPast, query, header}) => {
           </View>
         }
         ListEmptyComponent={
-          <QueryView query={query} skeleton={<Skeleton count={1} />}>
+          <QueryView isSection query={query} skeleton={<Skeleton count={1} />}>
             {period =>
               !getMarkerKind(selectDay(period, date)) && (
                 <AppText color="textMuted" className="py-3 text-center">

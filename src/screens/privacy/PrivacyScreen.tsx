@@ -56,7 +56,10 @@ const PrivacyScreen: React.FC<StackRouteProps<'Privacy'>> = () => {
           </View>
         }
         ListEmptyComponent={
-          <QueryView query={query} skeleton={<Skeleton variant="row" />}>
+          <QueryView
+            isSection
+            query={query}
+            skeleton={<Skeleton variant="row" />}>
             {() => (
               <Card>
                 <AppText color="textMuted">{t(`rules.${rule}.empty`)}</AppText>

@@ -1,12 +1,11 @@
 import {faLink} from '@fortawesome/free-solid-svg-icons/faLink';
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, View} from 'react-native';
+import {FlatList} from 'react-native';
 import StackScreen from '../../components/layout/StackScreen';
 import ConfirmDialog from '../../components/ui/ConfirmDialog';
 import EmptyState from '../../components/ui/EmptyState';
 import QueryView from '../../components/ui/QueryView';
-import Skeleton from '../../components/ui/Skeleton';
 import {
   useListReviewLinksQuery,
   useRevokeReviewLinkMutation,
@@ -38,25 +37,19 @@ const ReviewLinksScreen: React.FC<StackRouteProps<'ReviewLinks'>> = ({
 
   return (
     <StackScreen title={t('links.title')} isScrollable={false}>
-      <QueryView
-        query={query}
-        skeleton={
-          <View className="px-4 pt-1">
-            <Skeleton />
-          </View>
-        }>
-        {({results}) => (
-          <FlatList
-            data={results}
-            refreshControl={refreshControl}
-            contentContainerClassName="grow gap-3 px-4 pb-6 pt-1"
-            renderItem={({item}) => (
-              <ReviewLinkCard
-                link={item}
-                onRevoke={() => setLinkIdToRevoke(item.id)}
-              />
-            )}
-            ListEmptyComponent={
+      <FlatList
+        data={query.currentData?.results}
+        refreshControl={refreshControl}
+        contentContainerClassName="grow gap-3 px-4 pb-6 pt-1"
+        renderItem={({item}) => (
+          <ReviewLinkCard
+            link={item}
+            onRevoke={() => setLinkIdToRevoke(item.id)}
+          />
+        )}
+        ListEmptyComponent={
+          <QueryView query={query}>
+            {() => (
               <EmptyState
                 icon={faLink}
                 title={t('links.emptyTitle')}
@@ -66,10 +59,10 @@ const ReviewLinksScreen: React.FC<StackRouteProps<'ReviewLinks'>> = ({
                   onPress: () => navigation.popTo('Tabs', {screen: 'Week'}),
                 }}
               />
-            }
-          />
-        )}
-      </QueryView>
+            )}
+          </QueryView>
+        }
+      />
       <ConfirmDialog
         isVisible={linkIdToRevoke !== null}
         title={t('links.revokeTitle')}

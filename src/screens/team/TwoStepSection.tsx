@@ -42,7 +42,10 @@ const TwoStepSection: React.FC<TwoStepSectionProps> = ({approverCount}) => {
   };
 
   return (
-    <QueryView query={query} skeleton={<Skeleton variant="row" count={1} />}>
+    <QueryView
+      isSection
+      query={query}
+      skeleton={<Skeleton variant="row" count={1} />}>
       {({twoStepApproval}) => (
         <ListSection
           title={t('twoStep.section')}
