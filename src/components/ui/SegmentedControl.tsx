@@ -35,7 +35,7 @@ const SegmentedControl = <Value,>({
           aria-checked={isSelected}
           disabled={isDisabled}
           onPress={() => onChange(option.value)}
-          className="min-h-11 flex-1 p-[3px] active:opacity-70">
+          className="min-h-11 shrink grow p-[3px] active:opacity-70">
           <View
             className={joinClasses(
               'grow items-center justify-center rounded-[9px] border p-1',

@@ -44,6 +44,8 @@ const ChannelTile: React.FC<ChannelTileProps> = ({
       </View>
       <AppText
         variant="captionStrong"
+        // At a larger scale, a name breaks within a word.
+        maxFontSizeMultiplier={1.1}
         numberOfLines={2}
         className="max-w-full text-center">
         {getChannelName(channel)}
