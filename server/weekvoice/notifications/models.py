@@ -34,6 +34,8 @@ class Notification(BaseModel):
     revision = models.PositiveIntegerField(null=True)
     channel_id = models.UUIDField(null=True)
     week_start = models.DateField(null=True)
+    # When its e-mail is next attempted. Null when it has none, or that was sent.
+    email_due_at = models.DateTimeField(null=True, db_index=True)
 
     class Meta:
         indexes = [models.Index(fields=["user", "created_at"])]

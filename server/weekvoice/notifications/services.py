@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.utils import timezone
 
 from weekvoice.accounts.models import User
 from weekvoice.core.translation import translate_message
@@ -64,6 +65,7 @@ def notify_user(
         defaults={
             "title": translate_message(user.locale, f"{message_key}_title", **values),
             "body": translate_message(user.locale, f"{message_key}_body", **values),
+            "email_due_at": timezone.now() if kind in EMAILED_KINDS else None,
             **asdict(target),
         },
     )
@@ -72,6 +74,6 @@ def notify_user(
     payload = {name: getattr(notification, name) for name in PAYLOAD_FIELDS}
     gateway = get_push_gateway()
     transaction.on_commit(lambda: gateway.send_notification(user.id, payload), robust=True)
-    if kind in EMAILED_KINDS:
+    if notification.email_due_at:
         notification_id = str(notification.id)
         transaction.on_commit(lambda: send_notification_email.delay(notification_id), robust=True)
