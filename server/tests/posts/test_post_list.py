@@ -62,7 +62,7 @@ def test_list_posts_links_thumbnail_of_first_media(client, channel, workspace):
     assert f"/media/{media_ids[0]}/thumbnail/" in list_week(client)[0]["thumbnailUrl"]
 
 
-@pytest.mark.parametrize(("length", "expected"), [(100, "a" * 100), (101, "a" * 99 + "…")])
+@pytest.mark.parametrize(("length", "expected"), [(88, "a" * 88), (89, "a" * 87 + "…")])
 def test_list_posts_marks_truncated_excerpt(client, channel, length, expected):
     PostFactory(channel=channel, text="a" * length)
 

@@ -39,8 +39,8 @@ from weekvoice.uploads.models import MediaKind
 from weekvoice.uploads.selectors import list_media
 from weekvoice.workspaces.models import Membership
 
-# What a card shows on a large phone: two lines of text, and one that names the material.
-EXCERPT_LENGTH = 100
+# What a card shows: two lines of text, and one that names the material.
+EXCERPT_LENGTH = 88
 SUMMARY_LABEL_LENGTH = 40
 REQUIRED_MEDIA_KINDS = {
     RequiredMedia.NONE: None,
