@@ -77,6 +77,7 @@ OAUTH_CLIENTS = registry.OAUTH_CLIENTS
 APP_URL_SCHEME = "weekvoice"
 OAUTH_RETURN_URL = f"{APP_URL_SCHEME}://oauth"
 PUSH_GATEWAY = "weekvoice.notifications.gateway.WebSocketPushGateway"
+WRITE_RATE = "1200/minute"
 SIGN_IN_IP_RATE = "60/hour"
 SIGN_IN_ADDRESS_RATE = "6/hour"
 

@@ -1,7 +1,10 @@
 from collections.abc import Collection
+from contextlib import suppress
 from typing import Any, cast
 
+from django.conf import settings
 from django.http import QueryDict
+from redis import RedisError
 from rest_framework import serializers
 from rest_framework.permissions import SAFE_METHODS, AllowAny
 from rest_framework.request import Request
@@ -10,6 +13,7 @@ from rest_framework.views import APIView
 from weekvoice.accounts.models import Session, User
 from weekvoice.api.common.json_codec import convert_to_snake_case
 from weekvoice.api.common.serializers import validate_data
+from weekvoice.core.rate_limits import enforce_rate_limit
 from weekvoice.workspaces.access import require_active_plan
 from weekvoice.workspaces.models import Membership
 from weekvoice.workspaces.selectors import get_membership
@@ -44,6 +48,13 @@ class PublicView(BaseView):
 
 class UserView(BaseView):
     """Requires a signed-in user. Neither a workspace nor its plan is involved."""
+
+    def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
+        super().initial(request, *args, **kwargs)
+        if request.method not in SAFE_METHODS:
+            # Saving a user's text matters more than counting it while Redis is down.
+            with suppress(RedisError):
+                enforce_rate_limit(scope="writes", key=str(self.user.id), rate=settings.WRITE_RATE)
 
     @property
     def session(self) -> Session:
