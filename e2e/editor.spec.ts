@@ -229,3 +229,19 @@ test.describe('on a device in New York', () => {
     });
   });
 });
+
+test('closes an open sheet when a link opens another screen', async ({
+  page,
+  api,
+  openApp,
+  linkedInChannel,
+}) => {
+  const post = await createPost(api, linkedInChannel);
+  await openApp(`posts/${post.id}`);
+  await page.getByRole('button', {name: /^Custom/}).click();
+  await page.getByRole('dialog').waitFor();
+
+  await openLink(page, 'settings');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -1,4 +1,5 @@
-import React from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import React, {useContext, useEffect} from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -28,6 +29,14 @@ const AppModal: React.FC<AppModalProps> = ({
   onHidden,
   children,
 }) => {
+  const navigation = useContext(NavigationContext);
+  // A notification or link can open another screen, which the modal would otherwise cover.
+  useEffect(
+    () =>
+      isVisible ? navigation?.addListener('blur', () => onClose()) : undefined,
+    [isVisible, navigation, onClose],
+  );
+
   // The library treats a duration of 0 as unset.
   const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
   const handleHidden = () => onHidden?.();
