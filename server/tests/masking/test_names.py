@@ -104,3 +104,42 @@ def test_masks_name_in_decomposed_text():
 
 def test_masks_name_split_by_invisible_character():
     assert mask_text("call with jen\u200bnifer") == "call with [CLIENT]"
+
+
+@pytest.mark.parametrize(
+    ("language", "expected"),
+    [
+        ("en", "{King} wedding, 140 guests"),
+        ("en", "did the windows for the {bakers} today"),
+        ("en", "{Wood} v. {Price} hearing prep"),
+        ("en", "{May Wong} wants a refund"),
+        ("en", "Re: {de la Cruz} renewal"),
+        ("en", "Sent {Vivid} the revised scope"),
+        ("de", "Hochzeit {König}, 140 Gäste"),
+        ("de", "Anzahlung von {J. Kirch} eingegangen"),
+        ("hu", "{Király} esküvő, 140 vendég"),
+        ("hu", "Keddi látogatás: {Sz. Réka}"),
+    ],
+)
+def test_masks_ambiguous_name_in_title(language, expected):
+    assert mark_detected_spans(expected, language) == expected
+
+
+@pytest.mark.parametrize(
+    ("language", "expected"),
+    [
+        ("en", "call with {chris long} about the retainer"),
+        ("en", "spoke to {june} about her logo"),
+        ("en", "drop off at {jo}'s on friday"),
+        ("en", "thanks {pip} for the referral"),
+        ("en", "{tj} needs new brake pads"),
+        ("en", "{sky turner} booked a haircut"),
+        ("en", "workshop for {dktw} went well"),
+        ("de", "sag der {moni} dass das kleid fertig ist"),
+        ("de", "herr {lustig} kommt später"),
+        ("hu", "{nagy-szabó nina} ajánlott minket"),
+        ("hu", "tegnap {milán} anyukája keresett"),
+    ],
+)
+def test_masks_dictated_name(language, expected):
+    assert mark_detected_spans(expected, language) == expected

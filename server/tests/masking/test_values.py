@@ -116,3 +116,88 @@ def test_masks_birth_date(language, text, expected):
 )
 def test_masks_profile_name(expected):
     assert mark_detected_spans(expected) == expected
+
+
+@pytest.mark.parametrize(
+    ("language", "expected"),
+    [
+        ("en", "did the whole job for {600}"),
+        ("en", "we got {two fifty} for the old mixer"),
+        ("en", "they pay {fifteen} an hour"),
+        ("en", "it was {75} a head"),
+        ("en", "offered {a grand and a half} for the mixer"),
+        ("en", "the invoice is {2k5}"),
+        ("en", "about {a hundred and twenty k} says the client"),
+        ("de", "das ganze für {600} gemacht"),
+        ("de", "sie hat für {nen tausender} unterschrieben"),
+        ("hu", "az egészet megcsináltam {600}-ért"),
+        ("hu", "Az átalánydíj {240} lett"),
+        ("hu", "{negyvenről} {ötvenötre} emeltem az óradíjat"),
+    ],
+)
+def test_masks_colloquial_price(language, expected):
+    assert mark_detected_spans(expected, language) == expected
+
+
+@pytest.mark.parametrize(
+    ("language", "expected"),
+    [
+        ("en", "deliver to {twelve orchard close}"),
+        ("en", "the shop on {bridge street number nine}"),
+        ("en", "she lives at {27 The Paddocks}"),
+        ("de", "lieferung in den {birkenweg zwölf}"),
+        ("de", "neuer laden {an der alten mühle 17}"),
+        ("de", "sie wohnt {Hinter den Höfen 27}"),
+        ("de", "Fliesen liefern, {Erlengrund 17}"),
+        ("de", "Schlüssel für {Zedernring 55, Whg. 12}"),
+        ("hu", "szállítás a {nyírfa utca tizenkettőbe}"),
+        ("hu", "munka a {malom utcában a 8-as} szám alatt"),
+        ("hu", "a {Kossuth u 27}-ben lakik"),
+        ("hu", "helyrajzi száma {123/45}"),
+    ],
+)
+def test_masks_informal_address(language, expected):
+    assert mark_detected_spans(expected, language) == expected
+
+
+@pytest.mark.parametrize(
+    ("language", "expected"),
+    [
+        ("en", "his birthday is {march third nineteen eighty two}"),
+        ("en", "d.o.b. {7 Feb 91}"),
+        ("de", "sein geburtstag ist der {dritte märz zweiundachtzig}"),
+        ("de", "Neue Patientin ({02.05.1941})"),
+        ("de", "Sie ist Jahrgang {1991}"),
+        ("hu", "a születésnapja {nyolcvankettő március harmadika}"),
+    ],
+)
+def test_masks_informal_birth_date(language, expected):
+    assert mark_detected_spans(expected, language) == expected
+
+
+@pytest.mark.parametrize(
+    ("language", "text", "expected"),
+    [
+        ("en", "email info at blue fox dot me", "email [EMAIL]"),
+        ("en", "iban g b two nine n w b k six zero one six one three", "iban [IBAN]"),
+        ("de", "ihre nummer ist fünf fünf fünf zwölf dreiundzwanzig", "ihre nummer ist [PHONE]"),
+    ],
+)
+def test_masks_dictated_contact_details(language, text, expected):
+    assert mask_text(text, language) == expected
+
+
+@pytest.mark.parametrize(
+    ("language", "text"),
+    [
+        ("en", "I ran for 100 days straight"),
+        ("en", "go for one long walk every day"),
+        ("en", "we are planning a grand opening"),
+        ("de", "wir waren im wald 3 stunden unterwegs"),
+        ("de", "der jahrgang 2024 schmeckt fruchtig"),
+        ("hu", "a sétáló utca két oldalán"),
+        ("hu", "a hosszú út három napig tartott"),
+    ],
+)
+def test_keeps_phrase_that_resembles_value(language, text):
+    assert mask_text(text, language) == text

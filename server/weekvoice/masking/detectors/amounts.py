@@ -12,7 +12,7 @@ from weekvoice.masking.lexicon.inflection import HUNGARIAN_CASE_ENDINGS, list_st
 from weekvoice.masking.lexicon.language import detect_language
 from weekvoice.masking.lexicon.vocabulary import LANGUAGES, Words, load_vocabulary
 from weekvoice.masking.placeholders import PlaceholderKind
-from weekvoice.masking.spans import Span
+from weekvoice.masking.spans import Span, find_pattern_spans
 
 CONTEXT_LENGTH = 70
 MAX_CUE_DISTANCE = 7
@@ -21,6 +21,9 @@ MONEY_NOUN_END_LENGTH = 10
 MAX_AUDIENCE_DISTANCE = 4
 
 VOCABULARY = load_vocabulary(*LANGUAGES)
+NOUN_PHRASE_END_WORDS = (
+    VOCABULARY.function_words | VOCABULARY.speech_verbs | VOCABULARY.client_verbs
+) - VOCABULARY.count_nouns
 ENDING = (
     rf"(?:{'|'.join(HUNGARIAN_CASE_ENDINGS)}|[rtdzk][ae]l|[aeo]?s"
     r"|(?:u?nk|j[ae]|[eo]?[md])(?:k[ae]l|[aeo]?t|b[oae]l)?)"
@@ -32,7 +35,7 @@ DIGITS = (
 SCALE_WORD = (
     r"(?:thousand|[mb]illion(?:en|s)?|tausend|milliard(?:en?)?|ezer|ezr(?=e)|millio|milla|misi)"
 )
-SCALE = rf"(?: ?(?:{SCALE_WORD}{ENDING}?|(?:mio|mrd|tsd|mill?)\b\.?|k|mn?|bn)|[be]| e(?= ?ft))"
+SCALE = rf"(?: ?(?:{SCALE_WORD}{ENDING}?|(?:mio|mrd|tsd|mill?)\b\.?|k\d?|mn?|bn)|[be]| e(?= ?ft))"
 FRACTION = (
     r"(?:(?:a )?(?:half|quarter)(?: of)? an?|three quarters of a|(?:einer? )?(?:halben?|viertel))"
 )
@@ -58,11 +61,22 @@ NUMBER_PATTERN = re.compile(
     rf"|(?P<words>{SPELLED_NUMBER}))"
     rf"(?:(?: {{0,2}}|-)(?P<currency>(?:us-|us |schweizer )?{CURRENCY})(?!\d{{3}}|\d[.,])|(?!\w))"
 )
+# Banknotes and slang for a thousand, which count as a currency.
+COLLOQUIAL_AMOUNT_PATTERN = re.compile(
+    r"\b(?:(?:half )?a (?:grand(?: and a half|(?! [a-z])|(?= (?:for|an?|per|on|in|to)\b))"
+    r"|fiver|tenner)"
+    rf"|(?:(?:ei)?nen|{NUMBER_WORD}) (?:tausender|hunderter|hunnis?|fuffi|funfziger|zwanni)"
+    rf"|(?:{NUMBER_WORD}|\d{{1,3}}) (?:kiloert|rongy(?:ot|ert)?|lepedo(?:t|ert)))\b"
+)
 SPELLED_SCALE_PATTERN = re.compile(rf"{SCALE_WORD}|{SPOKEN_SCALE}|hundred|hundert|szaz")
 VAGUE_NUMBER_PATTERN = re.compile(
     rf"(?:a |a few |eine? ?)?(?:{SPELLED_SCALE_PATTERN.pattern})\w{{0,3}}"
 )
-SPELLED_TENS_PATTERN = re.compile("ty|zig|ßig|ssig|ven|van|harminc|husz")
+SPELLED_TENS_PATTERN = re.compile("teen|ty|.zehn|zig|ßig|ssig|tizen|ven|van|harminc|husz")
+# "two fifty" omits its hundreds. Up to "two forty", it is more often a time.
+SPOKEN_PRICE_PATTERN = re.compile(
+    r"(?!nineteen|hundred)\w{3,9} (?:fif|six|seven|eigh|nine)ty(?:[ -]\w{3,5})?$"
+)
 TIME_OR_DATE_PATTERN = re.compile(r"[0-3]?\d\.[0-5]\d")
 YEAR_PATTERN = re.compile(r"(?:1\d|20)\d\d(?: ?(?:-|to|bis) ?\d{2,4})?")
 RECENT_YEAR_PATTERN = re.compile(r"20(?!00)[0-3]\d")
@@ -73,9 +87,16 @@ NON_AMOUNT_SUFFIX_PATTERN = re.compile(
 )
 NON_AMOUNT_PREFIX_PATTERN = re.compile(r"(?:\d[:./-]|[#§] ?|[a-z][-/=]|\b(?:team|group|age) of )$")
 PERIOD_PATTERN = re.compile(
-    r" (?:an? (?:hour|day|month|year)|im (?:monat|jahr)|die stunde|das stuck|am tag)\b|/[a-z]"
+    r" (?:an? (?:hour|day|night|week|month|year|head|person|piece|pop|session|visit|lesson)"
+    r"|im (?:monat|quartal|jahr)|die (?:stunde|nacht|woche)|das stuck|am tag)\b|/[a-z]"
 )
+PRICE_SUFFIX_PATTERN = re.compile(r"(?:(?<=ert)|-ert| for| fur)\b")
+# Folded, "ezért" (therefore) looks like "ezer" (thousand) with an ending.
+NUMBER_HOMOGRAPHS = ("ezert",)
+SPELLED_CASE_ENDINGS = ("ert", "rol", "ra", "re", "vanat", "venet", "otot")
 HYPHENATED_ENDING_PATTERN = re.compile(rf"-{ENDING}\b")
+GERMAN_PARTICIPLE_PATTERN = re.compile(r"(?:an|ab|auf|aus|ein|weg)?ge[a-z]{3,20}t|bekommen")
+HUNGARIAN_FEE_PATTERN = re.compile(rf"dija?{ENDING}?$")
 SENTENCE_END_PATTERN = re.compile(r"[!?\n]|(?<=[a-z]{4})\. ")
 CLAUSE_PATTERN = re.compile(r"\+?[ a-zß'-]*")
 WORD_PATTERN = re.compile(r"[a-zß']+")
@@ -97,7 +118,7 @@ class NumberContext:
 
     preceding_words: list[str]
     following_words: list[str]
-    # The words up to the next punctuation mark or function word, in their original case.
+    # The words up to the next punctuation mark, function word or verb, in their original case.
     noun_phrase: list[str]
 
 
@@ -107,10 +128,11 @@ def read_context(match: re.Match[str], text: str) -> NumberContext:
     end = suffix.end() if suffix else match.end()
     after = match.string[end : end + CONTEXT_LENGTH]
     # A Hungarian number that counts a noun takes no ending itself.
-    clause = None if suffix else CLAUSE_PATTERN.match(after)
+    is_inflected = suffix or (match[0].endswith(SPELLED_CASE_ENDINGS))
+    clause = None if is_inflected else CLAUSE_PATTERN.match(after)
     noun_phrase = []
     for word in list(WORD_PATTERN.finditer(clause[0] if clause else ""))[:2]:
-        if word[0] in VOCABULARY.function_words and word[0] not in VOCABULARY.count_nouns:
+        if word[0] in NOUN_PHRASE_END_WORDS:
             break
         noun_phrase.append(text[end + word.start() : end + word.end()])
     return NumberContext(
@@ -122,9 +144,9 @@ def read_context(match: re.Match[str], text: str) -> NumberContext:
 
 @lru_cache(maxsize=4096)
 def is_money_cue(word: str) -> bool:
-    return word in VOCABULARY.money_cues or any(
-        cue in word for cue in VOCABULARY.money_cues if len(cue) >= MIN_COMPOUND_CUE_LENGTH
-    )
+    if word in VOCABULARY.money_cues or HUNGARIAN_FEE_PATTERN.search(word):
+        return True
+    return any(cue in word for cue in VOCABULARY.money_cues if len(cue) >= MIN_COMPOUND_CUE_LENGTH)
 
 
 def is_money_noun(word: str) -> bool:
@@ -193,9 +215,15 @@ def has_money_qualifier(match: re.Match[str], context: NumberContext) -> bool:
     )
 
 
+def has_price_preposition(match: re.Match[str], context: NumberContext) -> bool:
+    """Matches "for 600", "400 für das Logo" and "600-ért"."""
+    follows_preposition = not VOCABULARY.price_prepositions.isdisjoint(context.preceding_words[:1])
+    return follows_preposition or bool(PRICE_SUFFIX_PATTERN.match(match.string, match.end()))
+
+
 def classify_magnitude(match: re.Match[str]) -> Magnitude:
     if words := match["words"]:
-        if VAGUE_NUMBER_PATTERN.fullmatch(words):
+        if VAGUE_NUMBER_PATTERN.fullmatch(words) or SPOKEN_PRICE_PATTERN.match(words):
             return Magnitude.HUNDREDS
         if SPELLED_SCALE_PATTERN.search(words):
             return Magnitude.SCALED
@@ -212,7 +240,7 @@ def is_amount(match: re.Match[str], text: str) -> bool:
     if match["leading_currency"] or match["currency"]:
         return True
     magnitude = classify_magnitude(match)
-    if magnitude is Magnitude.UNITS:
+    if magnitude is Magnitude.UNITS or match[0] in NUMBER_HOMOGRAPHS:
         return False
     context = read_context(match, text)
     if is_label_or_date(match, context) or is_year(match, context):
@@ -226,15 +254,18 @@ def is_amount(match: re.Match[str], text: str) -> bool:
         return magnitude > Magnitude.TENS or is_bare or is_new_price
     if contains_any(context.preceding_words[:MAX_AUDIENCE_DISTANCE], VOCABULARY.audience_words):
         return False
+    ends_phrase = is_bare or bool(GERMAN_PARTICIPLE_PATTERN.fullmatch(context.following_words[0]))
+    is_price = ends_phrase and has_price_preposition(match, context)
     return (
         magnitude is Magnitude.SCALED
         or (magnitude is Magnitude.THOUSANDS and (is_bare or is_new_price))
-        or (magnitude is Magnitude.HUNDREDS and is_qualified)
-        or (is_qualified and context.preceding_words[:1] in (["for"], ["fur"]))
+        or (magnitude >= Magnitude.HUNDREDS and is_price)
+        or is_qualified
     )
 
 
 def find_amount_spans(text: str, folded_text: str) -> Iterator[Span]:
+    yield from find_pattern_spans([COLLOQUIAL_AMOUNT_PATTERN], folded_text, PlaceholderKind.AMOUNT)
     for match in NUMBER_PATTERN.finditer(folded_text):
         if is_amount(match, text):
             yield Span(*match.span(), PlaceholderKind.AMOUNT)

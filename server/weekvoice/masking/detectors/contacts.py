@@ -6,19 +6,24 @@ Every repetition is bounded, which keeps the matching time linear.
 import re
 from collections.abc import Iterator
 
+from weekvoice.masking.detectors.birth_dates import BIRTH_DATE_PATTERNS
 from weekvoice.masking.detectors.number_words import NUMBER_WORD
 from weekvoice.masking.placeholders import PlaceholderKind
 from weekvoice.masking.spans import Span, find_pattern_spans
 
 SPOKEN_DOT = r"(?: (?:dot|punkt|pont) | ?[(\[](?:dot|punkt|pont)[)\]] ?)"
-SPOKEN_JOINER = rf"(?:{SPOKEN_DOT}| (?:underscore|dash|hyphen|unterstrich|minus|kotojel) |[.+-])"
+SPOKEN_SYMBOL = r"(?:underscore|dash|hyphen|unterstrich|bindestrich|minus|kotojel|al(?:ul|a)vonas)"
+SPOKEN_JOINER = rf"(?:{SPOKEN_DOT}| {SPOKEN_SYMBOL} |[.+-])"
 SPOKEN_NAME = rf"\w{{1,40}}(?:{SPOKEN_JOINER}\w{{1,40}}){{0,4}}"
-TOP_LEVEL_DOMAIN = r"(?:com|org|net|io|co|uk|de|at|ch|hu|eu|info|example)\b"
+TOP_LEVEL_DOMAIN = (
+    r"(?:com|org|net|io|co|me|biz|app|dev|info|shop|example"
+    r"|uk|de|at|ch|hu|eu|ie|us|ca|au|nz|nl|be|fr|it|es|pt|se|no|dk|fi|pl|cz|sk|ro)\b"
+)
 EMAIL_PATTERNS = (
     r"(?<![\w.+-])\w[\w.+'%-]{0,127} ?@[\w-]{1,63}(?:\.[\w-]{1,63}){1,6}",
     r"\b\w[\w.+'%-]{0,63}@ ?[\w-]{2,63}(?:\.[\w-]{1,63}){0,6}",
     rf"\b{SPOKEN_NAME}(?: (?:at|kukac|@) | ?[(\[](?:at|kukac)[)\]] ?)"
-    rf"{SPOKEN_NAME}(?:{SPOKEN_DOT}|\.){TOP_LEVEL_DOMAIN}",
+    rf"(?:{SPOKEN_NAME}\.|(?:\w{{1,20}} ){{0,2}}?{SPOKEN_NAME}{SPOKEN_DOT}){TOP_LEVEL_DOMAIN}",
 )
 
 PROFILE_PATTERNS = (
@@ -30,7 +35,8 @@ PROFILE_PATTERNS = (
 
 PHONE_CUE = (
     r"\b(?:phone|mobile?|cell|tel|telefon\w{0,10}|handy\w{0,6}|fax|whatsapp|call|\w{0,8}nummer"
-    r"|number|durchwahl|erreichbar|\w{0,7}szam\w{0,3}|hivd|hivj\w{0,3})\b[^\d\n]{0,20}?"
+    r"|number|ring|text|landline|durchwahl|erreichbar|festnetz|(?:an|ruck|zuruck)?ruf(?:en)?"
+    r"|\w{0,7}szam\w{0,3}|hivd|hivj\w{0,3}|\w{0,6}hivni|csorg\w{1,5})\b[^\d\n]{0,20}?"
 )
 NOT_A_DATE = r"(?!\d\d?[./-] ?\d\d?[./-] ?(?:20)?\d\d\b(?![./-]\d)|20\d\d[./-] ?\d\d?[./-] ?\d)"
 NOT_A_RANGE = r"(?!\d\d\.\d\d\.? ?- ?\d\d\.\d\d)"
@@ -49,6 +55,7 @@ PHONE_PATTERNS = (
     r"(?<![\w.,/€$£-])[2-9]\d[1-9]-\d{4}(?<!00)(?![\w-])",
     r"(?<![\w.,/=-])\d{10,12}(?!\w)",
     rf"{PHONE_CUE}(?P<number>{NOT_A_DATE}{NOT_A_RANGE}\d(?:[ /-]?\d){{6,14}})(?![\d:])",
+    rf"{PHONE_CUE}\b(?P<number>{NUMBER_WORD}(?:[ae]s)?{SPOKEN_DIGITS}{{3,20}})",
     rf"\b(?:zero|oh|null|nulla|plusz?){SPOKEN_DIGITS}{{4,20}}",
     rf"\b{SINGLE_DIGIT_WORD}(?:[ ,-]{{1,2}}{SINGLE_DIGIT_WORD}\b){{2}}{SPOKEN_DIGITS}{{4,20}}",
 )
@@ -65,24 +72,8 @@ ACCOUNT_PATTERNS = (
     r"(?<![\w/=-])[3-6]\d{3}(?:[ -]?\d{4}){3}(?!\d)",
     r"\b(?:de|atu|hu|gb)\d{8,9}\b",
     rf"{ACCOUNT_CUE}[^\d\n]{{0,10}}?(?P<number>[a-z]{{0,3}}\d(?:[ /-]?\d){{5,30}})",
-)
-
-BIRTH_CUE = (
-    r"(?:born|dob|d\.o\.b|date of birth|birth ?da(?:y|te)|geb|geboren|geburts(?:tag|datum)"
-    r"|szul|szuletett|szulet\w{1,4} (?:datum|ido|ideje)\w?|szul(?:etes|i)nap\w{0,4})"
-)
-MONTH = r"(?:jan|feb|mar|apr|ma[yij]|jun|jul|aug|sz?ep|o[ck]t|nov|de[cz])[a-z]{0,7}\.?"
-DAY = r"\d\d?(?!\d)(?:st|nd|rd|th|-[a-z]{1,4})?"
-YEAR = r"(?:19|20)\d\d"
-DATE = (
-    rf"(?:\d{{1,4}}[./-] ?\d\d?[./-] ?\d{{1,4}}|(?:{YEAR}\.? )?{MONTH} {DAY}(?:,? {YEAR})?"
-    rf"|{DAY}\.? (?:of )?{MONTH}(?:,? {YEAR})?|(?:{MONTH} )?{YEAR}|\d\d?[./]\d\d?)"
-)
-BIRTH_DATE_PATTERNS = (
-    rf"\b{BIRTH_CUE}[ .:,]{{1,3}}(?:(?:on|in|is|the|am|im|ist|wurde) ){{0,3}}(?P<date>{DATE})",
-    rf"\b(?P<date>{DATE})(?:-[a-z]{{1,4}}|\.)? (?:(?:in )?\w{{1,30}} )?"
-    r"(?:geboren|geburtstag|szulet(?:ett|tem))\b",
-    rf"(?:\(\*|\(b\.|\bsz\.:?) ?(?P<date>{DATE})",
+    rf"{ACCOUNT_CUE}:? (?:ist? |lautet )?(?P<number>(?:[a-z] ?[a-z] )?{NUMBER_WORD}"
+    rf"(?:(?: [a-z]\b){{0,4}}{SPOKEN_DIGITS}){{3,34}})",
 )
 
 # Of two equal spans, the earlier kind wins.

@@ -23,6 +23,7 @@ from weekvoice.masking.tokens import Casing, Token, list_following_tokens
 
 MAX_PARTICLE_COUNT = 2
 MAX_RUN_WORD_COUNT = 5
+NAME_SEPARATORS = ("/", ",", "./.", "<>")
 EMPLOYER_PREPOSITIONS = ("from", "at", "von", "bei")
 
 
@@ -46,11 +47,11 @@ def list_particle_tokens(name: Token) -> list[Token]:
 def list_coordinated_tokens(name: Token) -> Iterator[Token]:
     """Yields the other side of "Anna and Mark" or "Koch / Weber"."""
     conjunctions = name.vocabulary.conjunctions
-    if (previous := name.previous) and name.gap.strip() in ("/", ","):
+    if (previous := name.previous) and name.gap.strip() in NAME_SEPARATORS:
         yield previous
     elif previous and previous.previous and name.previous_key in conjunctions:
         yield previous.previous
-    if (following := name.next) and following.gap.strip() in ("/", ","):
+    if (following := name.next) and following.gap.strip() in NAME_SEPARATORS:
         yield following
     elif following and following.next and name.next_key in conjunctions:
         yield following.next

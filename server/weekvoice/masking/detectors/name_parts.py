@@ -2,7 +2,14 @@
 
 import re
 
-from weekvoice.masking.detectors.cues import has_determiner, is_cue, is_hyphenated_suffix, is_title
+from weekvoice.masking.detectors.cues import (
+    TITLE_SEPARATORS,
+    ends_phrase,
+    has_determiner,
+    is_cue,
+    is_hyphenated_suffix,
+    is_title,
+)
 from weekvoice.masking.detectors.places import has_place_cue
 from weekvoice.masking.lexicon.entries import Prevalence
 from weekvoice.masking.lexicon.words import (
@@ -16,6 +23,7 @@ from weekvoice.masking.tokens import Casing, Token
 
 MAX_NICKNAME_LENGTH = 5
 MAX_ABBREVIATION_LENGTH = 3
+HUNGARIAN_DIGRAPHS = ("Cs", "Gy", "Ny", "Sz", "Zs")
 GENERATION_PATTERN = re.compile(r"[IVX]{2,5}|[JjSs]r")
 NAME_GAP_PATTERN = re.compile(r"[ \u00a0]{0,2}[&+]?[ \u00a0]?|-")
 INFLECTION_ENDINGS = {
@@ -27,7 +35,8 @@ INFLECTION_ENDINGS = {
 
 def is_initial(token: Token) -> bool:
     has_period = token.next is not None and token.next.gap.startswith(".")
-    is_letter = len(token.key) == 1 and token.key.isalpha()
+    is_digraph = has_period and token.word.language == "hu" and token.text in HUNGARIAN_DIGRAPHS
+    is_letter = is_digraph or (len(token.key) == 1 and token.key.isalpha())
     vocabulary = token.vocabulary
     is_word = token.key in vocabulary.function_words or token.key in vocabulary.conjunctions
     return is_letter and (
@@ -93,15 +102,19 @@ def is_caseless_word_a_name_part(token: Token, name: Token) -> bool:
         if is_hyphenated(token, name):
             return True
         prevalence = word.surname if is_surname_position else word.given_name
+        is_object = name.previous_key in name.vocabulary.person_cues
         if word.is_mostly_name or prevalence == Prevalence.MAJOR:
             return word.frequency < VERY_COMMON_FREQUENCY or (
-                is_surname_position and word.language == "hu"
+                is_surname_position
+                and (word.language == "hu" or (ends_phrase(token) and is_object))
             )
-        return is_surname_position and word.frequency < COMMON_FREQUENCY
+        starts_name = token.next is name and word.entry.given_name and not token.previous_key
+        return bool(is_surname_position or starts_name) and word.frequency < COMMON_FREQUENCY
     is_inflected = word.key.endswith(INFLECTION_ENDINGS[word.language])
     # In "sandra holz wegen", nothing but the name explains the word before the preposition.
-    ends_phrase = not token.next_key or token.next_key in token.vocabulary.function_words
-    is_enclosed = ends_phrase and word.language == "de" and name.word.category is Category.NAME
+    is_enclosed = (
+        ends_phrase(token) and word.language == "de" and name.word.category is Category.NAME
+    )
     max_frequency = COMMON_FREQUENCY if is_enclosed and word.key[-1] != "t" else RARE_FREQUENCY
     is_rare = word.frequency < max_frequency and not is_inflected
     return (is_surname_position and is_rare) or (word.is_inflected_name and token.previous is name)
@@ -133,7 +146,11 @@ def is_previous_word_a_name_part(token: Token, name: Token) -> bool:
     is_complement = len(name.word.stems) > 1 and not (
         name.word.uninflected_name or name.word.is_ordinary
     )
-    return is_rare and not is_complement and not precedes_full_name
+    # A married name needs a surname, and a title's second part is often a whole name.
+    expects_surname = name.key.endswith("ne") or token.gap.strip() in TITLE_SEPARATORS
+    is_plausible = expects_surname and word.frequency < COMMON_FREQUENCY and not word.is_abstract
+    is_bare_name = name.key.endswith("ne") or not is_complement
+    return (is_rare or is_plausible) and is_bare_name and not precedes_full_name
 
 
 def is_ordinary_word_a_name_part(token: Token, name: Token) -> bool:
@@ -162,6 +179,21 @@ def is_name_affix(token: Token, name: Token) -> bool:
     )
 
 
+def is_month_a_given_name(token: Token, name: Token) -> bool:
+    """Matches "May Wong", but not "in May Wong left"."""
+    vocabulary = token.vocabulary
+    if token.next is not name or token.key not in vocabulary.calendar_words:
+        return False
+    is_date = token.previous_key in vocabulary.date_cues or has_determiner(token)
+    precedes_surname = name.word.surname > name.word.given_name
+    return (
+        bool(token.word.entry.given_name)
+        and token.is_capitalized
+        and precedes_surname
+        and not is_date
+    )
+
+
 def is_place_a_name_part(token: Token, name: Token) -> bool:
     """An inflected place belongs to the sentence: "Annával Szegeden", "der Berliner Uwe Lang"."""
     if has_place_cue(token):
@@ -174,7 +206,7 @@ def is_place_a_name_part(token: Token, name: Token) -> bool:
 def is_name_part(token: Token, name: Token) -> bool:
     """Decides on `token`, which stands directly before or after the name word `name`."""
     word = token.word
-    if is_name_affix(token, name):
+    if is_name_affix(token, name) or is_month_a_given_name(token, name):
         return not token.is_protected
     if not can_be_name_part(token) or (name.is_capitalized and token.casing is Casing.LOWER):
         return False

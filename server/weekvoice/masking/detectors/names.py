@@ -1,7 +1,10 @@
 """Decides whether a word is a name, from its category, its letter case and its neighbors."""
 
+import re
+
 from weekvoice.masking.detectors.cues import (
     ENGLISH_CLIENT_PREPOSITIONS,
+    follows_initial,
     has_determiner,
     has_greeting,
     has_person_cue,
@@ -10,10 +13,12 @@ from weekvoice.masking.detectors.cues import (
     is_date_word,
     is_hyphenated_suffix,
     is_lone_capital,
+    is_possessive,
     is_speaker,
     is_subject,
 )
 from weekvoice.masking.detectors.places import has_place_cue, has_place_ending
+from weekvoice.masking.detectors.surnames import is_client_surname
 from weekvoice.masking.lexicon.entries import Prevalence
 from weekvoice.masking.lexicon.ordinary_words import is_english_demonym
 from weekvoice.masking.lexicon.words import (
@@ -27,6 +32,8 @@ from weekvoice.masking.tokens import Casing, Token
 
 MIN_CASELESS_NAME_LENGTH = 3
 MIN_CASELESS_UNKNOWN_LENGTH = 5
+# Two open syllables form a nickname more often than an abbreviation.
+SHORT_NAME_PATTERN = re.compile(r"(?:[^aeiou][aeiouy]){2}")
 
 
 def starts_full_name(token: Token) -> bool:
@@ -109,28 +116,41 @@ def is_ambiguous_word_a_name(token: Token) -> bool:
     return word.is_mostly_name and has_person_cue(token)
 
 
+def is_caseless_client_acronym(token: Token) -> bool:
+    """Matches the unknown word in "workshop for dkt" and "a dkt-nél"."""
+    has_case_ending = token.next is not None and is_hyphenated_suffix(token.next)
+    is_client = token.previous_key in ENGLISH_CLIENT_PREPOSITIONS or (
+        has_case_ending and has_determiner(token)
+    )
+    return token.casing is Casing.CASELESS and is_client
+
+
 def is_unknown_word_a_name(token: Token) -> bool:
     if token.is_in_tag:
         return False
     if token.is_capitalized:
         return True
     if len(token.key) < MIN_CASELESS_NAME_LENGTH:
-        return False
-    if has_person_cue(token):
+        return is_subject(token)
+    if has_person_cue(token) or is_caseless_client_acronym(token):
         return True
     if token.casing is Casing.ACRONYM:
         # English business text abbreviates far more ordinary terms than German or Hungarian.
         return token.word.language != "en" or token.previous_key in ENGLISH_CLIENT_PREPOSITIONS
-    is_long = len(token.key) >= MIN_CASELESS_UNKNOWN_LENGTH
+    is_plausible = len(token.key) >= MIN_CASELESS_UNKNOWN_LENGTH or bool(
+        SHORT_NAME_PATTERN.fullmatch(token.key)
+    )
     is_in_sentence = bool(token.previous_key or token.next_key)
-    return token.word.is_proper_noun or (is_long and is_in_sentence)
+    return token.word.is_proper_noun or (is_plausible and is_in_sentence)
 
 
 def is_listed_word_a_name(token: Token) -> bool:
     if token.is_in_tag or token.casing is Casing.LOWER:
         is_likely = token.word.name == Prevalence.MAJOR or has_person_cue(token)
         return is_likely and len(token.key) >= MIN_CASELESS_NAME_LENGTH
-    return token.is_capitalized or len(token.key) >= MIN_CASELESS_NAME_LENGTH
+    if token.is_capitalized or len(token.key) >= MIN_CASELESS_NAME_LENGTH:
+        return True
+    return token.casing is Casing.CASELESS and (has_person_cue(token) or is_possessive(token))
 
 
 def is_place_a_name(token: Token) -> bool:
@@ -188,13 +208,15 @@ def is_name(token: Token) -> bool:
         return False
     if token.key in token.vocabulary.function_words or token.key in token.vocabulary.titles:
         return False
-    if has_title(token):
+    if has_title(token) or follows_initial(token):
         return token.key not in token.vocabulary.roles
     # Most words end here, without a dictionary lookup.
     if token.casing is Casing.LOWER and not word.name and not has_person_cue(token):
         return False
     if is_hyphenated_suffix(token) or (is_date_word(token) and not starts_full_name(token)):
         return False
+    if is_client_surname(token):
+        return True
     match word.category:
         case Category.NAME:
             return is_listed_word_a_name(token) and not (word.place and token.previous_key == "in")

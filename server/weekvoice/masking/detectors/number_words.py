@@ -17,3 +17,18 @@ HUNGARIAN_NUMBER = (
     r"|fel(?= ?mill)){1,12}"
 )
 NUMBER_WORD = rf"(?:{ENGLISH_NUMBER}|{GERMAN_NUMBER}|{HUNGARIAN_NUMBER})"
+
+# Ordinals cover the days of a month.
+ENGLISH_ORDINAL = (
+    r"(?:(?:twenty|thirty)[ -])?(?:first|second|third|(?:twen|thir)tieth"
+    r"|(?:thir|four|fif|six|seven|eigh|nine?|ten|eleven|twelf)(?:teen)?th)"
+)
+GERMAN_ORDINAL = (
+    r"(?:ers|zwei|drit|vier|funf|sechs|sieb|ach|neun|elf|zwolf|[a-z]{0,4}zehn"
+    r"|(?:[a-z]{3,6}und)?(?:zwanzig|drei(?:ß|ss)ig)s)te[nr]?"
+)
+HUNGARIAN_ORDINAL = (
+    r"(?:elsej|(?:tizen|huszon|harminc)?"
+    r"(?:egy|kett|mas|harm|negy|ot|hat|het|nyolc|kilenc|tiz|husz|harminc)[aeo]dik)(?:[ae]n?)?"
+)
+ORDINAL_WORD = rf"(?:{ENGLISH_ORDINAL}|{GERMAN_ORDINAL}|{HUNGARIAN_ORDINAL})"

@@ -27,7 +27,8 @@ def find_compound_place_tokens(tokens: Sequence[Token]) -> Iterator[Token]:
     for token in tokens:
         if not token.word.entry.starts_place_name:
             continue
-        could_be_person = token.word.given_name and not has_place_cue(token)
+        could_start_name = token.word.given_name or token.key in token.vocabulary.name_particles
+        could_be_person = could_start_name and not has_place_cue(token)
         min_prevalence = Prevalence.MAJOR if could_be_person else Prevalence.MINOR
         place_tokens = [token]
         following_tokens = list_following_tokens(token, MAX_PLACE_WORD_COUNT - 1)

@@ -33,6 +33,7 @@ DEMONYM_ENDINGS = ("ian", "ean", "can", "ite", "ist")
 GERMAN_NOUN_ENDING_PATTERN = re.compile(
     r"(?:ung|heit|keit|schaft|tion|tät|ismus|nis|tum|ment|enz|anz|erin|ist)(?:en|nen|s|se|e)?$"
 )
+GERMAN_ADJECTIVE_ENDING_PATTERN = re.compile(r"e[mnrs]?$")
 GERMAN_PLURAL_ENDINGS = ("e", "en", "n")
 # Folded endings that derive ordinary words and that names rarely have.
 DERIVED_WORD_PATTERNS = {
@@ -63,6 +64,12 @@ def has_german_plural(noun: str) -> bool:
         or (noun.endswith(ending) and is_in_dictionary(noun.removesuffix(ending), "de"))
         for ending in GERMAN_PLURAL_ENDINGS
     )
+
+
+def is_german_adjective(word: str) -> bool:
+    """Matches an inflected adjective. Only adjectives have a dative in -em."""
+    dative, ending_count = GERMAN_ADJECTIVE_ENDING_PATTERN.subn("em", word)
+    return bool(ending_count) and is_in_dictionary(dative, "de")
 
 
 def is_listed_name(word: str) -> bool:

@@ -27,6 +27,7 @@ class Vocabulary:
     business_words: Words
 
     titles: Words
+    honorifics: Words
     trailing_titles: Words
     roles: Words
     person_cues: Words
@@ -34,6 +35,7 @@ class Vocabulary:
     person_verbs: Words
     speech_verbs: Words
     name_particles: Words
+    client_matters: Words
 
     legal_forms: Words
     company_nouns: Words
@@ -41,9 +43,15 @@ class Vocabulary:
     company_cues: Words
     deal_cues: Words
     deal_verbs: Words
+    client_verbs: Words
+    contract_nouns: Words
+    deal_outcomes: Words
+    contact_words: Words
+    naming_words: Words
 
     currencies: Words
     money_cues: Words
+    price_prepositions: Words
     money_qualifiers: Words
     count_nouns: Words
     audience_words: Words
