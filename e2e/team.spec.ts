@@ -81,5 +81,8 @@ test('the open app of a removed member leaves the workspace', async ({
 
   await api.delete(`/members/${(await member.api.get<Me>('/me')).id}`);
 
+  await expect(
+    getVisibleText(page, 'You’re no longer a member of'),
+  ).toBeVisible();
   await expect(page.getByRole('textbox', {name: 'Brand name'})).toBeVisible();
 });
