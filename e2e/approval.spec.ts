@@ -141,7 +141,7 @@ test('an editor submits a post and sees the change request arrive', async ({
   });
 
   await expect(
-    getVisibleText(page, 'Open with the result.', {exact: true}),
+    getVisibleText(page, 'Open with the result.', {exact: true}).first(),
   ).toBeVisible();
   await expect(getButton(page, 'Approve')).toBeHidden();
 });
