@@ -10,6 +10,8 @@ from tests.masking.support import mark_detected_spans, mask_text
         *("12.5k", "20-25k", "2,3 Mio. Euro", "850e Ft", "1½ million", "half a million dollars"),
         *("two and a half grand", "eight thousand two hundred", "neuneinhalbtausend Euro"),
         *("anderthalb Millionen", "két és fél milliót", "százötvenezret", "húszezer forinttal"),
+        *("six and a half k", "6 and a half grand", "two and a quarter million"),
+        *("6 einhalb tausend", "2 és fél millió", "hat és fél ezer"),
     ],
 )
 def test_masks_amount(amount):

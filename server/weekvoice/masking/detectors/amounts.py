@@ -28,9 +28,10 @@ ENDING = (
     rf"(?:{'|'.join(HUNGARIAN_CASE_ENDINGS)}|[rtdzk][ae]l|[aeo]?s"
     r"|(?:u?nk|j[ae]|[eo]?[md])(?:k[ae]l|[aeo]?t|b[oae]l)?)"
 )
+ADDED_FRACTION = r"(?: and (?:a half|a quarter|three quarters)| ?einhalb| es fel)"
 DIGITS = (
     r"(?:(?:\d{1,3}(?:[ .,']\d{3}(?!\d)){1,5}|\d{1,3}(?:,\d\d){1,3},\d{3}|\d{1,15})"
-    r"(?:[.,]\d{1,4})?(?:[.,]-{1,2}| ?[½¼¾]| [13]/[24])?|[½¼¾])"
+    rf"(?:[.,]\d{{1,4}})?(?:[.,]-{{1,2}}| ?[½¼¾]| [13]/[24]|{ADDED_FRACTION})?|[½¼¾])"
 )
 SCALE_WORD = (
     r"(?:thousand|[mb]illion(?:en|s)?|tausend|milliard(?:en?)?|ezer|ezr(?=e)|millio|milla|misi)"
@@ -42,8 +43,8 @@ FRACTION = (
 SPOKEN_SCALE = r" (?:k(?![a-z])|mille|milla|misi)"
 SPELLED_NUMBER = (
     rf"(?:(?:{FRACTION}|a|a few|a couple(?: of)?|einer?) ?(?=hundred|{SCALE_WORD}))?{NUMBER_WORD}"
-    rf"(?:(?:[ -]| (?:and|and a half|point|komma|egesz|es|to|bis) ){NUMBER_WORD}){{0,12}}"
-    rf"(?:{SPOKEN_SCALE})?(?: and a half|ezre[stk]|{ENDING})?|ezret"
+    rf"(?:(?:[ -]|{ADDED_FRACTION} | (?:and|point|komma|egesz|es|to|bis) ){NUMBER_WORD}){{0,12}}"
+    rf"(?:{ADDED_FRACTION}?{SPOKEN_SCALE})?(?:{ADDED_FRACTION}|ezre[stk]|{ENDING})?|ezret"
 )
 CURRENCY = (
     rf"(?:(?:\b(?:us|[acst]|nz|hk))?[€$£¥₹₣₿]|(?<![a-z])"
