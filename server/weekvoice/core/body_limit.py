@@ -1,18 +1,12 @@
 """Caps request bodies. Django's ASGI handler writes a whole body to disk before any view runs."""
 
-from collections.abc import Awaitable, Callable, Mapping
 from typing import Any
 
-import orjson
 from django.conf import settings
 from django.urls import Resolver404, resolve
 
+from weekvoice.core.asgi import Application, Message, Receive, Send, send_error
 from weekvoice.core.errors import RequestTooLargeError
-
-Message = Mapping[str, Any]
-Receive = Callable[[], Awaitable[Message]]
-Send = Callable[[Message], Awaitable[None]]
-Application = Callable[[dict[str, Any], Receive, Send], Awaitable[None]]
 
 
 def is_upload_route(method: str, path: str) -> bool:
@@ -33,12 +27,7 @@ def find_exceeded_limit(scope: Message, byte_count: int) -> int | None:
 
 
 async def send_refusal(send: Send, max_byte_count: int) -> None:
-    message = f"body exceeds max_byte_count={max_byte_count}"
-    body = {"code": RequestTooLargeError.code, "message": message, "details": {}, "fields": []}
-    headers = [(b"content-type", b"application/json")]
-    status = RequestTooLargeError.status_code
-    await send({"type": "http.response.start", "status": status, "headers": headers})
-    await send({"type": "http.response.body", "body": orjson.dumps(body)})
+    await send_error(send, RequestTooLargeError(f"body exceeds max_byte_count={max_byte_count}"))
 
 
 def limit_body_size(application: Application) -> Application:
