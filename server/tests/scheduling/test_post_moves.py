@@ -122,6 +122,15 @@ def test_many_moves_share_one_notification(client, brand):
     assert Notification.objects.get().title == "4 posts moved"
 
 
+def test_moves_of_several_brands_share_one_notification(client, brand, traveller):
+    for item in BrandFactory.create_batch(4, workspace=brand.workspace, followed_user=traveller):
+        create_post(ChannelFactory(brand=item))
+
+    add_stay(client, "Vienna", MONDAY.date())
+
+    assert Notification.objects.get().title == "4 posts moved"
+
+
 def test_rejection_restores_the_time_and_its_reason(client, channel):
     best_time = MONDAY.replace(hour=15)
     post = create_post(channel, scheduled_at=best_time, time_reason="best_hour")
