@@ -38,6 +38,9 @@ class Casing(Enum):
     ACRONYM = auto()
 
 
+CAPITALIZED_CASINGS = (Casing.EXPECTED_CAPITAL, Casing.MARKED_CAPITAL)
+
+
 @dataclass(slots=True, eq=False)
 class Token:
     """`gap` is the text between the previous token and this one."""
@@ -58,7 +61,7 @@ class Token:
 
     @property
     def is_capitalized(self) -> bool:
-        return self.casing in (Casing.EXPECTED_CAPITAL, Casing.MARKED_CAPITAL)
+        return self.casing in CAPITALIZED_CASINGS
 
     @property
     def is_attached(self) -> bool:

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable, Iterator, Sequence
+from functools import lru_cache
 
 from weekvoice.masking.detectors.cues import has_person_cue
 from weekvoice.masking.folding import fold_word, normalize_text
@@ -10,9 +11,11 @@ from weekvoice.masking.lexicon.inflection import list_stems
 from weekvoice.masking.lexicon.vocabulary import LANGUAGES, load_vocabulary
 from weekvoice.masking.lexicon.words import (
     COMMON_FREQUENCY,
+    MAX_CACHED_WORD_COUNT,
     RARE_FREQUENCY,
     UNCOMMON_FREQUENCY,
     Category,
+    Word,
 )
 from weekvoice.masking.tokens import Casing, Token, find_word_ranges
 
@@ -36,12 +39,13 @@ def split_term(term: str) -> Phrase:
     return tuple(fold_word(term[start:end]) for start, end, _ in find_word_ranges(term))
 
 
-def list_token_forms(token: Token) -> list[str]:
+@lru_cache(maxsize=MAX_CACHED_WORD_COUNT)
+def list_word_forms(word: Word) -> tuple[str, ...]:
     """Hungarian endings count in any text, unless they turn the term into a frequent word."""
-    stems = token.word.stems
-    if token.word.language != "hu" and not token.word.frequency:
-        stems = [*stems, *list_stems(token.key, "hu")]
-    return [reduce_umlauts(stem) for stem in stems]
+    stems = word.stems
+    if word.language != "hu" and not word.frequency:
+        stems = [*stems, *list_stems(word.key, "hu")]
+    return tuple(map(reduce_umlauts, stems))
 
 
 class PhraseIndex:
@@ -58,7 +62,7 @@ class PhraseIndex:
     def find_matches(self, tokens: Sequence[Token]) -> Iterator[Sequence[Token]]:
         if not self.phrases:
             return
-        token_forms = [list_token_forms(token) for token in tokens]
+        token_forms = [list_word_forms(token.word) for token in tokens]
         for start in range(len(tokens)):
             prefix = ""
             for end in range(start, len(tokens)):
@@ -118,7 +122,7 @@ class KnownNameIndex:
         yield from filter(self.is_name_part, tokens)
 
     def is_name_part(self, token: Token) -> bool:
-        forms = list_token_forms(token)
+        forms = list_word_forms(token.word)
         if self.parts.isdisjoint(forms) or token.is_protected:
             return False
         if len(token.key) < 2 or token.key.isdigit():
