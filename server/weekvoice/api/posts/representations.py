@@ -70,7 +70,7 @@ SUMMARY_ROWS = (
 
 def truncate_text(text: str, max_length: int) -> str:
     """Django's `Truncator` inspects every character, which is too slow for a month of posts."""
-    return text if len(text) <= max_length else f"{text[: max_length - 1]}…"
+    return text if len(text) <= max_length else f"{text[: max_length - 1].rstrip()}…"
 
 
 def list_post_summaries(
