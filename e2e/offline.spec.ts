@@ -112,6 +112,23 @@ test('opens the stored week and a full post while the server is unreachable', as
   await expect(getPostField(page)).toHaveValue(TEXT);
 });
 
+test('filters the stored week by brand while offline', async ({
+  page,
+  api,
+  brand,
+  post: _post,
+}) => {
+  await api.createBrand({name: 'Studio Elf'});
+  const brandOption = page.getByRole('radio', {name: brand.name});
+  await expect(brandOption).toBeVisible();
+  await setOnline(page, false);
+
+  await brandOption.click();
+
+  await expect(brandOption).toBeChecked();
+  await expect(getPostCard(page)).toBeVisible();
+});
+
 test('disables rewriting, approval and review links while offline', async ({
   page,
   post: _post,

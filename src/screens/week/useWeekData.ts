@@ -28,6 +28,18 @@ interface WeekQuery {
   refetch: () => Promise<unknown>;
 }
 
+/** One list of posts serves every brand filter, so offline it can be stored without this filter's overview. */
+const buildFallbackOverview = (
+  weekStart: string,
+  posts: readonly PostSummary[],
+): WeekOverview => ({
+  weekStart,
+  channelCount: new Set(posts.map(post => post.channelId)).size,
+  freeSlots: [],
+  unavailableDays: [],
+  job: null,
+});
+
 /** Loads the week for the brands in the filter. The result suits `QueryView`. */
 export const useWeekData = (weekStart: string): WeekQuery => {
   const {brandId} = useBrandFilter();
@@ -66,8 +78,13 @@ export const useWeekData = (weekStart: string): WeekQuery => {
   const posts = postsQuery.currentData?.results.filter(
     post => brandId === undefined || post.brandId === brandId,
   );
+  const fallbackOverview =
+    overviewQuery.error && posts?.length
+      ? buildFallbackOverview(weekStart, posts)
+      : undefined;
+  const shownOverview = overview ?? fallbackOverview;
   return {
-    currentData: overview && posts && {overview, posts},
+    currentData: shownOverview && posts && {overview: shownOverview, posts},
     error: overviewQuery.error ?? postsQuery.error,
     isFetching: overviewQuery.isFetching || postsQuery.isFetching,
     refetch: () => Promise.all([overviewQuery.refetch(), refetchPosts()]),
