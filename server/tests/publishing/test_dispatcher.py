@@ -12,7 +12,7 @@ from weekvoice.brands.models import Brand, Channel, Network
 from weekvoice.notifications import live
 from weekvoice.posts.models import Post, PostStatus
 from weekvoice.publishing.dispatcher import claim_due_posts
-from weekvoice.publishing.tasks import dispatch_posts
+from weekvoice.publishing.tasks import dispatch_posts, run_attempts
 from weekvoice.reviews.models import Approval
 
 
@@ -204,6 +204,7 @@ def test_failing_push_gateway_does_not_repeat_a_post(
 def test_published_posts_share_one_live_event(harness, monkeypatch):
     channel = harness.create_channel()
     posts = [harness.create_approved_post(channel=channel, text=text) for text in "ABC"]
+    dispatch_posts()
     batches = []
     monkeypatch.setattr(live, "send_after_commit", batches.append)
 
@@ -211,6 +212,17 @@ def test_published_posts_share_one_live_event(harness, monkeypatch):
 
     (message,) = [message for batch in batches for message in batch.values()]
     assert set(json.loads(message["json"])["ids"]) == {str(post.id) for post in posts}
+
+
+def test_workers_wake_after_the_broadcast_that_locks_their_attempts(harness, monkeypatch):
+    harness.create_approved_post()
+    calls = []
+    monkeypatch.setattr(live, "send_after_commit", lambda _messages: calls.append("broadcast"))
+    monkeypatch.setattr(run_attempts, "delay", lambda **_arguments: calls.append("wake"))
+
+    dispatch_posts()
+
+    assert calls == ["broadcast", "wake"]
 
 
 @pytest.mark.usefixtures("transactional_db")

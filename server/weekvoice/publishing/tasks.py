@@ -40,8 +40,9 @@ def dispatch_posts() -> None:
     release_stalled_attempts()
     dispatcher.update_scheduled_statuses()
     dispatcher.claim_due_posts()
-    wake_workers()
+    # The broadcast locks the new attempts, so a worker that was already awake would skip them.
     dispatcher.broadcast_attempt_changes()
+    wake_workers()
     record_heartbeat()
 
 
