@@ -3,10 +3,11 @@
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef
+from django.db.models import Case, OuterRef, QuerySet, When
 from django.utils import timezone
 
 from weekvoice.posts.models import Post, PostStatus
@@ -16,9 +17,15 @@ from weekvoice.reviews.selectors import build_approval_subquery
 from weekvoice.workspaces.access import APPROVER_ROLES
 from weekvoice.workspaces.models import Membership
 
+
+def build_review_array(rows: QuerySet[Any, Any]) -> Case:
+    """Is null for a post that is not in review, which spares most posts the subquery."""
+    return Case(When(status__in=IN_REVIEW_STATUSES, then=ArraySubquery(rows)))
+
+
 # The arguments of `build_review_state`, as expressions for a queryset of posts.
-APPROVER_KEYS = ArraySubquery(build_approval_subquery().values("reviewer_key"))
-LINK_EXPIRY_TIMES = ArraySubquery(
+APPROVER_KEYS = build_review_array(build_approval_subquery().values("reviewer_key"))
+LINK_EXPIRY_TIMES = build_review_array(
     Submission.objects.filter(
         post_id=OuterRef("id"),
         revision=OuterRef("revision"),
@@ -40,9 +47,9 @@ NOT_IN_REVIEW = ReviewState()
 
 
 def build_review_state(
-    status: str, approver_keys: Collection[str], link_expiry_times: Iterable[datetime]
+    approver_keys: Collection[str] | None, link_expiry_times: Iterable[datetime] | None
 ) -> ReviewState:
-    if status not in IN_REVIEW_STATUSES:
+    if approver_keys is None or link_expiry_times is None:
         return NOT_IN_REVIEW
     is_sent = any(expires_at > timezone.now() for expires_at in link_expiry_times)
     return ReviewState(approver_keys, is_with_client=is_sent and CLIENT_KEY not in approver_keys)
@@ -53,7 +60,7 @@ def load_review_states(posts: Collection[Post]) -> dict[UUID, ReviewState]:
     states = {post.id: NOT_IN_REVIEW for post in posts}
     post_ids = [post.id for post in posts if post.status in IN_REVIEW_STATUSES]
     rows = Post.objects.filter(id__in=post_ids)
-    for post_id, *fields in rows.values_list("id", "status", APPROVER_KEYS, LINK_EXPIRY_TIMES):
+    for post_id, *fields in rows.values_list("id", APPROVER_KEYS, LINK_EXPIRY_TIMES):
         states[post_id] = build_review_state(*fields)
     return states
 

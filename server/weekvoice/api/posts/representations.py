@@ -84,9 +84,7 @@ def list_post_summaries(
         SUMMARY_ROWS.filter(condition, workspace_id=membership.workspace_id)
     )
     for row in rows:
-        state = build_review_state(
-            row["status"], row.pop("approver_keys"), row.pop("link_expiry_times")
-        )
+        state = build_review_state(row.pop("approver_keys"), row.pop("link_expiry_times"))
         row["is_with_client"] = state.is_with_client
         row["is_waiting_for_me"] = is_waiting_for(
             membership, state, status=row["status"], author_id=row.pop("created_by_id")
