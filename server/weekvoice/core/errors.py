@@ -57,3 +57,7 @@ class ServiceUnavailableError(ApplicationError):
 class UnexpectedError(ApplicationError):
     code = "unexpected"
     status_code = 500
+
+
+def build_error_body(error: ApplicationError) -> dict[str, Any]:
+    return {"code": error.code, "message": str(error), "details": error.details, "fields": []}

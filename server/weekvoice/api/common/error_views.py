@@ -4,9 +4,8 @@ import sys
 
 from django.http import HttpRequest, JsonResponse
 
-from weekvoice.api.common.exception_handler import build_error_body
 from weekvoice.api.common.json_codec import camelize_keys
-from weekvoice.core.errors import ApplicationError, NotFoundError, UnexpectedError
+from weekvoice.core.errors import ApplicationError, NotFoundError, UnexpectedError, build_error_body
 from weekvoice.core.outages import OUTAGE_ERRORS, convert_outage
 
 

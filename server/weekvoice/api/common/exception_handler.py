@@ -14,6 +14,7 @@ from weekvoice.core.errors import (
     NotAuthenticatedError,
     NotFoundError,
     RequestTooLargeError,
+    build_error_body,
 )
 from weekvoice.core.outages import OUTAGE_ERRORS, convert_outage
 
@@ -48,10 +49,6 @@ def convert_exception(exception: Exception) -> ApplicationError | None:
             error.status_code = exception.status_code
             return error
     return None
-
-
-def build_error_body(error: ApplicationError) -> dict[str, Any]:
-    return {"code": error.code, "message": str(error), "details": error.details, "fields": []}
 
 
 def handle_exception(exception: Exception, _context: dict[str, Any]) -> Response | None:
