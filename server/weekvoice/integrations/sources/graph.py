@@ -12,7 +12,7 @@ from weekvoice.integrations.responses import CamelCaseModel
 from weekvoice.integrations.sources.adapter import SourceAccount
 from weekvoice.integrations.sources.people import Person
 
-# The default ids change when an item moves to another calendar or mail folder.
+# The default ids change when an item moves to another `calendar` or `mailFolder`.
 IMMUTABLE_ID_HEADER = {"Prefer": 'IdType="ImmutableId"'}
 
 
